@@ -1,0 +1,31 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar date as `YYYY-MM-DD`. Two such strings compare in date order. */
+export type DateString = string;
+
+/** Both bounds are inclusive. */
+export interface DateRange {
+  startDate: DateString;
+  endDate: DateString;
+}
+
+/** Returns the calendar date of `date` in the device's time zone. */
+export function toDateString(date: Date): DateString {
+  return formatISO(date, { representation: 'date' });
+}
+
+export function addDaysToDate(date: DateString, dayCount: number): DateString {
+  return toDateString(addDays(parseISO(date), dayCount));
+}
+
+/** The result is negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: DateString, endDate: DateString): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+export function isDateInRange(date: DateString, range: DateRange): boolean {
+  return range.startDate <= date && date <= range.endDate;
+}

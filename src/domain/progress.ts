@@ -1,0 +1,71 @@
+import {
+  type Cycle,
+  type CyclePhase,
+  type CycleYear,
+  getCyclePhase,
+  listCycleYears,
+} from './cycle';
+import { type DateRange, type DateString, isDateInRange } from './dates';
+import type { CreditEntry } from './models';
+
+export interface PointTotals {
+  earnedPoints: number;
+  programPoints: number;
+  eventPoints: number;
+}
+
+export interface YearProgress extends CycleYear, PointTotals {
+  shortfall: number;
+}
+
+export interface CycleProgress extends Cycle, PointTotals {
+  phase: CyclePhase;
+  shortfall: number;
+  years: YearProgress[];
+  /** Undefined unless `phase` is `active`. */
+  currentYear: YearProgress | undefined;
+}
+
+export function calculateShortfall(target: number, earnedPoints: number): number {
+  return Math.max(0, target - earnedPoints);
+}
+
+export function sumPointsInRange(entries: readonly CreditEntry[], range: DateRange): PointTotals {
+  const pointsByKind = { program: 0, event: 0 };
+
+  for (const entry of entries) {
+    if (isDateInRange(entry.completedOn, range)) {
+      pointsByKind[entry.kind] += entry.points;
+    }
+  }
+
+  return {
+    earnedPoints: pointsByKind.program + pointsByKind.event,
+    programPoints: pointsByKind.program,
+    eventPoints: pointsByKind.event,
+  };
+}
+
+/** `entries` are one person's. A year's surplus counts toward the cycle, not the next year. */
+export function calculateCycleProgress(
+  cycle: Cycle,
+  entries: readonly CreditEntry[],
+  today: DateString,
+): CycleProgress {
+  const years = listCycleYears(cycle).map((year): YearProgress => {
+    const yearTotals = sumPointsInRange(entries, year);
+    const shortfall = calculateShortfall(cycle.yearlyTarget, yearTotals.earnedPoints);
+
+    return { ...year, ...yearTotals, shortfall };
+  });
+  const totals = sumPointsInRange(entries, cycle);
+
+  return {
+    ...cycle,
+    ...totals,
+    phase: getCyclePhase(cycle, today),
+    shortfall: calculateShortfall(cycle.cycleTarget, totals.earnedPoints),
+    years,
+    currentYear: years.find((year) => isDateInRange(today, year)),
+  };
+}
