@@ -1,0 +1,1 @@
+DROP TABLE courses, specialties, catalog_clocks;

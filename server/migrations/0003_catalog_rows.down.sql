@@ -1,0 +1,2 @@
+DELETE FROM specialties;
+DELETE FROM catalog_clocks;

@@ -1,0 +1,1 @@
+DROP TABLE education_records, reminders, plan_items, credit_entries, people;
