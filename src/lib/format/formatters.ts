@@ -4,7 +4,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { ru } from 'date-fns/locale/ru';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { Language } from '../i18n/languages';
+import type { Language } from '@/lib/i18n/languages';
 
 /** A `YYYY-MM-DD` date, an ISO 8601 date and time, epoch milliseconds or a Date. */
 export type DateValue = string | number | Date;
@@ -32,7 +32,9 @@ export function formatFullDate(value: DateValue, language: Language): string {
 
 /** "14 Mar" in the year of `now`, otherwise "14 Mar 2029". */
 export function formatDate(value: DateValue, language: Language, now: DateValue): string {
-  return isSameYear(value, now) ? formatPattern(value, 'd MMM', language) : formatFullDate(value, language);
+  return isSameYear(value, now)
+    ? formatPattern(value, 'd MMM', language)
+    : formatFullDate(value, language);
 }
 
 function joinDateRange(start: string, end: string, endText: string, language: Language): string {
@@ -52,7 +54,12 @@ function joinDateRange(start: string, end: string, endText: string, language: La
 }
 
 /** "8–12 Feb" in the year of `now`, otherwise with years. `start` and `end` are `YYYY-MM-DD`. */
-export function formatDateRange(start: string, end: string, language: Language, now: DateValue): string {
+export function formatDateRange(
+  start: string,
+  end: string,
+  language: Language,
+  now: DateValue,
+): string {
   return joinDateRange(start, end, formatDate(end, language, now), language);
 }
 

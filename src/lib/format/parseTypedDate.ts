@@ -57,7 +57,10 @@ function parseYear(currentYear: number, token = ''): number {
  * Returns the `YYYY-MM-DD` date that `text` names, or null. A numeric date is day first unless it starts with a
  * four-digit year. A two-digit year is at most ten years after `currentYear`.
  */
-export function parseTypedDate(text: string, currentYear: number = new Date().getFullYear()): string | null {
+export function parseTypedDate(
+  text: string,
+  currentYear: number = new Date().getFullYear(),
+): string | null {
   const normalizedText = normalizeDateText(text);
   const dateFormat = DATE_FORMATS.find(({ pattern }) => pattern.test(normalizedText));
   const match = dateFormat?.pattern.exec(normalizedText);

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLanguage } from '../i18n/useLanguage';
+import { useLanguage } from '@/lib/i18n/useLanguage';
 import {
   convertToDate,
   type DateValue,

@@ -6,17 +6,23 @@ const PLURAL_SUFFIX = /_(one|few|many|other)$/;
 
 function flattenMessages(tree: object, prefix = ''): [string, string][] {
   return Object.entries(tree).flatMap(([key, value]): [string, string][] =>
-    typeof value === 'string' ? [[prefix + key, value]] : flattenMessages(value, `${prefix}${key}.`),
+    typeof value === 'string'
+      ? [[prefix + key, value]]
+      : flattenMessages(value, `${prefix}${key}.`),
   );
 }
 
 function listBaseKeys(locale: object) {
-  return [...new Set(flattenMessages(locale).map(([key]) => key.replace(PLURAL_SUFFIX, '')))].sort();
+  return [
+    ...new Set(flattenMessages(locale).map(([key]) => key.replace(PLURAL_SUFFIX, ''))),
+  ].sort();
 }
 
 function listPlaceholders(locale: object) {
   const placeholders = flattenMessages(locale).flatMap(([key, message]) =>
-    [...message.matchAll(/{{(\w+)/g)].map((match) => `${key.replace(PLURAL_SUFFIX, '')}: ${match[1]}`),
+    [...message.matchAll(/{{(\w+)/g)].map(
+      (match) => `${key.replace(PLURAL_SUFFIX, '')}: ${match[1]}`,
+    ),
   );
 
   return [...new Set(placeholders)].sort();

@@ -1,4 +1,6 @@
-type RussianPluralKey<Key> = Key extends `${infer Base}_other` ? `${Base}_few` | `${Base}_many` : never;
+type RussianPluralKey<Key> = Key extends `${infer Base}_other`
+  ? `${Base}_few` | `${Base}_many`
+  : never;
 
 /** The keys of an English namespace, plus the `_few` and `_many` forms of each plural. */
 export type Translation<Source> = {

@@ -52,7 +52,8 @@ export const lightPalette: Palette = {
   },
   shadows: {
     raised: '5px 5px 12px rgba(160, 185, 215, 0.55), -4px -4px 10px rgba(255, 255, 255, 0.9)',
-    inset: 'inset 2px 2px 5px rgba(160, 185, 215, 0.55), inset -2px -2px 5px rgba(255, 255, 255, 0.9)',
+    inset:
+      'inset 2px 2px 5px rgba(160, 185, 215, 0.55), inset -2px -2px 5px rgba(255, 255, 255, 0.9)',
     floating: '0px 8px 24px rgba(8, 26, 53, 0.2)',
   },
 };

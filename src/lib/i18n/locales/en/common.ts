@@ -1,6 +1,12 @@
 export const common = {
   appName: 'Pentad',
-  tabs: { catalog: 'Catalog', plan: 'Plan', points: 'Points', support: 'Support', profile: 'Profile' },
+  tabs: {
+    catalog: 'Catalog',
+    plan: 'Plan',
+    points: 'Points',
+    support: 'Support',
+    profile: 'Profile',
+  },
   tabWithBadge: '{{title}}, new: {{badge}}',
   actions: {
     add: 'Add',
@@ -42,8 +48,6 @@ export const common = {
     required: 'Enter a date',
     invalid: 'Enter day, month and year, like 15.03.2024',
     openCalendar: 'Open calendar',
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
   },
   time: { hours: 'Hours', minutes: 'Minutes' },
   search: {

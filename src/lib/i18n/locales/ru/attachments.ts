@@ -1,4 +1,5 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/lib/i18n/translation';
+
 import type { attachments as source } from '../en/attachments';
 
 export const attachments: Translation<typeof source> = {};

@@ -1,9 +1,16 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/lib/i18n/translation';
+
 import type { common as source } from '../en/common';
 
 export const common: Translation<typeof source> = {
   appName: 'Pentad',
-  tabs: { catalog: 'Каталог', plan: 'План', points: 'Баллы', support: 'Помощь', profile: 'Профиль' },
+  tabs: {
+    catalog: 'Каталог',
+    plan: 'План',
+    points: 'Баллы',
+    support: 'Помощь',
+    profile: 'Профиль',
+  },
   tabWithBadge: '{{title}}, новых: {{badge}}',
   actions: {
     add: 'Добавить',
@@ -47,8 +54,6 @@ export const common: Translation<typeof source> = {
     required: 'Укажите дату',
     invalid: 'Укажите день, месяц и год, например 15.03.2024',
     openCalendar: 'Открыть календарь',
-    previousMonth: 'Предыдущий месяц',
-    nextMonth: 'Следующий месяц',
   },
   time: { hours: 'Часы', minutes: 'Минуты' },
   search: {

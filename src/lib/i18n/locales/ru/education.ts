@@ -1,4 +1,5 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/lib/i18n/translation';
+
 import type { education as source } from '../en/education';
 
 export const education: Translation<typeof source> = {};

@@ -1,4 +1,5 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/lib/i18n/translation';
+
 import type { reminders as source } from '../en/reminders';
 
 export const reminders: Translation<typeof source> = {};

@@ -1,4 +1,5 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/lib/i18n/translation';
+
 import type { staff as source } from '../en/staff';
 
 export const staff: Translation<typeof source> = {};

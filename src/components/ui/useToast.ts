@@ -1,0 +1,5 @@
+import { type Overlays, useOverlays } from './OverlayContext';
+
+export function useToast(): Overlays['showToast'] {
+  return useOverlays().showToast;
+}
