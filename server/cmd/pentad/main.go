@@ -30,6 +30,7 @@ func newRootCommand() *cobra.Command {
 	}
 
 	root.AddCommand(newMigrateCommand())
+	root.AddCommand(newCatalogCommand(), newSpecialtyCommand())
 
 	return root
 }

@@ -1,0 +1,157 @@
+// Package catalogimport holds the catalog editor's operations: importing courses and specialties, and archiving by hand.
+package catalogimport
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"slices"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"pentad/server/internal/changefeed"
+	"pentad/server/internal/model"
+	"pentad/server/internal/spreadsheet"
+)
+
+const (
+	// batchSize keeps a statement under the parameter limits of PostgreSQL and SQLite.
+	batchSize = 500
+	// An import may archive one in bulkArchiveDivisor of the courses that have not ended.
+	bulkArchiveDivisor = 5
+)
+
+var (
+	// ErrInvalidRows means that nothing was written because of the errors in Summary.RowErrors.
+	ErrInvalidRows = errors.New("file has invalid rows")
+	// ErrBulkArchive means that nothing was written because the file omits too many courses.
+	ErrBulkArchive = errors.New("file may be truncated")
+)
+
+// Options control an import of courses.
+type Options struct {
+	Spreadsheet spreadsheet.Options
+	// Today decides which courses have started or ended.
+	Today model.Date
+	// DryRun computes the summary and writes nothing.
+	DryRun bool
+	// SkipInvalid imports the valid rows of a file that has invalid ones.
+	SkipInvalid bool
+	// KeepMissing treats the file as a partial list and archives nothing.
+	KeepMissing bool
+	// AllowBulkArchive disables ErrBulkArchive.
+	AllowBulkArchive bool
+	// ReportProgress, if set, is called after each batch is written.
+	ReportProgress func(writtenCount, totalCount int)
+}
+
+// Summary reports an import. The counts are of records, except for SkippedRowCount.
+type Summary struct {
+	AddedCount      int
+	ChangedCount    int
+	UnchangedCount  int
+	ArchivedCount   int
+	SkippedRowCount int
+	IgnoredColumns  []string
+	RowErrors       []*spreadsheet.Error
+}
+
+// ImportCourses makes the catalog match file, in one transaction.
+// The summary's IgnoredColumns and RowErrors are valid even when it returns an error.
+func ImportCourses(ctx context.Context, db *gorm.DB, file spreadsheet.File, options Options) (Summary, error) {
+	var specialties []model.Specialty
+	if err := db.WithContext(ctx).Find(&specialties).Error; err != nil {
+		return Summary{}, fmt.Errorf("load specialties: %w", err)
+	}
+
+	list, err := parseCourseList(file, options.Spreadsheet, specialties)
+	if err != nil {
+		return Summary{}, err
+	}
+
+	summary := Summary{SkippedRowCount: list.invalidRowCount, IgnoredColumns: list.ignoredColumns, RowErrors: list.rowErrors}
+	if list.invalidRowCount > 0 && (!options.SkipInvalid || len(list.courses) == 0) {
+		return summary, ErrInvalidRows
+	}
+
+	err = updateCatalog(ctx, db, func(tx *gorm.DB, clock *changefeed.Clock) error {
+		var storedCourses []*model.Course
+		if err := tx.Find(&storedCourses).Error; err != nil {
+			return fmt.Errorf("load courses: %w", err)
+		}
+
+		changes := buildChangeSet(list, storedCourses, options)
+		summary.AddedCount, summary.ChangedCount = len(changes.added), len(changes.changed)
+		summary.UnchangedCount, summary.ArchivedCount = changes.unchangedCount, len(changes.archived)
+
+		if err := checkBulkArchive(changes.archived, storedCourses, options); err != nil || options.DryRun {
+			return err
+		}
+
+		return writeChanges(tx, clock, changes, options.ReportProgress)
+	})
+
+	return summary, err
+}
+
+// updateCatalog runs write in a transaction that holds the catalog's lock.
+func updateCatalog(ctx context.Context, db *gorm.DB, write func(tx *gorm.DB, clock *changefeed.Clock) error) error {
+	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		return changefeed.WithCatalogLock(tx, func(clock *changefeed.Clock) error { return write(tx, clock) })
+	})
+}
+
+func checkBulkArchive(archived, storedCourses []*model.Course, options Options) error {
+	archivedCount := countNotEnded(archived, model.CourseStatusArchived, options.Today)
+	activeCount := countNotEnded(storedCourses, model.CourseStatusActive, options.Today)
+
+	if archivedCount*bulkArchiveDivisor > activeCount && !options.AllowBulkArchive {
+		return fmt.Errorf("%w: it would archive %d of the %d active courses that have not ended", ErrBulkArchive, archivedCount, activeCount)
+	}
+
+	return nil
+}
+
+func countNotEnded(courses []*model.Course, status model.CourseStatus, today model.Date) int {
+	courseCount := 0
+
+	for _, course := range courses {
+		if course.Status == status && course.EndDate >= today {
+			courseCount++
+		}
+	}
+
+	return courseCount
+}
+
+func writeChanges(tx *gorm.DB, clock *changefeed.Clock, changes changeSet, reportProgress func(writtenCount, totalCount int)) error {
+	updated := slices.Concat(changes.changed, changes.archived)
+	writtenCount, totalCount := 0, len(changes.added)+len(updated)
+
+	writeCourses := func(courses []*model.Course, clauses ...clause.Expression) error {
+		for batch := range slices.Chunk(courses, batchSize) {
+			for _, course := range batch {
+				course.UpdatedAt = clock.Next()
+			}
+
+			if err := tx.Clauses(clauses...).Create(batch).Error; err != nil {
+				return fmt.Errorf("write courses: %w", err)
+			}
+
+			writtenCount += len(batch)
+			if reportProgress != nil {
+				reportProgress(writtenCount, totalCount)
+			}
+		}
+
+		return nil
+	}
+
+	// A plain INSERT is cheaper than an upsert, so new courses are written apart.
+	if err := writeCourses(changes.added); err != nil {
+		return err
+	}
+
+	return writeCourses(updated, clause.OnConflict{UpdateAll: true})
+}

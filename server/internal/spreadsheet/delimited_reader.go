@@ -1,0 +1,156 @@
+package spreadsheet
+
+import (
+	"bufio"
+	"bytes"
+	"errors"
+	"fmt"
+	"io"
+	"strings"
+)
+
+// maxLineBytes bounds one line, and one quoted cell that spans lines.
+const maxLineBytes = 4 << 20
+
+// delimitedReader reads RFC 4180 records, and treats a quote that does not enclose a whole cell as text.
+//
+// encoding/csv has no such mode. It refuses a typed `Программа "Кардиология"`, and with
+// LazyQuotes the cell `"Кардиология" цикл` silently absorbs the rows after it.
+type delimitedReader struct {
+	lines        *bufio.Scanner
+	separator    string
+	encodingName string
+	rowNumber    int
+}
+
+func newDelimitedReader(text io.Reader, separator, encodingName string) *delimitedReader {
+	lines := bufio.NewScanner(text)
+	lines.Buffer(nil, maxLineBytes)
+	lines.Split(splitLines)
+
+	return &delimitedReader{lines: lines, separator: separator, encodingName: encodingName}
+}
+
+func (r *delimitedReader) readRecord() ([]string, error) {
+	r.rowNumber++
+
+	rest, err := r.readLine()
+	if err != nil {
+		return nil, err
+	}
+
+	var record []string
+
+	for hasMore := true; hasMore; {
+		var cell string
+
+		cell, rest, err = r.cutCell(rest)
+		if err != nil {
+			return nil, err
+		}
+
+		record = append(record, cell)
+		rest, hasMore = strings.CutPrefix(rest, r.separator)
+	}
+
+	return record, nil
+}
+
+// cutCell returns the first cell of line and the text after it, which is empty or starts with the separator.
+func (r *delimitedReader) cutCell(line string) (cell, rest string, err error) {
+	body, isQuoted := strings.CutPrefix(strings.TrimLeft(line, " "), `"`)
+	if !isQuoted {
+		cell, _, _ = strings.Cut(line, r.separator)
+
+		return cell, line[len(cell):], nil
+	}
+
+	var earlierLines strings.Builder
+
+	quoteIndex := findClosingQuote(body)
+	for quoteIndex < 0 {
+		earlierLines.WriteString(body + "\n")
+
+		body, err = r.readLine()
+		if errors.Is(err, io.EOF) || earlierLines.Len() > maxLineBytes {
+			return "", "", r.newUnclosedQuoteError()
+		}
+
+		if err != nil {
+			return "", "", err
+		}
+
+		quoteIndex = findClosingQuote(body)
+	}
+
+	suffix, _, _ := strings.Cut(body[quoteIndex+1:], r.separator)
+	rest = body[quoteIndex+1+len(suffix):]
+
+	switch {
+	case strings.TrimSpace(suffix) == "":
+		return strings.ReplaceAll(earlierLines.String()+body[:quoteIndex], `""`, `"`), rest, nil
+	case earlierLines.Len() == 0:
+		// The quotes were typed around the first words of the cell.
+		return strings.TrimSuffix(line, rest), rest, nil
+	default:
+		// The quote that was found opens a cell of a later row.
+		return "", "", r.newUnclosedQuoteError()
+	}
+}
+
+func (r *delimitedReader) readLine() (string, error) {
+	if !r.lines.Scan() {
+		if errors.Is(r.lines.Err(), bufio.ErrTooLong) {
+			return "", newUnreadableError(fmt.Errorf("row %d is longer than %d MB", r.rowNumber, maxLineBytes>>20))
+		}
+
+		if err := r.lines.Err(); err != nil {
+			return "", fmt.Errorf("read row %d: %w", r.rowNumber, err)
+		}
+
+		return "", io.EOF
+	}
+
+	line := r.lines.Text()
+
+	// A decoder replaces invalid bytes with U+FFFD and reports no error.
+	if strings.Contains(line, "\uFFFD") {
+		return "", &Error{
+			Code:    CodeWrongEncoding,
+			Value:   r.encodingName,
+			Message: fmt.Sprintf("file is not valid %s text at row %d", r.encodingName, r.rowNumber),
+		}
+	}
+
+	return line, nil
+}
+
+func (r *delimitedReader) newUnclosedQuoteError() *Error {
+	return &Error{Code: CodeUnclosedQuote, Row: r.rowNumber, Message: "a cell opens a quote that never closes"}
+}
+
+// findClosingQuote returns the index of the first quote in text that is not doubled, or -1.
+func findClosingQuote(text string) int {
+	for offset := 0; ; offset += len(`""`) {
+		index := strings.IndexByte(text[offset:], '"')
+		if index < 0 {
+			return -1
+		}
+
+		offset += index
+		if !strings.HasPrefix(text[offset:], `""`) {
+			return offset
+		}
+	}
+}
+
+// splitLines is bufio.ScanLines that also ends a line at a lone CR, as "CSV (Macintosh)" does.
+func splitLines(data []byte, atEOF bool) (advance int, line []byte, err error) {
+	firstLine, _, _ := bytes.Cut(data, []byte("\n"))
+
+	if index := bytes.IndexByte(firstLine, '\r'); index >= 0 && index < len(firstLine)-1 {
+		return index + 1, data[:index], nil
+	}
+
+	return bufio.ScanLines(data, atEOF)
+}
