@@ -15,7 +15,9 @@ export function buildCollection<Item extends RecordIdentity>(
   const records = applyWrites(name, cachedRecords, sendableWrites);
 
   // A record stays listed when its deletion Failed, so that it can show the failure.
-  const listedWrites = writes.filter((write) => !write.failure || write.operation.type !== 'delete');
+  const listedWrites = writes.filter(
+    (write) => !write.failure || write.operation.type !== 'delete',
+  );
   const listedRecords =
     sendableWrites.length === writes.length
       ? records
@@ -91,7 +93,10 @@ function putItems<Item extends RecordIdentity>(
   for (const item of items) {
     const existing = recordsById.get(item.id);
 
-    recordsById.set(item.id, existing && updateMask ? copyFields(existing, item, updateMask) : item);
+    recordsById.set(
+      item.id,
+      existing && updateMask ? copyFields(existing, item, updateMask) : item,
+    );
   }
 }
 

@@ -11,7 +11,12 @@ import { logError } from '@/lib/logError';
 import type { Services } from '@/platform/services';
 
 import { clearDeviceData } from './clearDeviceData';
-import { type Credentials, readCredentials, removeCredentials, saveCredentials } from './credentials';
+import {
+  type Credentials,
+  readCredentials,
+  removeCredentials,
+  saveCredentials,
+} from './credentials';
 
 export type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted';
 

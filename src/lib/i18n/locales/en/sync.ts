@@ -1,1 +1,56 @@
-export const sync = {} as const;
+export const sync = {
+  title: 'Sync',
+  pending: 'Pending',
+  failed: 'Failed',
+  syncNow: 'Sync now',
+  lastSync: 'Last synced {{time}}',
+  firstSyncFailed: "Couldn't load your account",
+  signOut: 'Sign out',
+  unsentChanges_one: '{{count}} unsent change',
+  unsentChanges_other: '{{count}} unsent changes',
+  waitsForFailed: 'Waits for a failed change above',
+  empty: {
+    title: 'Everything is saved',
+    message: 'The server has all of your changes.',
+  },
+  banner: {
+    offline: "You're offline",
+    unreachable: "Can't reach server",
+    serverError: 'Server problem',
+    syncsLater: 'Changes will sync later',
+    failed_one: "{{count}} change wasn't accepted",
+    failed_other: "{{count}} changes weren't accepted",
+    review: 'Review',
+  },
+  discard: {
+    title: 'Discard this change?',
+    message: "It never reached the server and can't be restored.",
+    messageWithBlocked_one:
+      "{{count}} later change depends on it and goes too. They can't be restored.",
+    messageWithBlocked_other:
+      "{{count}} later changes depend on it and go too. They can't be restored.",
+  },
+  invalidFields: {
+    completedOn: "The date is in the future. Check this phone's clock.",
+    issuedOn: "The date is in the future. Check this phone's clock.",
+    courseId: "The course isn't in the catalog",
+    specialtyId: "The specialty isn't in the current list",
+  },
+  operations: { create: 'Added', edit: 'Edited', delete: 'Deleted', send: 'Message' },
+  subjects: {
+    people: 'Profile',
+    credits: 'Credit entry',
+    plan: 'Plan item',
+    reminders: 'Reminder',
+    education: 'Education record',
+    articles: 'Article',
+    role: 'Account type',
+  },
+  andMore: '{{title}} and {{moreCount}} more',
+  personSwitcher: {
+    label: 'Switch person: {{name}}',
+    title: 'Choose a person',
+    search: 'Name, specialty or department',
+    allStaff: 'Staff overview',
+  },
+} as const;

@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useNeedsOnboarding } from './useNeedsOnboarding';
+
+export function AccountStack(): ReactElement {
+  const needsOnboarding = useNeedsOnboarding();
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="index" options={{ animation: 'none' }} />
+      <Stack.Protected guard={needsOnboarding}>
+        <Stack.Screen name="onboarding" options={{ animation: 'fade' }} />
+      </Stack.Protected>
+      <Stack.Protected guard={!needsOnboarding}>
+        <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+      </Stack.Protected>
+    </Stack>
+  );
+}
