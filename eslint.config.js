@@ -17,6 +17,8 @@ const ALLOWED_IMPORTS = {
   lib: ['lib'],
 };
 
+const LAYER_BY_RELATIVE_PATH = `^(\\.\\./)+(${Object.keys(ALLOWED_IMPORTS).join('|')}|dev|test)/`;
+
 function buildImportRules([directory, allowedDirectories]) {
   const patterns = [
     {
@@ -25,10 +27,11 @@ function buildImportRules([directory, allowedDirectories]) {
     },
     { regex: '^@test/', message: 'Shipped code cannot import test code.' },
     { regex: '^(lucide-react-native|date-fns)$', message: 'Import one module of this package.' },
+    {
+      regex: directory === 'lib' ? LAYER_BY_RELATIVE_PATH : '^\\.\\./',
+      message: 'Use @/ to leave a directory.',
+    },
   ];
-
-  // The Russian translations take their types from ../en.
-  patterns.push({ regex: '^\\.\\./(?!en(/|$))', message: 'Use @/ to leave a directory.' });
 
   return {
     files: [`src/${directory}/**`],
@@ -38,7 +41,7 @@ function buildImportRules([directory, allowedDirectories]) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['build', 'android', 'ios', '**/.expo', 'src/generated']),
+  globalIgnores(['build', 'dev/preview/dist', 'android', 'ios', '**/.expo', 'src/generated']),
   expoConfig,
   { rules: { curly: 'error', eqeqeq: 'error' } },
   {
@@ -87,6 +90,10 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   Object.entries(ALLOWED_IMPORTS).map(buildImportRules),
 ]);
