@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+
+import { createStore } from 'zustand/vanilla';
+
+import type { Services } from '@/platform/services';
+
+import { createFakeSecureStorage, FakeStorage } from './storage';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** The result keeps each fake's own type, so tests can inspect and control it. */
+export function createFakeServices(apiUrl: string) {
+  const connectivity = createStore(() => ({ isOnline: true }));
+
+  const services = {
+    apiUrl,
+    storage: new FakeStorage(),
+    secureStorage: createFakeSecureStorage(),
+    createId: (): string => randomUUID(),
+    watchConnectivity: (listener) => {
+      listener(connectivity.getState().isOnline);
+
+      return connectivity.subscribe(({ isOnline }) => listener(isOnline));
+    },
+    setNativeColorScheme: () => undefined,
+  } satisfies Services;
+
+  return { ...services, connectivity };
+}
