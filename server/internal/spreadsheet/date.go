@@ -16,8 +16,8 @@ const (
 
 // The bounds of Date in openapi.yaml.
 const (
-	minYear = 1900
-	maxYear = 2099
+	MinYear = 1900
+	MaxYear = 2099
 )
 
 const monthsPerYear = 12
@@ -60,7 +60,7 @@ func (r *Row) ReadPeriod(fieldName string) (period Period, ok bool) {
 
 	period = Period{Start: start.resolveDate(order), End: end.resolveDate(order)}
 	if period.Start.IsZero() || period.End.Before(period.Start) {
-		message := fmt.Sprintf("%s must be a date from %d to %d, as YYYY-MM-DD or DD.MM.YYYY", fieldName, minYear, maxYear)
+		message := fmt.Sprintf("%s must be a date from %d to %d, as YYYY-MM-DD or DD.MM.YYYY", fieldName, MinYear, MaxYear)
 		r.AddError(fieldName, CodeInvalidDate, message)
 
 		return Period{}, false
@@ -135,7 +135,7 @@ func (p dateParts) resolveDate(columnOrder DateOrder) time.Time {
 	}
 
 	date := time.Date(p.year, month, day, 0, 0, 0, 0, time.UTC)
-	if p.year < minYear || p.year > maxYear || date.Month() != month || date.Day() != day {
+	if p.year < MinYear || p.year > MaxYear || date.Month() != month || date.Day() != day {
 		return time.Time{}
 	}
 

@@ -23,6 +23,17 @@ func (h header) isBetterThan(other header) bool {
 	return h.fieldCount > other.fieldCount
 }
 
+// isSupersetOf reports whether h matches every field that other does, and more.
+func (h header) isSupersetOf(other header) bool {
+	for fieldIndex, columns := range other.columnsByField {
+		if len(columns) > 0 && len(h.columnsByField[fieldIndex]) == 0 {
+			return false
+		}
+	}
+
+	return h.fieldCount > other.fieldCount
+}
+
 func (h header) hasField(fieldName string, schema Schema, options Options) bool {
 	return len(h.columnsByField[schema.findField(fieldName)]) > 0 || options.Defaults[fieldName] != ""
 }

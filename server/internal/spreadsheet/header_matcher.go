@@ -7,7 +7,9 @@ type matchRank int
 
 const (
 	rankNone matchRank = iota
+	rankQualifiedFallback
 	rankFallback
+	rankQualifiedSynonym
 	rankSynonym
 	rankMapped
 )
@@ -62,7 +64,7 @@ func (m *headerMatcher) findHeader(records [][]string) (best header, dataIndex i
 
 	for index := max(dataIndex-1, 1); index <= dataIndex && index < len(records); index++ {
 		candidate := m.matchHeader(m.mergeHeaderRows(records[index-1], records[index]))
-		if candidate.fieldCount > best.fieldCount {
+		if candidate.isSupersetOf(best) {
 			return candidate, index + 1
 		}
 	}
@@ -132,7 +134,14 @@ func (m *headerMatcher) matchLabel(label string) headerMatch {
 		label = label[:index]
 	}
 
-	return m.matchesByKey[strings.TrimRight(buildHeaderKey(label), digits)]
+	match := m.matchesByKey[strings.TrimRight(buildHeaderKey(label), digits)]
+
+	// "Title" outranks "Title (short)", but "Specialty" and "Specialty 2" are read together.
+	if match.rank != rankNone && !m.schema.Fields[match.fieldIndex].Repeatable {
+		match.rank--
+	}
+
+	return match
 }
 
 // buildHeaderKey makes "Start date", "start_date" and "startDate" equal.

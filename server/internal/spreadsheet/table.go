@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"slices"
 )
 
 // headerSearchRows is how far down a sheet the header may be.
@@ -126,12 +127,24 @@ func (t *Table) addRow(rowNumber int, record []string, finishRow rowHook) error 
 
 	row := &Row{Number: rowNumber, table: t, cells: cells}
 	for _, fieldName := range t.schema.listMissingFields(row.HasValue) {
-		row.AddError(fieldName, CodeRequired, fieldName+" is required")
+		presentName := t.findPresentField(fieldName)
+		row.AddError(presentName, CodeRequired, presentName+" is required")
 	}
 
 	t.Rows = append(t.Rows, row)
 
 	return finishRow(row, record)
+}
+
+// findPresentField returns fieldName, or the alternative that the file has instead of it.
+func (t *Table) findPresentField(fieldName string) string {
+	alternatives := t.schema.Fields[t.schema.findField(fieldName)].Alternatives
+
+	if index := slices.IndexFunc(alternatives, t.HasField); index >= 0 && !t.HasField(fieldName) {
+		return alternatives[index]
+	}
+
+	return fieldName
 }
 
 // HasField reports whether a column or a default supplies the field.

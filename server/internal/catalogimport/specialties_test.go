@@ -1,0 +1,92 @@
+package catalogimport_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
+
+	"pentad/server/internal/catalogimport"
+	"pentad/server/internal/model"
+	"pentad/server/internal/spreadsheet/spreadsheettest"
+	"pentad/server/internal/testdb"
+)
+
+const somnologyFile = "id,education_level,name,name_ru,yearly_target\nsomnology,higher,Somnology,Сомнология,36\n"
+
+func importSpecialties(t *testing.T, db *gorm.DB, content string) catalogimport.Summary {
+	t.Helper()
+
+	summary, err := catalogimport.ImportSpecialties(t.Context(), db, spreadsheettest.NewFile(content), catalogimport.SpecialtyOptions{})
+	require.NoError(t, err)
+
+	return summary
+}
+
+func findSpecialties(t *testing.T, db *gorm.DB, id string) []model.Specialty {
+	t.Helper()
+
+	var specialties []model.Specialty
+	require.NoError(t, db.Where("id = ?", id).Find(&specialties).Error)
+
+	return specialties
+}
+
+func TestImportSpecialtiesAddsWithoutRemovingOthers(t *testing.T) {
+	t.Parallel()
+
+	db := testdb.Open(t)
+
+	importSpecialties(t, db, somnologyFile)
+
+	expected := model.Specialty{ID: "somnology", EducationLevel: "higher", Name: "Somnology", NameRu: "Сомнология", YearlyTarget: new(36)}
+	assert.Equal(t, []model.Specialty{expected}, findSpecialties(t, db, "somnology"))
+	assert.Len(t, findSpecialties(t, db, "cardiology"), 1)
+}
+
+func TestImportSpecialtiesAgainChangesNothing(t *testing.T) {
+	t.Parallel()
+
+	db := testdb.Open(t)
+	importSpecialties(t, db, somnologyFile)
+
+	assert.Equal(t, 1, importSpecialties(t, db, somnologyFile).UnchangedCount)
+}
+
+func TestImportSpecialtiesRenamesAndKeepsTargetOfAbsentColumn(t *testing.T) {
+	t.Parallel()
+
+	db := testdb.Open(t)
+	importSpecialties(t, db, somnologyFile)
+
+	importSpecialties(t, db, "id;Уровень;Name;Название\nsomnology;Высшее;Sleep Medicine;Сомнология\n")
+
+	actual := findSpecialties(t, db, "somnology")[0]
+	assert.Equal(t, "Sleep Medicine", actual.Name)
+	assert.Equal(t, new(36), actual.YearlyTarget)
+}
+
+func TestImportSpecialtiesReportsInvalidRowsAndWritesNothing(t *testing.T) {
+	t.Parallel()
+
+	db := testdb.Open(t)
+	file := spreadsheettest.NewFile(somnologyFile +
+		"somnology,higher,Sleep,Сон,\n" +
+		"Sleep Medicine,higher,Sleep,Сон,\n" +
+		"cardiology,secondary,Cardiology,Кардиология,\n" +
+		"podiatry,both,Podiatry,Подиатрия,\n" +
+		"trichology,higher,Trichology,Трихология,0\n")
+
+	summary, err := catalogimport.ImportSpecialties(t.Context(), db, file, catalogimport.SpecialtyOptions{})
+
+	require.ErrorIs(t, err, catalogimport.ErrInvalidRows)
+	assert.Equal(t, []string{
+		"3 id conflicting_values",
+		"4 id unknown_value",
+		"5 education_level conflicting_values",
+		"6 education_level unknown_value",
+		"7 yearly_target out_of_range",
+	}, spreadsheettest.FormatErrors(summary.RowErrors))
+	assert.Empty(t, findSpecialties(t, db, "somnology"))
+}

@@ -1,0 +1,95 @@
+package staffimport
+
+import (
+	"pentad/server/internal/importfield"
+	"pentad/server/internal/model"
+	"pentad/server/internal/spreadsheet"
+)
+
+const (
+	fieldCompletedOn    = "completed_on"
+	fieldDocumentNumber = "document_number"
+
+	maxDocumentNumberLength = 100
+)
+
+var creditSchema = spreadsheet.Schema{
+	MaxRows:          20_000,
+	MaxBytes:         maxFileBytes,
+	MaxUnzippedBytes: maxUnzippedBytes,
+	Fields: append(listIdentityFields(fieldEmployeeNumber),
+		importfield.Title,
+		importfield.Kind,
+		importfield.Points,
+		spreadsheet.Field{
+			Name: fieldCompletedOn,
+			Headers: []string{
+				"completion date", "date completed", "end date", "дата завершения", "дата окончания", "дата прохождения",
+				"дата окончания обучения",
+			},
+			FallbackHeaders: []string{"date", "dates", "дата", "дата проведения", "дата обучения", "сроки обучения", "период обучения"},
+			Required:        true,
+		},
+		importfield.Provider,
+		spreadsheet.Field{
+			Name: fieldDocumentNumber,
+			Headers: []string{
+				"document no.", "certificate number", "certificate no.", "номер документа", "№ документа", "номер удостоверения",
+				"№ удостоверения", "номер свидетельства", "№ свидетельства", "номер сертификата", "№ сертификата",
+			},
+			FallbackHeaders: []string{"document", "документ", "код подтверждения"},
+			Identifier:      true,
+		},
+	),
+}
+
+// Credit is a valid row of a credit file. It has a DisplayLabel, an EmployeeNumber or both.
+type Credit struct {
+	RowNumber      int
+	DisplayLabel   string
+	EmployeeNumber string
+	Title          string
+	Kind           model.CourseKind
+	// Points may exceed what one entry holds; the app splits them.
+	Points         int
+	CompletedOn    model.Date
+	Provider       string
+	DocumentNumber string
+}
+
+// ParseCredits reads a file of credits completed by latestDate. Its error is that of spreadsheet.Read.
+func ParseCredits(file spreadsheet.File, options spreadsheet.Options, latestDate model.Date) (Result[Credit], error) {
+	table, err := spreadsheet.Read(file, creditSchema, options)
+	if err != nil {
+		return Result[Credit]{}, err
+	}
+
+	return parseRows(table, func(row *spreadsheet.Row) Credit {
+		credit := Credit{
+			RowNumber:      row.Number,
+			DisplayLabel:   readName(row),
+			EmployeeNumber: row.ReadText(fieldEmployeeNumber, maxEmployeeNumberLength),
+			Title:          row.ReadText(importfield.Title.Name, importfield.MaxTitleLength),
+			Kind:           importfield.ReadKind(row),
+		}
+
+		credit.Points, _ = row.ReadInteger(importfield.Points.Name, importfield.PointsBounds)
+		credit.CompletedOn = readCompletionDate(row, latestDate)
+		credit.Provider = row.ReadText(importfield.Provider.Name, importfield.MaxProviderLength)
+		credit.DocumentNumber = row.ReadText(fieldDocumentNumber, maxDocumentNumberLength)
+
+		return credit
+	}), nil
+}
+
+// readCompletionDate returns the cell's date, or the last day of its range.
+func readCompletionDate(row *spreadsheet.Row, latestDate model.Date) model.Date {
+	period, _ := row.ReadPeriod(fieldCompletedOn)
+
+	completedOn := model.NewDate(period.End)
+	if completedOn > latestDate {
+		row.AddError(fieldCompletedOn, spreadsheet.CodeFutureDate, "completed_on must not be in the future")
+	}
+
+	return completedOn
+}

@@ -1,0 +1,80 @@
+package staffimport_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"pentad/server/internal/model"
+	"pentad/server/internal/spreadsheet"
+	"pentad/server/internal/spreadsheet/spreadsheettest"
+	"pentad/server/internal/staffimport"
+)
+
+const latestDate model.Date = "2027-01-09"
+
+func parseCredits(t *testing.T, content string) staffimport.Result[staffimport.Credit] {
+	t.Helper()
+
+	result, err := staffimport.ParseCredits(spreadsheettest.NewFile(content), spreadsheet.Options{}, latestDate)
+	require.NoError(t, err)
+
+	return result
+}
+
+func TestParseCreditsReadsRussianHeaders(t *testing.T) {
+	t.Parallel()
+
+	result := parseCredits(t, "ФИО;Табельный номер;Наименование;Вид;Часы;ЗЕТ;Сроки обучения;Организация;№ документа\n"+
+		"Лебедева Ольга;0042;Программа \"ЭКГ\";Курс;150;144 ЗЕТ;01.09.2026 – 28.09.2026;Северный институт;007\n")
+
+	assert.Equal(t, []staffimport.Credit{{
+		RowNumber: 2, DisplayLabel: "Лебедева Ольга", EmployeeNumber: "0042", Title: `Программа "ЭКГ"`, Kind: model.CourseKindProgram,
+		Points: 144, CompletedOn: "2026-09-28", Provider: "Северный институт", DocumentNumber: "007",
+	}}, result.Rows)
+}
+
+func TestParseCreditsReadsNameAsPersonNotTitle(t *testing.T) {
+	t.Parallel()
+
+	credit := parseCredits(t, "Name,Course,Type,Points,Date\nOlga,ECG,Event,6,2026-09-28\n").Rows[0]
+
+	assert.Equal(t, []string{"Olga", "ECG"}, []string{credit.DisplayLabel, credit.Title})
+}
+
+func TestParseCreditsRequiresNameOrEmployeeNumber(t *testing.T) {
+	t.Parallel()
+
+	result := parseCredits(t, "Name,Employee ID,Title,Kind,Points,Date\n,42,ECG,event,6,2026-09-28\n,,ECG,event,6,2026-09-28\n")
+
+	assert.Len(t, result.Rows, 1)
+	assert.Equal(t, []string{"3 Name required"}, spreadsheettest.FormatErrors(result.Errors))
+}
+
+func TestParseCreditsRejectsFutureDate(t *testing.T) {
+	t.Parallel()
+
+	result := parseCredits(t, "Name,Title,Kind,Points,Date\nOlga,ECG,event,6,2027-01-09\nOlga,EEG,event,6,2027-01-10\n")
+
+	assert.Equal(t, []string{"3 Date future_date"}, spreadsheettest.FormatErrors(result.Errors))
+}
+
+func FuzzParseCreditsGivesOnlyValidRows(f *testing.F) {
+	f.Add("Ольга;0042;ЭКГ;вебинар;2 балла;3 апреля 2026 г.\n")
+
+	f.Fuzz(func(t *testing.T, rows string) {
+		file := spreadsheettest.NewFile("name;employee_number;title;kind;points;date\n" + rows)
+
+		result, err := staffimport.ParseCredits(file, spreadsheet.Options{}, latestDate)
+		if err != nil {
+			require.ErrorAs(t, err, new(*spreadsheet.Error))
+		}
+
+		for _, credit := range result.Rows {
+			require.NotContains(t, []string{credit.DisplayLabel + credit.EmployeeNumber, credit.Title, string(credit.Kind)}, "")
+			require.Positive(t, credit.Points)
+			require.True(t, credit.CompletedOn >= "1900-01-01" && credit.CompletedOn <= latestDate)
+		}
+	})
+}
