@@ -15,7 +15,8 @@ export default async function setUpSuite(): Promise<(() => void) | undefined> {
     return undefined;
   }
 
-  execSync('npx expo export --platform web --no-minify dev/preview', {
+  execSync('npx expo export --platform web --no-minify', {
+    cwd: 'dev/preview',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
