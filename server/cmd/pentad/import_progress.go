@@ -53,6 +53,7 @@ func (p *importProgress) startBar(description string, total int64) {
 		progressbar.OptionSetDescription(description),
 		progressbar.OptionSetWriter(p.output),
 		progressbar.OptionThrottle(progressRedrawInterval),
+		progressbar.OptionSetRenderBlankState(true),
 		progressbar.OptionClearOnFinish(),
 	)
 }

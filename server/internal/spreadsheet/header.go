@@ -12,15 +12,20 @@ type header struct {
 	// columnsByField holds the column indexes of each field, in the schema's order.
 	columnsByField [][]int
 	fieldCount     int
+	// missingFields are the required fields that have neither a column nor a default.
+	missingFields []string
 }
 
-// isBetterThan prefers more matched fields. With none matched it prefers the fuller row, which an error then quotes.
 func (h header) isBetterThan(other header) bool {
-	if h.fieldCount == 0 && other.fieldCount == 0 {
+	switch {
+	case len(h.missingFields) != len(other.missingFields):
+		return len(h.missingFields) < len(other.missingFields)
+	case h.fieldCount > 0 || other.fieldCount > 0:
+		return h.fieldCount > other.fieldCount
+	default:
+		// With no match, the fullest row is the one for the error to quote.
 		return countFilledCells(h.labels) > countFilledCells(other.labels)
 	}
-
-	return h.fieldCount > other.fieldCount
 }
 
 // isSupersetOf reports whether h matches every field that other does, and more.
@@ -66,9 +71,8 @@ func (h header) checkMissingColumns(schema Schema, options Options) error {
 		}
 	}
 
-	missingFields := schema.listMissingFields(func(fieldName string) bool { return h.hasField(fieldName, schema, options) })
-	if len(missingFields) > 0 {
-		return h.newMissingColumnError(missingFields[0], "file has no column for "+strings.Join(missingFields, ", "))
+	if len(h.missingFields) > 0 {
+		return h.newMissingColumnError(h.missingFields[0], "file has no column for "+strings.Join(h.missingFields, ", "))
 	}
 
 	return nil

@@ -52,7 +52,7 @@ func (m *headerMatcher) addLabels(match headerMatch, labels ...string) {
 	}
 }
 
-// findHeader returns the record that matches the most fields, and the index of the record after it.
+// findHeader returns the record that matches the schema best, and the index of the record after it.
 func (m *headerMatcher) findHeader(records [][]string) (best header, dataIndex int) {
 	best = m.matchHeader(nil)
 
@@ -120,6 +120,10 @@ func (m *headerMatcher) matchHeader(labels []string) header {
 
 		result.columnsByField[match.fieldIndex] = append(result.columnsByField[match.fieldIndex], columnIndex)
 	}
+
+	result.missingFields = m.schema.listMissingFields(func(fieldName string) bool {
+		return result.hasField(fieldName, m.schema, m.options)
+	})
 
 	return result
 }
