@@ -1,1 +1,28 @@
-export const points = {} as const;
+export const points = {
+  earnedInCycle: '{{name}} · {{points}} earned this cycle',
+  earnedInPreviousCycle: '{{name}} · {{points}} earned that cycle',
+  addEntry: 'Add credit',
+  certificate: 'Certificate',
+  kinds: { program: 'Courses', event: 'Events' },
+  chart: {
+    title: 'By cycle year',
+    target: 'Target {{target}}',
+    yearDescription:
+      'Year {{yearNumber}}, {{dates}}: {{earnedPoints}} of {{target}} points, {{programPoints}} from courses and {{eventPoints}} from events',
+  },
+  uncounted: {
+    title: 'Not counted',
+    message: 'These dates are outside every cycle. Check the entry or the cycle start.',
+  },
+  emptyYear: 'Nothing recorded for this year',
+  emptyCycle: {
+    title: 'No points in this cycle',
+    message: 'Record a completed course or event, and it counts toward its year.',
+    action: 'Record training',
+  },
+  noPerson: {
+    title: 'No profile yet',
+    message: 'Points are counted for a person. Add one to begin.',
+    action: 'Add a profile',
+  },
+} as const;

@@ -1,0 +1,45 @@
+import { listCycles } from './cycle';
+import { type DateRange, isDateInRange } from './dates';
+import type { CreditEntry, Person } from './models';
+
+export function listEntriesInRange(
+  entries: readonly CreditEntry[],
+  range: DateRange,
+): CreditEntry[] {
+  return entries.filter((entry) => isDateInRange(entry.completedOn, range));
+}
+
+/** Lists the entries dated outside every cycle of `person`. They count toward no total. */
+export function listUncountedEntries(
+  entries: readonly CreditEntry[],
+  person: Person,
+): CreditEntry[] {
+  const cycles = listCycles(person);
+
+  return entries.filter(
+    (entry) => !cycles.some((cycle) => isDateInRange(entry.completedOn, cycle)),
+  );
+}
+
+/** Entries of one date are ordered by title, which keeps the parts of a split program in order. */
+export function sortEntriesByDate(
+  entries: readonly CreditEntry[],
+  order: 'ascending' | 'descending',
+): CreditEntry[] {
+  const sign = order === 'ascending' ? 1 : -1;
+
+  return [...entries].sort(
+    (first, second) =>
+      sign * compareCodeUnits(first.completedOn, second.completedOn) ||
+      compareCodeUnits(first.title, second.title) ||
+      compareCodeUnits(first.id, second.id),
+  );
+}
+
+export function compareCodeUnits(first: string, second: string): number {
+  if (first === second) {
+    return 0;
+  }
+
+  return first < second ? -1 : 1;
+}
