@@ -1,1 +1,40 @@
-export const auth = {} as const;
+export const auth = {
+  tagline: 'Five years of credits, under control',
+  benefits: {
+    shortfall: 'See what you still need to earn',
+    catalog: 'Find courses for your specialty',
+    support: 'Ask a consultant for free',
+  },
+  email: {
+    label: 'Email',
+    placeholder: 'name@example.com',
+    required: 'Enter your email',
+    invalid: 'Enter an email like name@example.com',
+    submit: 'Send code',
+    hint: "We'll email you a six-digit code.",
+  },
+  code: {
+    title: 'Check your email',
+    sentTo: 'Enter the six-digit code we sent to',
+    label: 'Six-digit code',
+    incomplete: 'Enter all six digits',
+    invalid: 'That code is wrong or has expired',
+    submit: 'Sign in',
+    hint: "The code works for 10 minutes. Can't find it? Check your spam folder.",
+    resend: 'Send a new code',
+    resendTimer: 'You can ask for a new code in {{time}}',
+    resent: 'We sent a new code',
+    changeEmail: 'Use another email',
+  },
+  locked_one: 'Too many wrong codes. Try again in {{count}} minute.',
+  locked_other: 'Too many wrong codes. Try again in {{count}} minutes.',
+  sessionExpired: {
+    title: 'Please sign in again',
+    message: 'Your session has ended. Use the same email, and any unsent changes will be sent.',
+  },
+  accountDeleted: {
+    title: 'Account deleted',
+    message: 'Its data has been removed from this phone.',
+  },
+  changeLanguage: 'Language: {{language}}',
+} as const;

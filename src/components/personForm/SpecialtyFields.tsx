@@ -1,0 +1,90 @@
+import { type ReactElement, useMemo } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Field } from '@/components/ui/Field';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SelectField } from '@/components/ui/SelectField';
+import { useSpecialties, useSpecialtyName } from '@/data/specialties/useSpecialties';
+import type { EducationLevel } from '@/domain/models';
+import { getDefaultTargets } from '@/domain/people';
+import { filterByText } from '@/domain/textSearch';
+import { compareText } from '@/lib/compareText';
+
+import type { PersonForm } from './usePersonForm';
+
+const EDUCATION_LEVELS = ['higher', 'secondary'] as const;
+const SPECIALTY_TARGET_FIELDS = ['yearlyTarget', 'cycleTarget'] as const;
+
+/** The education level, and a specialty of that level. */
+export function SpecialtyFields({ form }: { form: PersonForm }): ReactElement {
+  const { t } = useTranslation(['person', 'common']);
+  const specialties = useSpecialties();
+  const getSpecialtyName = useSpecialtyName();
+  const { field: levelField } = useController({ control: form.control, name: 'educationLevel' });
+  const { field: specialtyField, fieldState } = useController({
+    control: form.control,
+    name: 'specialtyId',
+  });
+
+  const specialtyOptions = useMemo(
+    () =>
+      specialties
+        .filter(({ educationLevel }) => educationLevel === levelField.value)
+        .map(({ id, name, nameRu }) => ({
+          value: id,
+          label: getSpecialtyName(id),
+          keywords: `${name} ${nameRu}`,
+        }))
+        .sort((first, second) => compareText(first.label, second.label)),
+    [specialties, levelField.value, getSpecialtyName],
+  );
+
+  // A target follows the specialty's default unless the user has changed it.
+  function selectSpecialty(specialtyId: string): void {
+    const previousDefaults = getDefaultTargets(
+      specialties.find(({ id }) => id === specialtyField.value),
+    );
+    const nextDefaults = getDefaultTargets(specialties.find(({ id }) => id === specialtyId));
+
+    for (const name of SPECIALTY_TARGET_FIELDS) {
+      if (form.getValues(name) === String(previousDefaults[name])) {
+        form.setValue(name, String(nextDefaults[name]));
+      }
+    }
+
+    specialtyField.onChange(specialtyId);
+  }
+
+  function selectLevel(level: EducationLevel): void {
+    if (level !== levelField.value) {
+      levelField.onChange(level);
+      selectSpecialty('');
+    }
+  }
+
+  return (
+    <>
+      <Field label={t('educationLevel')}>
+        <SegmentedControl
+          label={t('educationLevel')}
+          options={EDUCATION_LEVELS.map((value) => ({
+            value,
+            label: t(`common:educationLevel.${value}`),
+          }))}
+          value={levelField.value}
+          onChange={selectLevel}
+        />
+      </Field>
+      <SelectField
+        label={t('specialty.label')}
+        placeholder={t('specialty.placeholder')}
+        options={specialtyOptions}
+        searchFilter={filterByText}
+        value={specialtyField.value}
+        onChange={selectSpecialty}
+        error={fieldState.error?.message}
+      />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PersonFields } from '@/components/personForm/PersonFields';
+import { usePersonForm } from '@/components/personForm/usePersonForm';
+import { usePersonSubmit } from '@/components/personForm/usePersonSubmit';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Column';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { useSignOut } from '@/components/useSignOut';
+import { useAccount } from '@/data/account/useAccount';
+import { useRecordWriter } from '@/data/records/useRecordWriter';
+import type { SelectableRole } from '@/domain/models';
+import { useServices } from '@/platform/ServicesContext';
+
+import { RolePicker } from './RolePicker';
+
+export function OnboardingScreen(): ReactElement {
+  const { t } = useTranslation(['onboarding', 'profile']);
+  const account = useAccount();
+  const services = useServices();
+  const recordWriter = useRecordWriter();
+  const requestSignOut = useSignOut();
+  const form = usePersonForm();
+  const { errors, isSubmitting } = form.formState;
+  const [role, setRole] = useState<SelectableRole>(account.role === 'hr' ? 'hr' : 'specialist');
+
+  // The navigator leaves this screen as soon as the account has a person.
+  const submitForm = usePersonSubmit(form, async (values) => {
+    await recordWriter.setRole(role);
+    await recordWriter.createRecords('people', [
+      { ...values, id: services.createId(), previousCycles: [] },
+    ]);
+  });
+
+  return (
+    <FormScreen
+      title={t('title')}
+      subtitle={account.email}
+      hasBackButton={false}
+      actions={<TextButton label={t('profile:signOut.action')} onPress={requestSignOut} />}
+      error={errors.root?.message}
+      footer={<Button label={t('submit')} isLoading={isSubmitting} onPress={submitForm} />}
+    >
+      <RolePicker value={role} onChange={setRole} />
+      <Column gap="xs">
+        <SectionHeader title={t(`${role}Section`)} />
+        {role === 'hr' && (
+          <Text variant="caption" color="secondary">
+            {t('hrHint')}
+          </Text>
+        )}
+      </Column>
+      <PersonFields form={form} isStaff={role === 'hr'} />
+    </FormScreen>
+  );
+}

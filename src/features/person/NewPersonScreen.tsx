@@ -1,0 +1,74 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PersonFields } from '@/components/personForm/PersonFields';
+import { usePersonForm } from '@/components/personForm/usePersonForm';
+import { usePersonSubmit } from '@/components/personForm/usePersonSubmit';
+import { Button } from '@/components/ui/Button';
+import { useDiscardGuard } from '@/components/ui/form/useDiscardGuard';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useGoBack } from '@/components/ui/useGoBack';
+import { useToast } from '@/components/ui/useToast';
+import { useAccount } from '@/data/account/useAccount';
+import { useCollection } from '@/data/records/useCollection';
+import { useRecordWriter } from '@/data/records/useRecordWriter';
+import { PERSON_LIMITS } from '@/domain/people';
+import { useServices } from '@/platform/ServicesContext';
+
+import { PersonLimitNotice } from './PersonLimitNotice';
+
+export function NewPersonScreen(): ReactElement {
+  const { t } = useTranslation(['person', 'common']);
+  const { role } = useAccount();
+  const services = useServices();
+  const recordWriter = useRecordWriter();
+  const personCount = useCollection('people').records.length;
+  const showToast = useToast();
+  const goBack = useGoBack();
+  const form = usePersonForm();
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const disableGuard = useDiscardGuard(isDirty);
+  const isStaff = role === 'hr';
+  const limit = PERSON_LIMITS[role];
+
+  // Read once: saving the last allowed person must not replace the closing form with the limit notice.
+  const [isLimitReached] = useState(personCount >= limit);
+
+  const submitForm = usePersonSubmit(form, async (values) => {
+    await recordWriter.createRecords('people', [
+      { ...values, id: services.createId(), previousCycles: [] },
+    ]);
+
+    showToast({ message: t('create.added') });
+    disableGuard();
+    goBack();
+  });
+
+  const header = isStaff
+    ? {
+        title: t('create.staffTitle'),
+        subtitle: t('create.profileCount', { used: personCount, limit }),
+      }
+    : { title: t('create.ownTitle') };
+
+  if (isLimitReached) {
+    return (
+      <StackScreen {...header}>
+        <PersonLimitNotice isStaff={isStaff} />
+      </StackScreen>
+    );
+  }
+
+  return (
+    <FormScreen
+      {...header}
+      error={errors.root?.message}
+      footer={
+        <Button label={t('common:actions.save')} isLoading={isSubmitting} onPress={submitForm} />
+      }
+    >
+      <PersonFields form={form} isStaff={isStaff} />
+    </FormScreen>
+  );
+}

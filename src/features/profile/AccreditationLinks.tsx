@@ -1,0 +1,42 @@
+import { useRouter } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import FolderArchive from 'lucide-react-native/icons/folder-archive';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+
+export function AccreditationLinks({ personId }: { personId: string }): ReactElement {
+  const { t } = useTranslation('profile');
+  const router = useRouter();
+
+  const links = [
+    { key: 'readiness', icon: ClipboardCheck, tone: 'success', href: '/readiness' },
+    { key: 'education', icon: GraduationCap, tone: 'primary', href: '/education' },
+    { key: 'portfolio', icon: FolderArchive, tone: 'event', href: '/portfolio' },
+    {
+      key: 'newCycle',
+      icon: CalendarPlus,
+      tone: 'warning',
+      href: `/cycle/new?personId=${personId}`,
+    },
+  ] as const;
+
+  return (
+    <ListGroup title={t('accreditation.title')}>
+      {links.map(({ key, icon, tone, href }) => (
+        <ListRow
+          key={key}
+          icon={icon}
+          tone={tone}
+          title={t(`accreditation.${key}`)}
+          subtitle={t(`accreditation.${key}Description`)}
+          onPress={() => router.push(href)}
+        />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,40 @@
+import { useRouter } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PersonSwitcher } from '@/components/PersonSwitcher';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useActivePerson } from '@/data/account/useActivePerson';
+
+import { AccreditationLinks } from './AccreditationLinks';
+import { PersonCard } from './PersonCard';
+
+export function ActivePersonSection(): ReactElement {
+  const { t } = useTranslation('profile');
+  const router = useRouter();
+  const person = useActivePerson();
+
+  if (!person) {
+    return (
+      <Card variant="summary">
+        <EmptyState
+          isCompact
+          icon={UserPlus}
+          title={t('noPerson.title')}
+          message={t('noPerson.message')}
+          action={{ label: t('noPerson.action'), onPress: () => router.push('/person/new') }}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      <PersonSwitcher />
+      <PersonCard person={person} />
+      <AccreditationLinks personId={person.id} />
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { useRouter } from 'expo-router';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FailedWriteNotice } from '@/components/FailedWriteNotice';
+import { SyncBadge } from '@/components/SyncBadge';
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { Divider } from '@/components/ui/Divider';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { StatisticStrip } from '@/components/ui/StatisticStrip';
+import { Text } from '@/components/ui/Text';
+import { useCycleDescription } from '@/components/useCycleDescription';
+import { useCollection } from '@/data/records/useCollection';
+import { useSpecialtyName } from '@/data/specialties/useSpecialties';
+import type { Person } from '@/domain/models';
+import { useFormatters } from '@/lib/format/useFormatters';
+
+export function PersonCard({ person }: { person: Person }): ReactElement {
+  const { t } = useTranslation(['person', 'profile']);
+  const router = useRouter();
+  const { formatFullDate } = useFormatters();
+  const getSpecialtyName = useSpecialtyName();
+  const cycle = useCycleDescription(person.cycleStart);
+  const syncState = useCollection('people').syncStates.get(person.id);
+  const details = [
+    getSpecialtyName(person.specialtyId),
+    t(`profile:educationLevel.${person.educationLevel}`),
+  ];
+
+  function openForm(): void {
+    router.push(`/person/${person.id}`);
+  }
+
+  return (
+    <Card variant="summary">
+      <Row gap="md">
+        <Avatar name={person.displayLabel} size={56} />
+        <Column flex={1}>
+          <Text variant="section" numberOfLines={3}>
+            {person.displayLabel}
+          </Text>
+          {details.map((detail) => (
+            <Text key={detail} variant="caption" color="secondary">
+              {detail}
+            </Text>
+          ))}
+        </Column>
+        <IconButton variant="tinted" icon={Pencil} label={t('edit.title')} onPress={openForm} />
+      </Row>
+      <Divider />
+      <StatisticStrip
+        items={[
+          { value: person.yearlyTarget, label: t('profile:targets.yearly') },
+          { value: person.cycleTarget, label: t('profile:targets.cycle') },
+          { value: person.programTarget, label: t('targets.program') },
+        ]}
+      />
+      <Divider />
+      <Row gap="md">
+        <Icon icon={CalendarRange} color={cycle.isActive ? 'primary' : 'warning'} />
+        <Column flex={1}>
+          <Text variant="rowTitle">{cycle.text}</Text>
+          <Text variant="caption" color="secondary">
+            {t('profile:cycleStart', { date: formatFullDate(person.cycleStart) })}
+          </Text>
+        </Column>
+        <SyncBadge state={syncState} />
+      </Row>
+      {syncState?.status === 'failed' && (
+        <FailedWriteNotice write={syncState.write} onEdit={openForm} />
+      )}
+    </Card>
+  );
+}
