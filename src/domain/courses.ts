@@ -1,0 +1,19 @@
+import type { DateRange, DateString } from './dates';
+import type { Course, CourseFormat, CourseKind } from './models';
+
+export const COURSE_FORMATS: readonly CourseFormat[] = ['online', 'inPerson', 'mixed'];
+export const COURSE_KINDS: readonly CourseKind[] = ['program', 'event'];
+
+/** The fields of a course that stay in memory. */
+export type CourseSummary = Omit<Course, 'description' | 'updatedAt'>;
+
+export type CoursePhase = 'upcoming' | 'running' | 'ended';
+
+/** A course that starts on `today` is upcoming, because it can still be joined from its start. */
+export function getCoursePhase(course: DateRange, today: DateString): CoursePhase {
+  if (course.startDate >= today) {
+    return 'upcoming';
+  }
+
+  return course.endDate >= today ? 'running' : 'ended';
+}
