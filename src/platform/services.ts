@@ -1,3 +1,4 @@
+import type { ReminderScheduler, Notifier } from './notifications';
 import type { KeyValueStorage, SecureStorage } from './keyValueStorage';
 
 /** Everything that the app needs from the device. An entry point injects one implementation. */
@@ -5,6 +6,8 @@ export interface Services {
   apiUrl: string;
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
+  reminderScheduler: ReminderScheduler;
+  notifier: Notifier;
   /** Returns a random lowercase UUID. */
   createId: () => string;
   /** Reports the current connectivity and every change. Returns the unsubscribe function. */

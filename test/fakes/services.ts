@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '@/platform/services';
 
+import { FakeReminderScheduler, FakeNotifier } from './notifications';
 import { createFakeSecureStorage, FakeStorage } from './storage';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -16,6 +17,8 @@ export function createFakeServices(apiUrl: string) {
     apiUrl,
     storage: new FakeStorage(),
     secureStorage: createFakeSecureStorage(),
+    reminderScheduler: new FakeReminderScheduler(),
+    notifier: new FakeNotifier(),
     createId: (): string => randomUUID(),
     watchConnectivity: (listener) => {
       listener(connectivity.getState().isOnline);

@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { Services } from '@/platform/services';
 
 import { previewSettings } from '../settings';
+import { createPreviewReminderScheduler, previewNotifier } from './notifications';
 import { secureStorage, storage } from './storage';
 
 export function createPreviewServices(): Services {
@@ -10,6 +11,8 @@ export function createPreviewServices(): Services {
     apiUrl: previewSettings.apiUrl,
     storage,
     secureStorage,
+    reminderScheduler: createPreviewReminderScheduler(),
+    notifier: previewNotifier,
     createId: () => createUuid(),
     watchConnectivity,
     setNativeColorScheme: (colorScheme) => {

@@ -4,6 +4,8 @@ import { Appearance } from 'react-native';
 
 import type { Services } from '@/platform/services';
 
+import { createExpoReminderScheduler } from './reminderScheduler';
+import { createExpoNotifier } from './notifier';
 import { secureStorage, storage } from './storage';
 
 export function createExpoServices(apiUrl: string | undefined): Services {
@@ -18,6 +20,8 @@ export function createExpoServices(apiUrl: string | undefined): Services {
     apiUrl,
     storage,
     secureStorage,
+    reminderScheduler: createExpoReminderScheduler(),
+    notifier: createExpoNotifier(),
     createId: randomUUID,
     watchConnectivity: (listener) =>
       NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
