@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'lucide-react-native',
   'standard-navigation',
+  'uuid',
 ];
 
 const sharedConfig = {

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { ApiError } from '@/api/apiError';
 import { createAuthorizedHttpClient, type HttpClient } from '@/api/httpClient';
+import { type Catalog, createCatalog } from '@/data/catalog/catalog';
 import { listSendableWrites } from '@/data/queue/blockedWrites';
 import { loadWriteQueue, type WriteQueue } from '@/data/queue/writeQueue';
 import { createRecordReader, type RecordReader } from '@/data/records/recordReader';
@@ -28,6 +29,7 @@ export interface AccountScope extends UserStorage {
   recordWriter: RecordWriter;
   syncScheduler: SyncScheduler;
   selectionStore: StoreApi<{ personId?: string }>;
+  catalog: Catalog;
 }
 
 export async function openAccountScope(
@@ -67,6 +69,7 @@ export async function openAccountScope(
     recordWriter: createRecordWriter(writeQueue),
     syncScheduler,
     selectionStore,
+    catalog: createCatalog({ http, cacheStorage, signal }),
   };
 }
 

@@ -53,6 +53,7 @@ export async function loadSession(services: Services): Promise<Session> {
 
     store.setState({ scope, endReason: undefined });
     void scope.syncScheduler.requestSync();
+    void scope.catalog.syncScheduler.requestSync();
   }
 
   // An expired session keeps the queue, which resumes when the same user signs in.
