@@ -8,3 +8,4 @@ compatibility:
   always-prefix-enum-values: true
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
+  additional-initialisms: [IDs]

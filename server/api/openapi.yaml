@@ -9,8 +9,12 @@ info:
     `hasMore` is false. A PUT upserts all of its items or none. An optional field that is absent is the same as its
     empty value.
 
-    Statuses: 401 no valid token, 403 wrong role, 404 unknown or another user's record, 409 broken rule, 410 deleted
-    record, 413 body over its limit, 422 invalid field, 429 rate limit, 503 dependency unavailable.
+    Statuses: 400 malformed request, 401 no valid token, 403 wrong role, 404 unknown or another user's record,
+    409 broken rule, 410 deleted record, 413 body over its limit, 422 invalid field, 429 rate limit,
+    503 dependency unavailable.
+
+    The server enforces two extensions of an operation: `x-roles` lists the roles that may call it (by default, all),
+    and `x-max-body-bytes` limits its body (by default, to 1 MB). UUIDs are lowercase. No text may contain U+0000.
 security:
   - bearerAuth: []
 paths:
@@ -95,6 +99,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     put:
       operationId: putAccount
+      x-roles: [specialist, hr]
       summary: Change the role.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -142,6 +147,7 @@ paths:
   /people:
     get:
       operationId: listPeople
+      x-roles: [specialist, hr]
       summary: Read the change feed of people.
       parameters:
         - $ref: '#/components/parameters/UpdatedSince'
@@ -155,6 +161,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     put:
       operationId: putPeople
+      x-roles: [specialist, hr]
       summary: Create or update people.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -170,6 +177,7 @@ paths:
   /people/{id}:
     delete:
       operationId: deletePerson
+      x-roles: [specialist, hr]
       summary: Delete a person and their records. An unknown id succeeds.
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -181,6 +189,7 @@ paths:
   /credits:
     get:
       operationId: listCredits
+      x-roles: [specialist, hr]
       summary: Read the change feed of credit entries.
       parameters:
         - $ref: '#/components/parameters/UpdatedSince'
@@ -194,6 +203,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     put:
       operationId: putCredits
+      x-roles: [specialist, hr]
       summary: Create or update credit entries.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -209,6 +219,7 @@ paths:
   /credits/{id}:
     delete:
       operationId: deleteCreditEntry
+      x-roles: [specialist, hr]
       summary: Delete one of the credit entries. An unknown id succeeds.
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -220,6 +231,7 @@ paths:
   /plan:
     get:
       operationId: listPlanItems
+      x-roles: [specialist, hr]
       summary: Read the change feed of plan items.
       parameters:
         - $ref: '#/components/parameters/UpdatedSince'
@@ -233,6 +245,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     put:
       operationId: putPlanItems
+      x-roles: [specialist, hr]
       summary: Create or update plan items.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -248,6 +261,7 @@ paths:
   /plan/{id}:
     delete:
       operationId: deletePlanItem
+      x-roles: [specialist, hr]
       summary: Delete one of the plan items. An unknown id succeeds.
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -259,6 +273,7 @@ paths:
   /reminders:
     get:
       operationId: listReminders
+      x-roles: [specialist, hr]
       summary: Read the change feed of reminders.
       parameters:
         - $ref: '#/components/parameters/UpdatedSince'
@@ -272,6 +287,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     put:
       operationId: putReminders
+      x-roles: [specialist, hr]
       summary: Create or update reminders.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -287,6 +303,7 @@ paths:
   /reminders/{id}:
     delete:
       operationId: deleteReminder
+      x-roles: [specialist, hr]
       summary: Delete one of the reminders. An unknown id succeeds.
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -298,6 +315,7 @@ paths:
   /education:
     get:
       operationId: listEducationRecords
+      x-roles: [specialist, hr]
       summary: Read the change feed of education records.
       parameters:
         - $ref: '#/components/parameters/UpdatedSince'
@@ -311,6 +329,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     put:
       operationId: putEducationRecords
+      x-roles: [specialist, hr]
       summary: Create or update education records.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -326,6 +345,7 @@ paths:
   /education/{id}:
     delete:
       operationId: deleteEducationRecord
+      x-roles: [specialist, hr]
       summary: Delete one of the education records. An unknown id succeeds.
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -350,6 +370,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     put:
       operationId: putArticles
+      x-roles: [consultant]
       summary: Create or update articles. Consultants only.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -365,6 +386,7 @@ paths:
   /support/articles/{id}:
     delete:
       operationId: deleteArticle
+      x-roles: [consultant]
       summary: Delete one of the articles. Consultants only. An unknown id succeeds.
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -415,6 +437,7 @@ paths:
   /threads/{id}/resolve:
     post:
       operationId: resolveThread
+      x-roles: [consultant]
       summary: Mark a thread resolved. Consultants only.
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -430,6 +453,8 @@ paths:
   /files/{id}:
     put:
       operationId: putFile
+      x-roles: [specialist, hr]
+      x-max-body-bytes: 10551296 # 10 MB, and 64 KB for the multipart framing
       summary: Upload the JPEG (under 1 MB, at most 1600 px) or PDF (at most 10 MB) that a record refers to.
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -444,6 +469,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     get:
       operationId: getFile
+      x-roles: [specialist, hr]
       summary: Download one of the user's files.
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -459,6 +485,8 @@ paths:
   /imports/people:
     post:
       operationId: parsePeopleImport
+      x-roles: [hr]
+      x-max-body-bytes: 5308416 # 5 MB, and 64 KB for the multipart framing
       summary: Parse a staff spreadsheet of at most 5 MB. Stores nothing. HR only.
       parameters:
         - $ref: '#/components/parameters/DateOrderParameter'
@@ -478,6 +506,8 @@ paths:
   /imports/credits:
     post:
       operationId: parseCreditsImport
+      x-roles: [hr]
+      x-max-body-bytes: 5308416 # 5 MB, and 64 KB for the multipart framing
       summary: Parse a credit spreadsheet of at most 5 MB. Stores nothing. HR only.
       parameters:
         - $ref: '#/components/parameters/DateOrderParameter'
@@ -725,6 +755,7 @@ components:
         updateMask:
           description: The only fields that an existing record takes from its item.
           type: array
+          x-go-type-skip-optional-pointer: true
           minItems: 1
           uniqueItems: true
           items: { type: string, x-go-type: string, enum: [displayLabel, specialtyId, educationLevel, cycleStart, yearlyTarget, cycleTarget, programTarget, department, employeeNumber, previousCycles] }
@@ -761,6 +792,7 @@ components:
         updateMask:
           description: The only fields that an existing record takes from its item.
           type: array
+          x-go-type-skip-optional-pointer: true
           minItems: 1
           uniqueItems: true
           items: { type: string, x-go-type: string, enum: [courseId, title, kind, points, completedOn, certificateUri, provider, documentNumber, splitGroupId] }
@@ -791,6 +823,7 @@ components:
         updateMask:
           description: The only fields that an existing record takes from its item.
           type: array
+          x-go-type-skip-optional-pointer: true
           minItems: 1
           uniqueItems: true
           items: { type: string, x-go-type: string, enum: [position, status] }
@@ -825,6 +858,7 @@ components:
         updateMask:
           description: The only fields that an existing record takes from its item.
           type: array
+          x-go-type-skip-optional-pointer: true
           minItems: 1
           uniqueItems: true
           items: { type: string, x-go-type: string, enum: [type, rule, courseId, enabled] }
@@ -857,6 +891,7 @@ components:
         updateMask:
           description: The only fields that an existing record takes from its item.
           type: array
+          x-go-type-skip-optional-pointer: true
           minItems: 1
           uniqueItems: true
           items: { type: string, x-go-type: string, enum: [kind, title, issuedOn, scanUri, institution, documentNumber] }
@@ -888,6 +923,7 @@ components:
         updateMask:
           description: The only fields that an existing record takes from its item.
           type: array
+          x-go-type-skip-optional-pointer: true
           minItems: 1
           uniqueItems: true
           items: { type: string, x-go-type: string, enum: [topic, title, body, isDraft] }
@@ -949,7 +985,7 @@ components:
         file: { type: string, format: binary }
     ImportErrorCode:
       type: string
-      enum: [unreadable_file, wrong_encoding, unclosed_quote, too_many_rows, no_rows, missing_column, duplicate_column, extra_cells, required, too_long, invalid_integer, out_of_range, invalid_date, ambiguous_date, future_date, conflicting_values, unknown_specialty, ambiguous_specialty, unknown_value]
+      enum: [unreadable_file, ambiguous_sheet, wrong_encoding, unclosed_quote, too_many_rows, no_rows, missing_column, duplicate_column, extra_cells, required, too_long, invalid_integer, out_of_range, invalid_date, ambiguous_date, future_date, conflicting_values, unknown_specialty, ambiguous_specialty, unknown_value]
     ImportError:
       description: An error without `row` applies to the whole file.
       type: object

@@ -22,7 +22,7 @@ func newMigrateCommand() *cobra.Command {
 				return err
 			}
 
-			if err := database.Migrate(command.Context(), settings.URL); err != nil {
+			if err := database.Migrate(command.Context(), settings.DatabaseURL); err != nil {
 				return err
 			}
 
@@ -40,5 +40,5 @@ func openDatabase(ctx context.Context) (*gorm.DB, error) {
 		return nil, err
 	}
 
-	return database.Open(ctx, settings.URL)
+	return database.Open(ctx, settings.DatabaseURL)
 }

@@ -29,8 +29,14 @@ func newRootCommand() *cobra.Command {
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
 
-	root.AddCommand(newMigrateCommand())
-	root.AddCommand(newCatalogCommand(), newSpecialtyCommand())
+	root.AddCommand(
+		newServeCommand(),
+		newWorkerCommand(),
+		newMigrateCommand(),
+		newCatalogCommand(),
+		newSpecialtyCommand(),
+		newUserCommand(),
+	)
 
 	return root
 }

@@ -1,4 +1,4 @@
-// Package database opens and migrates PostgreSQL.
+// Package database connects to PostgreSQL and Redis, and runs the migrations.
 package database
 
 import (

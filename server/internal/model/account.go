@@ -28,7 +28,7 @@ const (
 // User is an account. A deleted user has an empty Email and remains only until erasure.
 type User struct {
 	ID        string `gorm:"primaryKey"`
-	Email     string
+	Email     string `gorm:"uniqueIndex:users_email_key,where:NOT is_deleted"`
 	Role      Role
 	Language  Language
 	IsDeleted bool

@@ -1,0 +1,108 @@
+// Package app connects the rule packages to the transports. Every entry point and the tests share this wiring.
+package app
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+	"time"
+
+	"github.com/labstack/echo/v5"
+	"github.com/redis/go-redis/v9"
+	"gorm.io/gorm"
+
+	"pentad/server/internal/account"
+	"pentad/server/internal/catalog"
+	"pentad/server/internal/config"
+	"pentad/server/internal/events"
+	"pentad/server/internal/files"
+	"pentad/server/internal/httpapi"
+	"pentad/server/internal/jobs"
+	"pentad/server/internal/mail"
+	"pentad/server/internal/records"
+)
+
+// Dependencies is what an entry point injects. The entry point also closes the connections.
+type Dependencies struct {
+	Settings config.App
+	DB       *gorm.DB
+	Redis    *redis.Client
+	Mailer   mail.Sender
+	Logger   *slog.Logger
+	Now      func() time.Time
+}
+
+// App is the wired server.
+type App struct {
+	Accounts *account.Service
+	Catalog  *catalog.Service
+	Files    *files.Service
+	Records  *records.Service
+	Router   *echo.Echo
+
+	settings config.App
+	queue    *jobs.Queue
+}
+
+// New wires the server. It starts nothing: see Serve and RunWorker.
+func New(dependencies Dependencies) (*App, error) {
+	settings, db, logger := dependencies.Settings, dependencies.DB, dependencies.Logger
+	now := func() time.Time { return dependencies.Now().UTC() }
+
+	if err := os.MkdirAll(settings.FileDirectory, 0o700); err != nil {
+		return nil, fmt.Errorf("create FILE_DIRECTORY: %w", err)
+	}
+
+	bus := events.NewBus(dependencies.Redis, settings.RedisNamespace, logger)
+	queue := &jobs.Queue{Redis: dependencies.Redis, Name: settings.RedisNamespace, Logger: logger}
+
+	app := &App{settings: settings, queue: queue}
+	app.Catalog = &catalog.Service{DB: db}
+	app.Files = &files.Service{DB: db, Directory: settings.FileDirectory}
+	app.Records = &records.Service{DB: db, Files: app.Files, Logger: logger, Now: now}
+	app.Accounts = &account.Service{
+		DB:     db,
+		Mailer: dependencies.Mailer,
+		Events: bus,
+		Files:  app.Files,
+		Logger: logger,
+		Secret: []byte(settings.JWTSecret),
+		Now:    now,
+	}
+
+	router, err := httpapi.NewRouter(httpapi.Dependencies{
+		Settings: settings,
+		DB:       db,
+		Logger:   logger,
+		Now:      now,
+		Accounts: app.Accounts,
+		Catalog:  app.Catalog,
+		Files:    app.Files,
+		Records:  app.Records,
+	})
+	if err != nil {
+		return nil, err
+	}
+
+	app.Router = router
+
+	return app, nil
+}
+
+// Serve answers requests on listener until ctx ends, then shuts down gracefully.
+func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	return httpapi.Serve(ctx, listener, a.Router)
+}
+
+// RunWorker runs the background tasks until ctx ends.
+func (a *App) RunWorker(ctx context.Context) error {
+	maintenanceSchedule := "@every " + a.settings.MaintenanceInterval.String()
+
+	return a.queue.RunWorker(ctx, []jobs.Task{
+		jobs.NewPeriodicTask("account:erase", maintenanceSchedule, a.Accounts.EraseDeletedAccounts),
+		jobs.NewPeriodicTask("account:prune", maintenanceSchedule, a.Accounts.PruneExpired),
+		jobs.NewPeriodicTask("files:prune", maintenanceSchedule, a.Files.RemoveAllUnreferenced),
+	})
+}

@@ -1,0 +1,83 @@
+package files
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"io/fs"
+	"os"
+
+	"gorm.io/gorm"
+
+	"pentad/server/internal/apperror"
+	"pentad/server/internal/changefeed"
+	"pentad/server/internal/model"
+)
+
+const unreferencedCondition = `
+	NOT EXISTS (
+		SELECT 1 FROM credit_entries
+		WHERE owner_user_id = files.owner_user_id AND certificate_uri = '/files/' || files.id AND NOT is_deleted
+	) AND NOT EXISTS (
+		SELECT 1 FROM education_records
+		WHERE owner_user_id = files.owner_user_id AND scan_uri = '/files/' || files.id AND NOT is_deleted
+	)`
+
+// RemoveUnreferenced removes the user's files that no live record refers to.
+func (s *Service) RemoveUnreferenced(ctx context.Context, userID string) error {
+	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		return changefeed.WithAccountLock(tx, userID, func(model.User, *changefeed.Clock) error {
+			var files []model.File
+
+			if err := tx.Where("owner_user_id = ?", userID).Where(unreferencedCondition).Find(&files).Error; err != nil {
+				return fmt.Errorf("find unreferenced files: %w", err)
+			}
+
+			for _, file := range files {
+				if err := s.removeFile(tx, file); err != nil {
+					return fmt.Errorf("remove file %s: %w", file.ID, err)
+				}
+			}
+
+			return nil
+		})
+	})
+}
+
+// RemoveAllUnreferenced removes the files left behind by a server that stopped between a write and RemoveUnreferenced.
+func (s *Service) RemoveAllUnreferenced(ctx context.Context) error {
+	var userIDs []string
+
+	err := s.DB.WithContext(ctx).Model(&model.File{}).
+		Where(unreferencedCondition).
+		Distinct().
+		Pluck("owner_user_id", &userIDs).Error
+	if err != nil {
+		return fmt.Errorf("find owners of unreferenced files: %w", err)
+	}
+
+	var failures []error
+
+	for _, userID := range userIDs {
+		// Erasure removes the files of a deleted account.
+		if err := s.RemoveUnreferenced(ctx, userID); apperror.GetCode(err) != apperror.AccountDeleted {
+			failures = append(failures, err)
+		}
+	}
+
+	return errors.Join(failures...)
+}
+
+// RemoveUserDirectory removes the content of all of the user's files.
+func (s *Service) RemoveUserDirectory(userID string) error {
+	return os.RemoveAll(s.getUserDirectory(userID))
+}
+
+func (s *Service) removeFile(tx *gorm.DB, file model.File) error {
+	err := os.Remove(s.getContentPath(file.OwnerUserID, file.ID))
+	if err != nil && !errors.Is(err, fs.ErrNotExist) {
+		return err
+	}
+
+	return tx.Where("owner_user_id = ? AND id = ?", file.OwnerUserID, file.ID).Delete(&model.File{}).Error
+}

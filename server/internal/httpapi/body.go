@@ -1,0 +1,91 @@
+package httpapi
+
+import (
+	"errors"
+	"fmt"
+	"io"
+	"mime"
+	"mime/multipart"
+	"net/http"
+	"time"
+
+	"github.com/labstack/echo/v5"
+
+	"pentad/server/internal/apperror"
+)
+
+// limitBody rejects a body of more than maxBytes.
+//
+// It also replaces the error of a request whose body did not arrive in full. A decoder reports such a body as
+// malformed, and the app would mark the write as failed; after 408 it sends the write again.
+func limitBody(maxBytes int64) echo.MiddlewareFunc {
+	errTooLarge := apperror.New(apperror.PayloadTooLarge, "the request body must be at most %d MB", maxBytes>>20)
+
+	return func(next echo.HandlerFunc) echo.HandlerFunc {
+		return func(c *echo.Context) error {
+			request := c.Request()
+			if request.ContentLength > maxBytes {
+				return errTooLarge
+			}
+
+			body := &trackedBody{ReadCloser: http.MaxBytesReader(c.Response(), request.Body, maxBytes)}
+			request.Body = body
+
+			err := next(c)
+			if err == nil || body.readError == nil {
+				return err
+			}
+
+			if _, ok := errors.AsType[*http.MaxBytesError](body.readError); ok {
+				return errTooLarge
+			}
+
+			return echo.ErrRequestTimeout
+		}
+	}
+}
+
+// trackedBody remembers why reading a request body failed.
+type trackedBody struct {
+	io.ReadCloser
+	readError error
+}
+
+func (b *trackedBody) Read(buffer []byte) (int, error) {
+	byteCount, err := b.ReadCloser.Read(buffer)
+	if err != nil && !errors.Is(err, io.EOF) {
+		b.readError = err
+	}
+
+	return byteCount, err
+}
+
+// prepareUpload requires a multipart body, and gives it longer to arrive than the server's read timeout.
+func prepareUpload(next echo.HandlerFunc) echo.HandlerFunc {
+	return func(c *echo.Context) error {
+		mediaType, parameters, err := mime.ParseMediaType(c.Request().Header.Get(echo.HeaderContentType))
+		if err != nil || mediaType != echo.MIMEMultipartForm || parameters["boundary"] == "" {
+			return apperror.New(apperror.InvalidRequest, "Content-Type must be multipart/form-data with a boundary")
+		}
+
+		if err := http.NewResponseController(c.Response()).SetReadDeadline(time.Now().Add(uploadTimeout)); err != nil {
+			return fmt.Errorf("extend read deadline: %w", err)
+		}
+
+		return next(c)
+	}
+}
+
+// readFilePart advances body to the field "file", whose content the caller streams.
+func readFilePart(body *multipart.Reader) (*multipart.Part, error) {
+	for {
+		part, err := body.NextPart()
+		if err != nil {
+			return nil, apperror.NewInvalidField("file", "is required")
+		}
+
+		if part.FormName() == "file" {
+			return part, nil
+		}
+	}
+}
