@@ -1,1 +1,38 @@
-export const attachments = {} as const;
+export const attachments = {
+  sources: { camera: 'Camera', photos: 'Photos', pdf: 'PDF' },
+  photo: 'Photo',
+  pdf: 'PDF document',
+  file: 'Attached file',
+  kilobytes: '{{size}} KB',
+  megabytes: '{{size}} MB',
+  viewPhoto: 'View photo',
+  openPdf: 'Open PDF',
+  openFailed: "Couldn't open the PDF. Check that this phone has a PDF viewer.",
+  replace: 'Replace',
+  replaceTitle: 'Replace the file',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  preparing: 'Preparing the file',
+  preparingPhoto: 'Preparing photo {{photoNumber}} of {{photoCount}}',
+  cameraDenied: {
+    title: 'Camera access is off',
+    message: 'Allow it in settings, or choose a photo you already have.',
+    action: 'Open settings',
+  },
+  invalid: {
+    unreadablePhoto: "This photo couldn't be read. Try another one.",
+    notPdf: "This file isn't a PDF, or it is damaged",
+    pdfTooLarge: 'This PDF is over 10 MB. Choose a smaller one, or photograph the page.',
+  },
+  skippedPhotos: 'Photos not added: {{skippedCount}} of {{photoCount}}',
+  download: {
+    offline: 'Not on this phone yet. Connect to download it.',
+    notUploaded: "The phone that attached this file hasn't sent it yet",
+  },
+  upload: {
+    subject: 'File',
+    uploading: 'Uploading',
+    waiting: 'Waiting to upload',
+    rejected: 'The record is saved, but its file is only on this phone.',
+  },
+} as const;
