@@ -1,0 +1,124 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { parseISO } from 'date-fns/parseISO';
+
+import { addDaysToDate } from './dates';
+import type { Course, CreditEntry, Person, PlanItem, Reminder } from './models';
+import { parseReminderRule, type ReminderRule, toInstant } from './reminderRule';
+import { listShortfallRanges, type StatedShortfall } from './reminderShortfall';
+import { findCourseReminderTime, listRuleTimes } from './reminderTimes';
+
+export type ReminderCourse = Pick<Course, 'id' | 'title' | 'startDate' | 'status'>;
+export type ReminderSettings = Pick<Reminder, 'type' | 'rule' | 'courseId' | 'enabled'>;
+
+/** The records that decide when a reminder fires. The lists hold only the person's records. */
+export interface ReminderContext {
+  person: Person;
+  entries: readonly CreditEntry[];
+  planItems: readonly PlanItem[];
+  /** Undefined while the catalog on the device lacks the reminder's course. */
+  course: ReminderCourse | undefined;
+}
+
+export type ReminderOccurrence = { firesAt: Date } & (
+  | { type: 'break' | 'periodicStudy' }
+  | { type: 'points'; shortfall: StatedShortfall }
+  | { type: 'upcomingCourse'; course: ReminderCourse }
+);
+
+export type InactiveReason =
+  | 'disabled'
+  | 'elapsed'
+  | 'noShortfall'
+  | 'courseUnknown'
+  | 'courseArchived'
+  | 'courseDropped'
+  | 'courseCompleted'
+  | 'courseStarted';
+
+export interface ReminderForecast {
+  occurrences: ReminderOccurrence[];
+  /** Set exactly when `occurrences` is empty. */
+  inactiveReason?: InactiveReason;
+}
+
+/** Lists at most `limit` occurrences after `now`, assuming that `context` does not change. */
+export function forecastReminder(
+  reminder: ReminderSettings,
+  context: ReminderContext,
+  now: Date,
+  limit: number,
+): ReminderForecast {
+  const { type } = reminder;
+  const rule = parseReminderRule(reminder.rule);
+
+  if (!reminder.enabled) {
+    return buildInactiveForecast('disabled');
+  }
+  if (type === 'points') {
+    return forecastPoints(rule, context, now, limit);
+  }
+  if (type === 'upcomingCourse') {
+    return forecastCourse(reminder.courseId, toInstant(rule), context, now);
+  }
+
+  const occurrences = listRuleTimes(rule, now, limit).map((firesAt) => ({ type, firesAt }));
+
+  return occurrences.length > 0 ? { occurrences } : buildInactiveForecast('elapsed');
+}
+
+function forecastPoints(
+  rule: ReminderRule,
+  { person, entries }: ReminderContext,
+  now: Date,
+  limit: number,
+): ReminderForecast {
+  const occurrences: ReminderOccurrence[] = [];
+
+  for (const { startDate, endDate, shortfall } of listShortfallRanges(person, entries)) {
+    const previousDayEnd = endOfDay(parseISO(addDaysToDate(startDate, -1)));
+    const rangeEnd = endOfDay(parseISO(endDate));
+    const after = now > previousDayEnd ? now : previousDayEnd;
+
+    for (const firesAt of listRuleTimes(rule, after, limit - occurrences.length)) {
+      if (firesAt <= rangeEnd) {
+        occurrences.push({ type: 'points', firesAt, shortfall });
+      }
+    }
+  }
+
+  return occurrences.length > 0 ? { occurrences } : buildInactiveForecast('noShortfall');
+}
+
+function forecastCourse(
+  courseId: Reminder['courseId'],
+  enabledAt: Date,
+  { entries, planItems, course }: ReminderContext,
+  now: Date,
+): ReminderForecast {
+  if (entries.some((entry) => entry.courseId === courseId)) {
+    return buildInactiveForecast('courseCompleted');
+  }
+  if (planItems.some((item) => item.courseId === courseId && item.status === 'dropped')) {
+    return buildInactiveForecast('courseDropped');
+  }
+  if (!course) {
+    return buildInactiveForecast('courseUnknown');
+  }
+  if (course.status === 'archived') {
+    return buildInactiveForecast('courseArchived');
+  }
+
+  const firesAt = findCourseReminderTime(course.startDate, enabledAt);
+
+  if (firesAt && firesAt > now) {
+    return { occurrences: [{ type: 'upcomingCourse', firesAt, course }] };
+  }
+
+  const canFireAgain = findCourseReminderTime(course.startDate, now) !== undefined;
+
+  return buildInactiveForecast(canFireAgain ? 'elapsed' : 'courseStarted');
+}
+
+function buildInactiveForecast(inactiveReason: InactiveReason): ReminderForecast {
+  return { occurrences: [], inactiveReason };
+}
