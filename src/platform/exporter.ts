@@ -21,16 +21,6 @@ export interface ExportDirectory {
 
 export interface Exporter {
   createDirectory: () => Promise<ExportDirectory>;
-  /** Returns a stored photo as a JPEG data URI, scaled down by `calculatePrintScale`. */
-  encodePhoto: (sourceUri: string) => Promise<string>;
   /** Deletes the files of every export, interrupted ones included. */
   deleteAllFiles: () => Promise<void>;
-}
-
-export const PRINT_PHOTO_QUALITY = 0.6;
-
-const PRINT_PHOTO_MAX_SIDE_PX = 1400;
-
-export function calculatePrintScale(size: { width: number; height: number }): number {
-  return Math.min(1, PRINT_PHOTO_MAX_SIDE_PX / Math.max(size.width, size.height));
 }

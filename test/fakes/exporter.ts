@@ -2,13 +2,13 @@ import { zipSync } from 'fflate';
 
 import type { ExportDirectory, Exporter, ExportMimeType } from '@/platform/exporter';
 
+import type { FakeFileStore } from './files';
+
 export interface SharedFile {
   name: string;
   mimeType: ExportMimeType;
   content: Buffer;
 }
-
-type ReadFile = (uri: string) => Uint8Array | Promise<Uint8Array>;
 
 /** Builds real ZIP archives in memory. A "PDF" holds its document's HTML, so tests can read it. */
 export class FakeExporter implements Exporter {
@@ -18,11 +18,8 @@ export class FakeExporter implements Exporter {
   onPrint: () => Promise<void> = async () => undefined;
 
   private readonly directories: Map<string, Uint8Array>[] = [];
-  private readonly readFile: ReadFile;
 
-  constructor(readFile: ReadFile) {
-    this.readFile = readFile;
-  }
+  constructor(private readonly fileStore: FakeFileStore) {}
 
   listStoredPaths(): string[] {
     return this.directories.flatMap((files) => [...files.keys()]);
@@ -42,7 +39,7 @@ export class FakeExporter implements Exporter {
         files.set(path, Buffer.from(html));
       },
       copyFile: async (path, sourceUri) => {
-        files.set(path, await this.readFile(sourceUri));
+        files.set(path, this.fileStore.getContent(sourceUri));
       },
       writeArchive: async (path) => {
         files.set(path, zipSync(Object.fromEntries(files), { level: 0 }));
@@ -58,12 +55,6 @@ export class FakeExporter implements Exporter {
       },
       deleteFiles: async () => files.clear(),
     };
-  }
-
-  async encodePhoto(sourceUri: string): Promise<string> {
-    const content = Buffer.from(await this.readFile(sourceUri));
-
-    return `data:image/jpeg;base64,${content.toString('base64')}`;
   }
 
   async deleteAllFiles(): Promise<void> {

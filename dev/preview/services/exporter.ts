@@ -1,17 +1,11 @@
 import { zipSync } from 'fflate';
 
-import {
-  calculatePrintScale,
-  type ExportDirectory,
-  type Exporter,
-  PRINT_PHOTO_QUALITY,
-} from '@/platform/exporter';
+import type { ExportDirectory, Exporter } from '@/platform/exporter';
 
 /** Keeps files in memory, prints through the dev server at `apiUrl`, and shares by downloading. */
 export function createPreviewExporter(apiUrl: string): Exporter {
   return {
     createDirectory: async () => createMemoryDirectory(apiUrl),
-    encodePhoto,
     // No file outlives its directory.
     deleteAllFiles: async () => undefined,
   };
@@ -63,18 +57,4 @@ function downloadFile(file: File): void {
   link.download = file.name;
   link.click();
   URL.revokeObjectURL(link.href);
-}
-
-async function encodePhoto(sourceUri: string): Promise<string> {
-  const response = await fetch(sourceUri);
-  const bitmap = await createImageBitmap(await response.blob());
-  const scale = calculatePrintScale(bitmap);
-  const canvas = document.createElement('canvas');
-
-  canvas.width = Math.ceil(bitmap.width * scale);
-  canvas.height = Math.ceil(bitmap.height * scale);
-  canvas.getContext('2d')?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
-  bitmap.close();
-
-  return canvas.toDataURL('image/jpeg', PRINT_PHOTO_QUALITY);
 }

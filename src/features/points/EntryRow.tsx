@@ -1,10 +1,9 @@
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import Presentation from 'lucide-react-native/icons/presentation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { KIND_APPEARANCE } from '@/components/courseAppearance';
 import { SyncBadge } from '@/components/SyncBadge';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { ListGroupItem } from '@/components/ui/ListGroupItem';
@@ -46,8 +45,7 @@ export function EntryRow({ item, syncState, onPress }: EntryRowProps): ReactElem
       <ListRow
         title={entry.title}
         aria-label={accessibleName}
-        icon={entry.kind === 'program' ? GraduationCap : Presentation}
-        tone={entry.kind === 'program' ? 'primary' : 'event'}
+        {...KIND_APPEARANCE[entry.kind]}
         onPress={onPress}
         trailing={
           <Text

@@ -1,8 +1,7 @@
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import Presentation from 'lucide-react-native/icons/presentation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { KIND_APPEARANCE } from '@/components/courseAppearance';
 import { Row } from '@/components/ui/Row';
 import { StatisticTile } from '@/components/ui/StatisticTile';
 import type { PointTotals } from '@/domain/progress';
@@ -13,15 +12,13 @@ export function KindTotals({ totals }: { totals: PointTotals }): ReactElement {
   return (
     <Row gap="md">
       <StatisticTile
-        icon={GraduationCap}
-        tone="primary"
+        {...KIND_APPEARANCE.program}
         value={totals.programPoints}
         unit={t('common:pointsUnit')}
         label={t('kinds.program')}
       />
       <StatisticTile
-        icon={Presentation}
-        tone="event"
+        {...KIND_APPEARANCE.event}
         value={totals.eventPoints}
         unit={t('common:pointsUnit')}
         label={t('kinds.event')}

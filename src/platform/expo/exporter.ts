@@ -1,26 +1,17 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { BEST_SPEED, zip } from 'react-native-zip-archive';
 
-import {
-  calculatePrintScale,
-  type ExportDirectory,
-  type Exporter,
-  type ExportMimeType,
-  PRINT_PHOTO_QUALITY,
-  type PrintDocument,
-} from '@/platform/exporter';
+import type { ExportDirectory, Exporter, ExportMimeType, PrintDocument } from '@/platform/exporter';
 
 export function createExpoExporter(): Exporter {
   const rootDirectory = new Directory(Paths.cache, 'exports');
 
   return {
     createDirectory: async () => createExportDirectory(rootDirectory),
-    encodePhoto,
     deleteAllFiles: async () => deleteDirectory(rootDirectory),
   };
 }
@@ -95,30 +86,6 @@ async function shareFile(
   // On Android the receiving app may read the file after shareAsync resolves.
   if (Platform.OS === 'ios') {
     deleteDirectory(sharedDirectory);
-  }
-}
-
-async function encodePhoto(sourceUri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(sourceUri);
-  const originalImage = await context.renderAsync();
-  const width = Math.ceil(originalImage.width * calculatePrintScale(originalImage));
-  const scaledImage = await context.resize({ width }).renderAsync();
-
-  try {
-    const { uri, base64 } = await scaledImage.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: PRINT_PHOTO_QUALITY,
-      base64: true,
-    });
-
-    new File(uri).delete();
-
-    return `data:image/jpeg;base64,${base64}`;
-  } finally {
-    // Each decoded bitmap takes about 8 MB of native memory until it is released.
-    scaledImage.release();
-    originalImage.release();
-    context.release();
   }
 }
 
