@@ -32,7 +32,7 @@ func parseCourseRow(row *spreadsheet.Row, specialties *importfield.SpecialtyInde
 
 // readFormat treats several formats, as in "Очно-заочная" or "Очная с применением ДОТ", as mixed.
 func readFormat(row *spreadsheet.Row) model.CourseFormat {
-	formats := formatVocabulary.FindValues(row.Cell(fieldFormat))
+	formats := formatVocabulary.ReadValues(row, fieldFormat)
 
 	switch {
 	case len(formats) > 1:

@@ -96,7 +96,7 @@ const AnyLevel model.EducationLevel = ""
 
 // ReadKind reads the Kind field.
 func ReadKind(row *spreadsheet.Row) model.CourseKind {
-	kinds := kindVocabulary.FindValues(row.Cell(Kind.Name))
+	kinds := kindVocabulary.ReadValues(row, Kind.Name)
 	if len(kinds) == 1 {
 		return kinds[0]
 	}
@@ -110,7 +110,7 @@ func ReadKind(row *spreadsheet.Row) model.CourseKind {
 
 // ReadEducationLevel reads the EducationLevel field.
 func ReadEducationLevel(row *spreadsheet.Row) model.EducationLevel {
-	levels := levelVocabulary.FindValues(row.Cell(EducationLevel.Name))
+	levels := levelVocabulary.ReadValues(row, EducationLevel.Name)
 	if len(levels) == 1 {
 		return levels[0]
 	}

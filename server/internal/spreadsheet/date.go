@@ -46,7 +46,7 @@ func (r *Row) ReadPeriod(fieldName string) (period Period, ok bool) {
 		return Period{}, false
 	}
 
-	start, end := parsePeriod(r.Cell(fieldName), r.table.uses1904)
+	start, end := r.table.parseDates(r.Cell(fieldName))
 
 	var order DateOrder
 
@@ -69,16 +69,26 @@ func (r *Row) ReadPeriod(fieldName string) (period Period, ok bool) {
 	return period, true
 }
 
+func (t *Table) parseDates(cell string) (start, end dateParts) {
+	dates, isCached := t.datesByCell[cell]
+	if !isCached {
+		dates[0], dates[1] = parsePeriod(cell, t.uses1904)
+		t.datesByCell[cell] = dates
+	}
+
+	return dates[0], dates[1]
+}
+
 // findDateOrder returns the order that the column's unambiguous dates agree on, or else Options.DateOrder.
 func (t *Table) findDateOrder(fieldName string) DateOrder {
-	if order, isCached := t.dateOrders[fieldName]; isCached {
+	if order, isCached := t.dateOrdersByField[fieldName]; isCached {
 		return order
 	}
 
 	isUsed := map[DateOrder]bool{}
 
 	for _, row := range t.Rows {
-		start, end := parsePeriod(row.Cell(fieldName), t.uses1904)
+		start, end := t.parseDates(row.Cell(fieldName))
 
 		for _, parts := range []dateParts{start, end} {
 			if order := parts.inferOrder(); !parts.resolveDate(order).IsZero() {
@@ -89,14 +99,14 @@ func (t *Table) findDateOrder(fieldName string) DateOrder {
 
 	switch {
 	case isUsed[DayFirst] == isUsed[MonthFirst]:
-		t.dateOrders[fieldName] = t.options.DateOrder
+		t.dateOrdersByField[fieldName] = t.options.DateOrder
 	case isUsed[DayFirst]:
-		t.dateOrders[fieldName] = DayFirst
+		t.dateOrdersByField[fieldName] = DayFirst
 	default:
-		t.dateOrders[fieldName] = MonthFirst
+		t.dateOrdersByField[fieldName] = MonthFirst
 	}
 
-	return t.dateOrders[fieldName]
+	return t.dateOrdersByField[fieldName]
 }
 
 // dateParts is a date as written. The zero value stands for text that is not a date.

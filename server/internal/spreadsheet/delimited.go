@@ -9,6 +9,7 @@ import (
 	"io"
 	"regexp"
 
+	"golang.org/x/text/encoding"
 	"golang.org/x/text/encoding/htmlindex"
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
@@ -29,12 +30,17 @@ var (
 func readDelimited(content io.Reader, matcher *headerMatcher) (*Table, error) {
 	encodingName := cmp.Or(matcher.options.Encoding, defaultEncoding)
 
-	encoding, err := htmlindex.Get(encodingName)
+	textEncoding, err := htmlindex.Get(encodingName)
 	if err != nil {
 		return nil, fmt.Errorf("encoding %q: %w", encodingName, err)
 	}
 
-	decoded := transform.NewReader(content, unicode.BOMOverride(encoding.NewDecoder()))
+	// The UTF-8 decoder only validates, which delimitedReader does several times faster.
+	if textEncoding == unicode.UTF8 {
+		textEncoding = encoding.Nop
+	}
+
+	decoded := transform.NewReader(content, unicode.BOMOverride(textEncoding.NewDecoder()))
 	text := bufio.NewReaderSize(decoded, separatorSampleBytes)
 
 	separator, err := readSeparator(text, matcher)

@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"io"
 	"strings"
+	"unicode/utf8"
 )
 
 // maxLineBytes bounds one line, and one quoted cell that spans lines.
@@ -21,6 +22,8 @@ type delimitedReader struct {
 	separator    string
 	encodingName string
 	rowNumber    int
+	// cellCount is the length of the previous record, which sizes the next one.
+	cellCount int
 }
 
 func newDelimitedReader(text io.Reader, separator, encodingName string) *delimitedReader {
@@ -39,7 +42,7 @@ func (r *delimitedReader) readRecord() ([]string, error) {
 		return nil, err
 	}
 
-	var record []string
+	record := make([]string, 0, r.cellCount)
 
 	for hasMore := true; hasMore; {
 		var cell string
@@ -52,6 +55,8 @@ func (r *delimitedReader) readRecord() ([]string, error) {
 		record = append(record, cell)
 		rest, hasMore = strings.CutPrefix(rest, r.separator)
 	}
+
+	r.cellCount = len(record)
 
 	return record, nil
 }
@@ -113,8 +118,8 @@ func (r *delimitedReader) readLine() (string, error) {
 
 	line := r.lines.Text()
 
-	// A decoder replaces invalid bytes with U+FFFD and reports no error.
-	if strings.Contains(line, "\uFFFD") {
+	// Decoding reports no error: it replaces invalid bytes with U+FFFD, or passes them through as UTF-8.
+	if !utf8.ValidString(line) || strings.Contains(line, "\uFFFD") {
 		return "", &Error{
 			Code:    CodeWrongEncoding,
 			Value:   r.encodingName,

@@ -34,6 +34,7 @@ func requireStorableOrRejected(t *testing.T, content string) {
 func FuzzReadText(f *testing.F) {
 	f.Add("code,title\nA,\"E\"\"CG\nB\"\n")
 	f.Add("sep=;\r\nСписок\r\nКод;Наименование;Дата\r;;начала\r=\"01\";\"ЭКГ\" цикл\x00")
+	f.Add("\uFEFFcode,title\nA,\xdd\xca\xc3\n")
 	f.Add("\xff\xfec\x00o\x00d\x00e\x00")
 
 	f.Fuzz(requireStorableOrRejected)

@@ -7,6 +7,8 @@ import (
 	"io"
 )
 
+const readBufferBytes = 256 << 10
+
 const (
 	zipSignature          = "PK\x03\x04"
 	compoundFileSignature = "\xd0\xcf\x11\xe0"
@@ -35,7 +37,7 @@ func Read(file File, schema Schema, options Options) (*Table, error) {
 		return nil, fmt.Errorf("%w: %d bytes exceeds the limit of %d MB", ErrFileTooLarge, file.Size, schema.MaxBytes>>20)
 	}
 
-	content := bufio.NewReader(file.Content)
+	content := bufio.NewReaderSize(file.Content, readBufferBytes)
 
 	signature, err := content.Peek(len(zipSignature))
 	if err != nil && !errors.Is(err, io.EOF) {

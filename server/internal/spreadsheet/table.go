@@ -11,17 +11,21 @@ import (
 // headerSearchRows is how far down a sheet the header may be.
 const headerSearchRows = 50
 
-// Table holds the data rows of a file.
+// Table holds the data rows of a file. It is not safe for concurrent use.
 type Table struct {
 	Rows []*Row
 	// IgnoredColumns are the headers that match no field.
 	IgnoredColumns []string
 
-	schema     Schema
-	options    Options
-	header     header
-	uses1904   bool
-	dateOrders map[string]DateOrder
+	schema   Schema
+	options  Options
+	header   header
+	uses1904 bool
+
+	// A long table repeats a few hundred dates and terms, so each is parsed once.
+	dateOrdersByField map[string]DateOrder
+	datesByCell       map[string][2]dateParts
+	wordsByCell       map[string][]string
 }
 
 // rowHook applies the rules of one file format to a new row, given the record that it came from.
@@ -98,11 +102,13 @@ func newTable(tableHeader header, schema Schema, options Options) (*Table, error
 	}
 
 	return &Table{
-		IgnoredColumns: tableHeader.listIgnoredColumns(),
-		schema:         schema,
-		options:        options,
-		header:         tableHeader,
-		dateOrders:     map[string]DateOrder{},
+		IgnoredColumns:    tableHeader.listIgnoredColumns(),
+		schema:            schema,
+		options:           options,
+		header:            tableHeader,
+		dateOrdersByField: map[string]DateOrder{},
+		datesByCell:       map[string][2]dateParts{},
+		wordsByCell:       map[string][]string{},
 	}, nil
 }
 

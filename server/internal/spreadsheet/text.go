@@ -75,17 +75,33 @@ func cleanCell(cell string) string {
 	return cell
 }
 
-// isPlainText reports whether text has only printable ASCII, Russian letters and Russian punctuation.
+// isPlainText reports whether valid UTF-8 text has only printable ASCII, Cyrillic letters and common punctuation.
 func isPlainText(text string) bool {
-	for _, character := range text {
-		isLetterOrASCII := character >= 'А' && character <= 'я' || character >= ' ' && character <= '~'
-		if !isLetterOrASCII && !strings.ContainsRune("\nёЁ«»–—№", character) {
+	for index := range len(text) {
+		if isPlainByte[text[index]] {
+			continue
+		}
+
+		if character, _ := utf8.DecodeRuneInString(text[index:]); !strings.ContainsRune("\n«»“”–—№₽", character) {
 			return false
 		}
 	}
 
 	return true
 }
+
+// isPlainByte spares isPlainText from decoding most characters.
+var isPlainByte = func() (table [256]bool) {
+	for value := range table {
+		isPrintableASCII := value >= ' ' && value <= '~'
+		isContinuation := value >= 0x80 && value <= 0xBF
+		startsCyrillicLetter := value == 0xD0 || value == 0xD1
+
+		table[value] = isPrintableASCII || isContinuation || startsCyrillicLetter
+	}
+
+	return table
+}()
 
 func cleanCharacter(character rune) rune {
 	const softHyphen, zeroWidthSpace, byteOrderMark = '\u00AD', '\u200B', '\uFEFF'

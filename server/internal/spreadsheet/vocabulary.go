@@ -32,9 +32,24 @@ func NewVocabulary[Value comparable](termsByValue map[Value][]string) Vocabulary
 // FindValues returns the distinct values whose terms occur in text before any negation. It matches
 // whole words and prefers the longest term, so neither "заочная" nor "очно-заочная" is "очная".
 func (v Vocabulary[Value]) FindValues(text string) []Value {
-	var values []Value
+	return v.matchWords(strings.Fields(NormalizeTerm(text)))
+}
 
-	words := strings.Fields(NormalizeTerm(text))
+// ReadValues is FindValues for a field of row.
+func (v Vocabulary[Value]) ReadValues(row *Row, fieldName string) []Value {
+	cell := row.Cell(fieldName)
+
+	words, isCached := row.table.wordsByCell[cell]
+	if !isCached {
+		words = strings.Fields(NormalizeTerm(cell))
+		row.table.wordsByCell[cell] = words
+	}
+
+	return v.matchWords(words)
+}
+
+func (v Vocabulary[Value]) matchWords(words []string) []Value {
+	var values []Value
 
 	for len(words) > 0 && !slices.Contains(negations, words[0]) {
 		value, wordCount := v.matchLongestTerm(words)
