@@ -43,3 +43,18 @@ export function compareCodeUnits(first: string, second: string): number {
 
   return first < second ? -1 : 1;
 }
+
+/** The parts of a split program share one certificate, so only the first part is listed. */
+export function listEntriesWithoutCertificate(entries: readonly CreditEntry[]): CreditEntry[] {
+  const entriesByGroup = new Map<string, CreditEntry>();
+
+  for (const entry of sortEntriesByDate(entries, 'descending')) {
+    const groupId = entry.splitGroupId ?? entry.id;
+
+    if (!entry.certificateUri && !entriesByGroup.has(groupId)) {
+      entriesByGroup.set(groupId, entry);
+    }
+  }
+
+  return [...entriesByGroup.values()];
+}

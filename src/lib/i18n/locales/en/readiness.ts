@@ -1,1 +1,48 @@
-export const readiness = {} as const;
+export const readiness = {
+  title: 'Readiness',
+  ringLabel: '{{earnedPoints}} of {{cycleTarget}} points this cycle',
+  ofTarget: 'of {{cycleTarget}}',
+  targetsMet: 'Targets met',
+  pointsMissing_one: '{{count}} point short',
+  pointsMissing_other: '{{count}} points short',
+  reasons: {
+    expired: 'These are the final totals of the cycle.',
+    complete: 'The recorded points cover this cycle.',
+    noRecords: 'Enter the training already completed to see what is really missing.',
+    endsSoon: 'Little time is left: the cycle ends on {{date}}.',
+    firstYear: 'The cycle runs until {{date}}.',
+    expected: 'Expected by now: {{expectedPoints}}. The cycle runs until {{date}}.',
+  },
+  recordTraining: 'Record past training',
+  checklist: {
+    title: 'Checklist',
+    cyclePoints: 'Cycle points',
+    programPoints: 'Points from courses',
+    met: '{{earnedPoints}} of {{target}} · target met',
+    short: '{{earnedPoints}} of {{target}} · {{shortfall}} missing',
+    findCourses: 'See what would cover it',
+    findPrograms: 'Find a course',
+  },
+  certificates: {
+    title: 'Certificates',
+    complete: 'Attached to every entry',
+    missing_one: '{{count}} entry has no certificate',
+    missing_other: '{{count}} entries have no certificate',
+    attach: 'Attach',
+    showMore: 'Show more',
+  },
+  schedule: {
+    title: 'Timing',
+    monthlyPace: '{{points}} a month',
+    finalPace: '{{points}} in under a month',
+    paceHint: 'The pace that meets the targets by {{date}}.',
+    fileBy: 'File by {{date}}',
+    fileNow: 'File now: {{date}} has passed',
+    filingHint:
+      'That is {{dayCount}} days before the cycle ends on {{date}}. Review takes up to 35 working days.',
+  },
+  newCycleHint: 'If the accreditation is already done',
+  exportPortfolio: 'Export portfolio',
+  disclaimer:
+    'Pentad compares the records with the targets in the profile. The accreditation commission makes the decision.',
+} as const;

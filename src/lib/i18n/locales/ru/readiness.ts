@@ -2,4 +2,55 @@ import type { Translation } from '@/lib/i18n/translation';
 
 import type { readiness as source } from '../en/readiness';
 
-export const readiness: Translation<typeof source> = {};
+export const readiness: Translation<typeof source> = {
+  title: 'Готовность',
+  ringLabel: 'За цикл набрано {{earnedPoints}} из {{cycleTarget}}',
+  ofTarget: 'из {{cycleTarget}}',
+  targetsMet: 'Цели достигнуты',
+  pointsMissing_one: 'Не хватает {{count}} балла',
+  pointsMissing_few: 'Не хватает {{count}} баллов',
+  pointsMissing_many: 'Не хватает {{count}} баллов',
+  pointsMissing_other: 'Не хватает {{count}} балла',
+  reasons: {
+    expired: 'Это окончательные итоги цикла.',
+    complete: 'Внесённых баллов хватает на этот цикл.',
+    noRecords: 'Внесите пройденное обучение, чтобы увидеть остаток.',
+    endsSoon: 'Времени мало: цикл завершится {{date}}.',
+    firstYear: 'Цикл продлится до {{date}}.',
+    expected: 'Ожидается сейчас: {{expectedPoints}}. Цикл продлится до {{date}}.',
+  },
+  recordTraining: 'Внести пройденное',
+  checklist: {
+    title: 'Что нужно',
+    cyclePoints: 'Баллы за цикл',
+    programPoints: 'Баллы за курсы',
+    met: '{{earnedPoints}} из {{target}} · цель достигнута',
+    short: '{{earnedPoints}} из {{target}} · ещё {{shortfall}}',
+    findCourses: 'Подобрать обучение',
+    findPrograms: 'Найти курс',
+  },
+  certificates: {
+    title: 'Сертификаты',
+    complete: 'Есть у каждой записи',
+    missing_one: '{{count}} запись без сертификата',
+    missing_few: '{{count}} записи без сертификата',
+    missing_many: '{{count}} записей без сертификата',
+    missing_other: '{{count}} записи без сертификата',
+    attach: 'Добавить',
+    showMore: 'Показать ещё',
+  },
+  schedule: {
+    title: 'Сроки',
+    monthlyPace: '{{points}} в месяц',
+    finalPace: '{{points}} меньше чем за месяц',
+    paceHint: 'Такой темп нужен, чтобы успеть к {{date}}.',
+    fileBy: 'Подайте документы до {{date}}',
+    fileNow: 'Пора подавать: ориентир был {{date}}',
+    filingHint:
+      'Это за {{dayCount}} дней до конца цикла ({{date}}). Рассмотрение занимает до 35 рабочих дней.',
+  },
+  newCycleHint: 'Если аккредитация уже пройдена',
+  exportPortfolio: 'Выгрузить портфолио',
+  disclaimer:
+    'Pentad сравнивает записи с целями из профиля. Решение принимает аккредитационная комиссия.',
+};

@@ -1,0 +1,43 @@
+import { useLocalSearchParams } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NotFoundScreen } from '@/components/NotFoundScreen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useActivePerson } from '@/data/account/useActivePerson';
+import { useCollection } from '@/data/records/useCollection';
+import { MAX_ITEM_COUNTS } from '@/domain/fieldLimits';
+import { hasReachedCycleLimit } from '@/domain/newCycle';
+
+import { NewCycleForm } from './NewCycleForm';
+
+export function NewCycleScreen(): ReactElement {
+  const { t } = useTranslation('cycle');
+  const activePerson = useActivePerson();
+  const { personId = activePerson?.id } = useLocalSearchParams<{ personId?: string }>();
+  const currentPerson = useCollection('people').records.find(({ id }) => id === personId);
+
+  // The form keeps the record that it opened with, so that its own save does not change its preview.
+  const [person] = useState(currentPerson);
+
+  if (!person || !currentPerson) {
+    return <NotFoundScreen />;
+  }
+
+  if (hasReachedCycleLimit(person)) {
+    return (
+      <StackScreen title={t('form.title')} subtitle={person.displayLabel}>
+        <EmptyState
+          icon={Archive}
+          tone="warning"
+          title={t('form.limitTitle')}
+          message={t('form.limitMessage', { max: MAX_ITEM_COUNTS.previousCycles })}
+        />
+      </StackScreen>
+    );
+  }
+
+  return <NewCycleForm person={person} />;
+}

@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Divider } from '@/components/ui/Divider';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import type { CreditEntry } from '@/domain/models';
+import { useFormatters } from '@/lib/format/useFormatters';
+
+const INITIAL_ROW_COUNT = 3;
+const PAGE_SIZE = 20;
+
+interface CertificateRowProps {
+  entriesWithoutCertificate: CreditEntry[];
+}
+
+export function CertificateRow({
+  entriesWithoutCertificate: entries,
+}: CertificateRowProps): ReactElement {
+  const { t } = useTranslation('readiness');
+  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
+  const title = t('certificates.title');
+
+  if (entries.length === 0) {
+    return (
+      <ListRow icon={Check} tone="success" title={title} subtitle={t('certificates.complete')} />
+    );
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={Paperclip}
+        tone="warning"
+        title={title}
+        subtitle={t('certificates.missing', { count: entries.length })}
+      />
+      {entries.slice(0, visibleCount).map((entry) => (
+        <EntryLink key={entry.id} entry={entry} />
+      ))}
+      {entries.length > visibleCount && (
+        <>
+          <Divider isInset />
+          <TextButton
+            label={t('certificates.showMore')}
+            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+function EntryLink({ entry }: { entry: CreditEntry }): ReactElement {
+  const { t } = useTranslation('readiness');
+  const { formatFullDate } = useFormatters();
+
+  return (
+    <>
+      <Divider isInset />
+      <ListRow
+        title={entry.title}
+        subtitle={formatFullDate(entry.completedOn)}
+        onPress={() => router.push(`/credit/${entry.id}`)}
+        trailing={
+          <Text variant="link" color="primary">
+            {t('certificates.attach')}
+          </Text>
+        }
+      />
+    </>
+  );
+}
