@@ -60,7 +60,7 @@ function CoursePicker({ personId, onSelect }: CoursePickerProps): ReactElement {
   const statuses = useCourseStatuses(personId);
   const [query, setQuery] = useState('');
   const filters = useMemo(() => ({ ...NO_COURSE_FILTERS, query }), [query]);
-  const courses = useCourseSearch(filters);
+  const { courses, showMore } = useCourseSearch(filters);
   const listRef = useScrollReset<CourseSummary>(filters);
 
   return (
@@ -71,6 +71,7 @@ function CoursePicker({ personId, onSelect }: CoursePickerProps): ReactElement {
       <FlashList
         ref={listRef}
         data={courses}
+        onEndReached={showMore}
         keyExtractor={(course) => course.id}
         renderItem={({ item: course }) => (
           <View style={styles.row}>

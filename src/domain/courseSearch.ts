@@ -47,6 +47,10 @@ export function toIndexedSpecialty({ id, name, nameRu }: Specialty): IndexedSpec
   return { id, searchText: normalizeSearchText(`${name} ${nameRu}`) };
 }
 
+export function hasActiveFilters(filters: CourseFilters): boolean {
+  return filters.query !== '' || listFieldPredicates(filters).length > 0;
+}
+
 /** Keeps the order of `courses`. */
 export function filterCourses(
   courses: readonly IndexedCourse[],

@@ -17,3 +17,8 @@ export function getCoursePhase(course: DateRange, today: DateString): CoursePhas
 
   return course.endDate >= today ? 'running' : 'ended';
 }
+
+/** Returns the link only if it is a web address, since other schemes can start other apps. */
+export function getRegistrationUrl({ registrationUrl = '' }: CourseSummary): string | undefined {
+  return /^https?:\/\//i.test(registrationUrl) ? registrationUrl : undefined;
+}

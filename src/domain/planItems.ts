@@ -1,5 +1,8 @@
 import { v5 as createUuidV5 } from 'uuid';
 
+import type { CourseSummary } from './courses';
+import { MAX_ENTRY_POINTS } from './credits';
+import type { DateString } from './dates';
 import type { CreditEntry, PlanItem, PlanItemStatus } from './models';
 
 /** Two devices that add the same course for the same person create the same item. */
@@ -33,6 +36,11 @@ export function deriveCourseStatuses(
   }
 
   return statuses;
+}
+
+/** Tells whether marking `course` done records its entry at once, without the form. */
+export function canCompleteAtOnce(course: CourseSummary, today: DateString): boolean {
+  return course.startDate <= today && course.points <= MAX_ENTRY_POINTS;
 }
 
 /** Two devices can assign the same position, so the id breaks ties. */

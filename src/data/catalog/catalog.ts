@@ -56,6 +56,7 @@ export function createCatalog({ http, cacheStorage, signal }: CatalogDependencie
     isLoaded: false,
     isComplete: false,
   }));
+  const syncScheduler = createSyncScheduler(syncCatalog, signal);
   let manifest: CatalogManifest = { currentCopy: createEmptyCopy(0) };
 
   function publishIndex(index: CourseIndex<StoredCourse>): void {
@@ -98,6 +99,9 @@ export function createCatalog({ http, cacheStorage, signal }: CatalogDependencie
       }
 
       publishIndex(page ? { ...index } : index);
+
+      // A resumed download can take minutes, during which the previous failure no longer applies.
+      syncScheduler.store.setState({ error: undefined });
     });
   }
 
@@ -135,7 +139,7 @@ export function createCatalog({ http, cacheStorage, signal }: CatalogDependencie
 
   return {
     store,
-    syncScheduler: createSyncScheduler(syncCatalog, signal),
+    syncScheduler,
     getCourse,
     readDescription: async (id) => {
       const course = getCourse(id);

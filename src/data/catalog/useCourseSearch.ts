@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useSpecialties } from '@/data/specialties/useSpecialties';
 import { useToday } from '@/data/useToday';
@@ -8,20 +8,41 @@ import { type CourseFilters, filterCourses, toIndexedSpecialty } from '@/domain/
 
 import { useCatalog } from './useCatalog';
 
-/** Lists the active courses that match `filters`, which the caller must memoize. */
-export function useCourseSearch(filters: CourseFilters): readonly CourseSummary[] {
+// FlashList computes a layout for every item of its data, visible or not.
+const RESULT_PAGE_SIZE = 200;
+
+interface CourseSearch {
+  /** The first matches. `showMore` extends them. */
+  courses: readonly CourseSummary[];
+  matchCount: number;
+  showMore: () => void;
+}
+
+/** Lists the active courses that match `latestFilters`, which the caller must memoize. */
+export function useCourseSearch(latestFilters: CourseFilters): CourseSearch {
+  const { index } = useCatalog();
   const specialties = useSpecialties();
   const today = useToday();
 
   // A keystroke renders first, and the search follows in a separate task.
-  const deferredFilters = useDeferredValue(filters);
-  const { index } = useCatalog();
+  const filters = useDeferredValue(latestFilters);
+  const [paging, setPaging] = useState({ filters, limit: RESULT_PAGE_SIZE });
+  const limit = paging.filters === filters ? paging.limit : RESULT_PAGE_SIZE;
 
   const orderedCourses = useMemo(() => listOrderedCourses(index, today), [index, today]);
   const indexedSpecialties = useMemo(() => specialties.map(toIndexedSpecialty), [specialties]);
-
-  return useMemo(
-    () => filterCourses(orderedCourses, deferredFilters, indexedSpecialties),
-    [orderedCourses, deferredFilters, indexedSpecialties],
+  const matches = useMemo(
+    () => filterCourses(orderedCourses, filters, indexedSpecialties),
+    [orderedCourses, filters, indexedSpecialties],
   );
+
+  return {
+    courses: useMemo(() => matches.slice(0, limit), [matches, limit]),
+    matchCount: matches.length,
+    showMore: () => {
+      if (limit < matches.length) {
+        setPaging({ filters, limit: limit + RESULT_PAGE_SIZE });
+      }
+    },
+  };
 }

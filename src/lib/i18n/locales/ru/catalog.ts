@@ -32,6 +32,7 @@ export const catalog: Translation<typeof source> = {
   download: {
     title: 'Загружаем каталог',
     progress: '{{downloaded}} из {{total}}',
+    partial: 'Загружена не полностью. {{cause}}',
     failedTitle: 'Не удалось загрузить каталог',
     offlineTitle: 'Каталог ещё не загружен',
     offlineMessage: 'Подключитесь к интернету один раз. Потом каталог работает без сети.',
@@ -40,6 +41,11 @@ export const catalog: Translation<typeof source> = {
     mySpecialty: 'Моя специальность',
     personSpecialty: 'Для: {{name}}',
     specialty: 'Специальность',
+    educationLevel: { secondary: 'Среднее образование', higher: 'Высшее образование' },
+    kindDescription: {
+      program: 'Повышение квалификации',
+      event: 'Конференции, семинары и вебинары',
+    },
     specialtySearch: 'Название специальности',
     format: 'Формат',
     kind: 'Тип',
@@ -79,6 +85,7 @@ export const catalog: Translation<typeof source> = {
     descriptionFailed: 'Не удалось прочитать описание',
     specialties: 'Специальности',
     showAllSpecialties: 'Показать все: {{total}}',
+    newSpecialty: 'Новая специальность',
     forPerson: 'Сотрудник: {{name}}',
     remind: 'Напомнить',
     addToPlan: 'В план',

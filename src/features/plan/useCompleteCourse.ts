@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '@/components/ui/useToast';
+import { useErrorToast } from '@/components/useErrorToast';
+import { useRecordWriter } from '@/data/records/useRecordWriter';
+import { useToday } from '@/data/useToday';
+import type { CourseSummary } from '@/domain/courses';
+import { buildCourseCredit } from '@/domain/credits';
+import { canCompleteAtOnce } from '@/domain/planItems';
+import { playSuccessHaptic } from '@/lib/haptics';
+import { useServices } from '@/platform/ServicesContext';
+
+/** Returns a function that records a course's entry, or opens the form if it needs the user. */
+export function useCompleteCourse(personId: string): (course: CourseSummary) => Promise<void> {
+  const { t } = useTranslation(['plan', 'common']);
+  const { createId } = useServices();
+  const { createRecords, deleteRecords } = useRecordWriter();
+  const today = useToday();
+  const showToast = useToast();
+  const showErrorToast = useErrorToast();
+
+  // A second tap before the write is stored would record the course twice.
+  const isSavingRef = useRef(false);
+
+  async function recordEntry(course: CourseSummary): Promise<void> {
+    const entry = { ...buildCourseCredit(course, personId, today), id: createId() };
+
+    await createRecords('credits', [entry]);
+
+    playSuccessHaptic();
+    showToast({
+      message: t('toast.recorded', { count: entry.points }),
+      tone: 'success',
+      action: {
+        label: t('common:actions.undo'),
+        onPress: () => deleteRecords('credits', [entry.id]).catch(showErrorToast),
+      },
+    });
+  }
+
+  return async (course) => {
+    if (!canCompleteAtOnce(course, today)) {
+      router.push({ pathname: '/credit/new', params: { personId, courseId: course.id } });
+    } else if (!isSavingRef.current) {
+      isSavingRef.current = true;
+      await recordEntry(course).catch(showErrorToast);
+      isSavingRef.current = false;
+    }
+  };
+}
