@@ -35,7 +35,7 @@ func readDelimited(content io.Reader, matcher *headerMatcher) (*Table, error) {
 		return nil, fmt.Errorf("encoding %q: %w", encodingName, err)
 	}
 
-	// The UTF-8 decoder only validates, which delimitedReader does several times faster.
+	// The UTF-8 decoder only validates. BOMOverride skips it after a UTF-8 mark, so delimitedReader validates instead.
 	if textEncoding == unicode.UTF8 {
 		textEncoding = encoding.Nop
 	}

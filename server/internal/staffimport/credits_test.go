@@ -78,3 +78,14 @@ func FuzzParseCreditsGivesOnlyValidRows(f *testing.F) {
 		}
 	})
 }
+
+func TestParseCreditsKnowsEveryDocumentedHeader(t *testing.T) {
+	t.Parallel()
+
+	for _, header := range []string{
+		"Name,Employee number,Title,Kind,Points,Completed on,Provider,Document number",
+		"ФИО,Табельный номер,Название,Тип,Баллы,Дата завершения,Организатор,Номер документа",
+	} {
+		assert.Empty(t, parseCredits(t, header+"\nOlga\n").IgnoredColumns)
+	}
+}

@@ -145,3 +145,14 @@ func FuzzParsePeopleGivesOnlyValidRows(f *testing.F) {
 		}
 	})
 }
+
+func TestParsePeopleKnowsEveryDocumentedHeader(t *testing.T) {
+	t.Parallel()
+
+	for _, header := range []string{
+		"Name,Specialty,Education level,Cycle start,Valid until,Department,Employee number,Yearly target,Cycle target,Course target",
+		"ФИО,Специальность,Уровень образования,Начало цикла,Действует до,Отделение,Табельный номер,Цель на год,Цель на цикл,Цель по курсам",
+	} {
+		assert.Empty(t, parsePeople(t, header+"\nOlga\n").IgnoredColumns)
+	}
+}
