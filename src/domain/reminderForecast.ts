@@ -1,13 +1,14 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 
+import type { CourseSummary } from './courses';
 import { addDaysToDate } from './dates';
-import type { Course, CreditEntry, Person, PlanItem, Reminder } from './models';
+import type { CreditEntry, Person, PlanItem, Reminder } from './models';
+import { deriveCourseStatuses } from './planItems';
 import { parseReminderRule, type ReminderRule, toInstant } from './reminderRule';
 import { listShortfallRanges, type StatedShortfall } from './reminderShortfall';
 import { findCourseReminderTime, listRuleTimes } from './reminderTimes';
 
-export type ReminderCourse = Pick<Course, 'id' | 'title' | 'startDate' | 'status'>;
 export type ReminderSettings = Pick<Reminder, 'type' | 'rule' | 'courseId' | 'enabled'>;
 
 /** The records that decide when a reminder fires. The lists hold only the person's records. */
@@ -16,24 +17,24 @@ export interface ReminderContext {
   entries: readonly CreditEntry[];
   planItems: readonly PlanItem[];
   /** Undefined while the catalog on the device lacks the reminder's course. */
-  course: ReminderCourse | undefined;
+  course: CourseSummary | undefined;
 }
 
 export type ReminderOccurrence = { firesAt: Date } & (
   | { type: 'break' | 'periodicStudy' }
   | { type: 'points'; shortfall: StatedShortfall }
-  | { type: 'upcomingCourse'; course: ReminderCourse }
+  | { type: 'upcomingCourse'; course: CourseSummary }
 );
 
+const COURSE_STOP_REASONS = [
+  'courseArchived',
+  'courseDropped',
+  'courseCompleted',
+  'courseStarted',
+] as const;
+
 export type InactiveReason =
-  | 'disabled'
-  | 'elapsed'
-  | 'noShortfall'
-  | 'courseUnknown'
-  | 'courseArchived'
-  | 'courseDropped'
-  | 'courseCompleted'
-  | 'courseStarted';
+  'disabled' | 'elapsed' | 'noShortfall' | 'courseUnknown' | (typeof COURSE_STOP_REASONS)[number];
 
 export interface ReminderForecast {
   occurrences: ReminderOccurrence[];
@@ -66,6 +67,16 @@ export function forecastReminder(
   return occurrences.length > 0 ? { occurrences } : buildInactiveForecast('elapsed');
 }
 
+/** A reminder that has fired for the last time counts as off, so switching it on restarts it. */
+export function isSwitchedOn({ inactiveReason }: ReminderForecast): boolean {
+  return inactiveReason !== 'disabled' && inactiveReason !== 'elapsed';
+}
+
+/** Tells whether the course's state rules out any occurrence, whatever the rule. */
+export function isStoppedByCourse({ inactiveReason }: ReminderForecast): boolean {
+  return COURSE_STOP_REASONS.some((reason) => reason === inactiveReason);
+}
+
 function forecastPoints(
   rule: ReminderRule,
   { person, entries }: ReminderContext,
@@ -95,10 +106,12 @@ function forecastCourse(
   { entries, planItems, course }: ReminderContext,
   now: Date,
 ): ReminderForecast {
-  if (entries.some((entry) => entry.courseId === courseId)) {
+  const status = deriveCourseStatuses(planItems, entries).get(courseId ?? '');
+
+  if (status === 'done') {
     return buildInactiveForecast('courseCompleted');
   }
-  if (planItems.some((item) => item.courseId === courseId && item.status === 'dropped')) {
+  if (status === 'dropped') {
     return buildInactiveForecast('courseDropped');
   }
   if (!course) {

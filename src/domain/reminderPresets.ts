@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { addDaysToDate } from './dates';
+import { addDaysToDate, toDateString } from './dates';
 import type { Reminder, ReminderType } from './models';
 import {
   formatPeriod,
@@ -11,6 +11,7 @@ import {
   toInstant,
   toLocalDateTime,
 } from './reminderRule';
+import { hasQuietHours } from './reminderTimes';
 
 export const BREAK_DELAY_MINUTES = 45;
 
@@ -50,6 +51,38 @@ export function getReminderTiming({ type, rule }: Pick<Reminder, 'type' | 'rule'
   return { preset: period ? formatPeriod(period) : 'once', date, time };
 }
 
+export function isIntradayPreset(preset: string): boolean {
+  const period = parsePeriod(preset);
+
+  return period !== undefined && hasQuietHours(period);
+}
+
+/** Tells how the user chooses the first date under `preset`. */
+export function getDateInputKind(preset: string): 'none' | 'weekday' | 'date' {
+  if (preset === 'afterDelay' || preset === 'P1D' || isIntradayPreset(preset)) {
+    return 'none';
+  }
+
+  return preset === 'P1W' ? 'weekday' : 'date';
+}
+
+/** Keeps the date only while it stays in the same input, so that no hidden date delays the rule. */
+export function applyPreset(timing: ReminderTiming, preset: string, now: Date): ReminderTiming {
+  const dateInputKind = getDateInputKind(preset);
+
+  if (dateInputKind === 'none') {
+    return { ...timing, preset, date: toDateString(now) };
+  }
+
+  return dateInputKind === getDateInputKind(timing.preset)
+    ? { ...timing, preset }
+    : { preset, ...findNextDateTime(timing.time, now) };
+}
+
+export function hasElapsed(timing: ReminderTiming, now: Date): boolean {
+  return timing.preset === 'once' && toInstant(timing) <= now;
+}
+
 /** The rule of a course reminder is the time at which it was enabled. */
 export function buildReminderRule({ preset, date, time }: ReminderTiming, now: Date): string {
   if (preset === 'beforeCourse') {
@@ -65,14 +98,14 @@ export function buildReminderRule({ preset, date, time }: ReminderTiming, now: D
 /** Returns the rule of a reminder that is switched on at `now`. An elapsed one starts again. */
 export function getRuleOnEnable(reminder: Pick<Reminder, 'type' | 'rule'>, now: Date): string {
   const timing = getReminderTiming(reminder);
-  const hasElapsed = timing.preset === 'once' && toInstant(timing) <= now;
+  const preset = hasElapsed(timing, now) ? 'afterDelay' : timing.preset;
 
-  return buildReminderRule(hasElapsed ? { ...timing, preset: 'afterDelay' } : timing, now);
+  return buildReminderRule({ ...timing, preset }, now);
 }
 
 /** Returns `time` today, or tomorrow if it has passed. */
-export function findNextDateTime(time: string, now: Date): LocalDateTime {
-  const { date } = toLocalDateTime(now);
+function findNextDateTime(time: string, now: Date): LocalDateTime {
+  const date = toDateString(now);
 
   return { date: toInstant({ date, time }) > now ? date : addDaysToDate(date, 1), time };
 }

@@ -38,6 +38,7 @@ export const reminders = {
   },
   repeatAt: '{{repeat}} at {{time}}',
   courseStart: 'Starts {{date}}',
+  weekdays: { mon: 'Mon', tue: 'Tue', wed: 'Wed', thu: 'Thu', fri: 'Fri', sat: 'Sat', sun: 'Sun' },
   firingTime: {
     today: 'Today, {{time}}',
     tomorrow: 'Tomorrow, {{time}}',
@@ -56,11 +57,6 @@ export const reminders = {
     title: 'No reminders yet',
     message: 'Get a nudge about missing points, study time, a break or a course that starts soon.',
   },
-  noPerson: {
-    title: 'No profile yet',
-    message: 'A reminder belongs to a profile. Add one first.',
-    action: 'Add profile',
-  },
   permission: {
     title: 'Notifications',
     granted: 'Allowed on this phone',
@@ -72,7 +68,6 @@ export const reminders = {
   },
   form: {
     newTitle: 'New reminder',
-    courseTitle: 'Course reminder',
     forPerson: 'For {{name}}',
     type: 'Remind me about',
     preset: 'When',
@@ -85,6 +80,8 @@ export const reminders = {
     shortMonths: 'In a shorter month, it comes on the last day.',
     course: 'Course',
     chooseCourse: 'Choose a course',
+    yearRange: 'Choose a year from 2000 to 2099',
+    courseRequired: 'Choose the course to be reminded about',
     pastTime: 'Choose a time in the future',
     preview: 'Preview',
     later: 'Then {{times}}',
@@ -103,7 +100,7 @@ export const reminders = {
     done: 'Reminder deleted',
   },
   notification: {
-    forPerson: '{{name}}: {{text}}',
+    forPerson: '{{name}} · {{text}}',
     yearTitle_one: '{{count}} point to go this year',
     yearTitle_other: '{{count}} points to go this year',
     yearBody: 'The cycle year ends on {{date}}.',

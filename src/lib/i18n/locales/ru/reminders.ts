@@ -4,7 +4,7 @@ import type { reminders as source } from '../en/reminders';
 
 export const reminders: Translation<typeof source> = {
   title: 'Напоминания',
-  add: 'Добавить',
+  add: 'Добавить напоминание',
   types: {
     points: 'Набор баллов',
     periodicStudy: 'Время учёбы',
@@ -52,6 +52,7 @@ export const reminders: Translation<typeof source> = {
   },
   repeatAt: '{{repeat}} в {{time}}',
   courseStart: 'Начало {{date}}',
+  weekdays: { mon: 'Пн', tue: 'Вт', wed: 'Ср', thu: 'Чт', fri: 'Пт', sat: 'Сб', sun: 'Вс' },
   firingTime: {
     today: 'Сегодня, {{time}}',
     tomorrow: 'Завтра, {{time}}',
@@ -70,11 +71,6 @@ export const reminders: Translation<typeof source> = {
     title: 'Напоминаний пока нет',
     message: 'Напомним о недостающих баллах, учёбе, перерыве или скором начале курса.',
   },
-  noPerson: {
-    title: 'Профиля пока нет',
-    message: 'Напоминание относится к профилю. Сначала добавьте его.',
-    action: 'Добавить профиль',
-  },
   permission: {
     title: 'Уведомления',
     granted: 'Разрешены на этом телефоне',
@@ -86,7 +82,6 @@ export const reminders: Translation<typeof source> = {
   },
   form: {
     newTitle: 'Новое напоминание',
-    courseTitle: 'Напомнить о курсе',
     forPerson: 'Профиль: {{name}}',
     type: 'О чём напомнить',
     preset: 'Когда',
@@ -99,6 +94,8 @@ export const reminders: Translation<typeof source> = {
     shortMonths: 'В коротком месяце придёт в последний день.',
     course: 'Курс',
     chooseCourse: 'Выберите курс',
+    yearRange: 'Выберите год с 2000 по 2099',
+    courseRequired: 'Выберите курс, о котором напомнить',
     pastTime: 'Выберите время в будущем',
     preview: 'Как это выглядит',
     later: 'Затем {{times}}',
@@ -117,7 +114,7 @@ export const reminders: Translation<typeof source> = {
     done: 'Напоминание удалено',
   },
   notification: {
-    forPerson: '{{name}}: {{text}}',
+    forPerson: '{{name}} · {{text}}',
     yearTitle_one: 'До нормы года — {{count}} балл',
     yearTitle_few: 'До нормы года — {{count}} балла',
     yearTitle_many: 'До нормы года — {{count}} баллов',

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useReminderLabels } from '@/components/reminders/useReminderLabels';
+import { Chip } from '@/components/ui/Chip';
+import { DateField } from '@/components/ui/DateField';
+import { Field } from '@/components/ui/Field';
+import { Row } from '@/components/ui/Row';
+import { TimeField } from '@/components/ui/TimeField';
+import { useToday } from '@/data/useToday';
+import {
+  applyPreset,
+  getDateInputKind,
+  isIntradayPreset,
+  REMINDER_PRESETS,
+  type ReminderTiming,
+} from '@/domain/reminderPresets';
+import { parsePeriod } from '@/domain/reminderRule';
+
+import type { ReminderFormApi } from './useReminderForm';
+import { WeekdayPicker } from './WeekdayPicker';
+
+const SHORTEST_MONTH_DAY_COUNT = 28;
+
+export function TimingFields({ form }: { form: ReminderFormApi }): ReactElement {
+  const { t } = useTranslation('reminders');
+  const { formatPreset } = useReminderLabels();
+  const today = useToday();
+  const [type, timing] = useWatch({ control: form.control, name: ['type', 'timing'] });
+  const errors = useFormState({ control: form.control }).errors.timing;
+
+  // A stored rule may have a period that is not among the presets.
+  const presets = [...new Set([...REMINDER_PRESETS[type], timing.preset])];
+  const dateInputKind = getDateInputKind(timing.preset);
+  const isIntraday = isIntradayPreset(timing.preset);
+  const isMonthly = parsePeriod(timing.preset)?.unit === 'month';
+  const isLateInMonth = Number(timing.date.slice(8)) > SHORTEST_MONTH_DAY_COUNT;
+
+  function updateTiming(changes: Partial<ReminderTiming>): void {
+    form.setValue('timing', { ...timing, ...changes }, { shouldDirty: true });
+    form.clearErrors('timing');
+  }
+
+  return (
+    <>
+      <Field label={t('form.preset')}>
+        <Row wrap role="radiogroup" aria-label={t('form.preset')}>
+          {presets.map((preset) => (
+            <Chip
+              key={preset}
+              role="radio"
+              label={formatPreset(preset)}
+              isSelected={preset === timing.preset}
+              onPress={() => updateTiming(applyPreset(timing, preset, new Date()))}
+            />
+          ))}
+        </Row>
+      </Field>
+      {dateInputKind === 'weekday' && (
+        <WeekdayPicker value={timing.date} onChange={(date) => updateTiming({ date })} />
+      )}
+      {dateInputKind === 'date' && (
+        <DateField
+          label={t(timing.preset === 'once' ? 'form.date' : 'form.startDate')}
+          hint={isMonthly && isLateInMonth ? t('form.shortMonths') : undefined}
+          error={errors?.date?.message}
+          minDate={today}
+          value={timing.date}
+          onChange={(date) => updateTiming({ date })}
+        />
+      )}
+      {timing.preset !== 'afterDelay' && (
+        <TimeField
+          label={t(isIntraday ? 'form.startTime' : 'form.time')}
+          hint={isIntraday ? t('form.quietHours') : undefined}
+          error={errors?.time?.message}
+          value={timing.time}
+          onChange={(time) => updateTiming({ time })}
+        />
+      )}
+    </>
+  );
+}

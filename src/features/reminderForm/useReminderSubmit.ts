@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '@/components/ui/useToast';
+import { useErrorMessage } from '@/components/useErrorMessage';
+import { usePersonCollection } from '@/data/records/useCollection';
+import { useRecordWriter } from '@/data/records/useRecordWriter';
+import { useNotifierPermission } from '@/data/reminders/useNotifierPermission';
+import type { Reminder } from '@/domain/models';
+import type { ReminderSettings } from '@/domain/reminderForecast';
+import { findCourseReminder } from '@/domain/reminders';
+import { useServices } from '@/platform/ServicesContext';
+
+import { buildSettings, type ReminderFormApi } from './useReminderForm';
+
+interface SubmitOptions {
+  form: ReminderFormApi;
+  personId: string;
+  reminder: Reminder | undefined;
+  onSaved: () => void;
+}
+
+/** Returns a function that validates the form, saves the reminder and then asks for permission. */
+export function useReminderSubmit({
+  form,
+  personId,
+  reminder,
+  onSaved,
+}: SubmitOptions): () => Promise<void> {
+  const { t } = useTranslation('reminders');
+  const { createId } = useServices();
+  const { createRecords, updateRecord } = useRecordWriter();
+  const { requestPermission } = useNotifierPermission();
+  const reminders = usePersonCollection('reminders', personId).listedRecords;
+  const getErrorMessage = useErrorMessage();
+  const showToast = useToast();
+
+  function saveReminder(settings: ReminderSettings): Promise<void> {
+    // A person has one reminder for a course, so choosing that course again updates it.
+    const existing = reminder ?? findCourseReminder(reminders, settings.courseId);
+
+    return existing
+      ? updateRecord('reminders', existing, settings)
+      : createRecords('reminders', [{ id: createId(), personId, ...settings }]);
+  }
+
+  return form.handleSubmit(async (values) => {
+    try {
+      await saveReminder(buildSettings(values, new Date()));
+    } catch (error) {
+      form.setError('root', { message: getErrorMessage(error) });
+
+      return;
+    }
+
+    if ((await requestPermission()) === 'granted') {
+      showToast({ message: t('form.saved') });
+    } else {
+      showToast({ message: t('form.savedWithoutPermission'), tone: 'neutral' });
+    }
+
+    onSaved();
+  });
+}
