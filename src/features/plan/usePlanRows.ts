@@ -36,8 +36,12 @@ export function usePlanRows(personId: string, periodStart: DateString): PlanRows
   const { index } = useCatalog();
 
   return useMemo(() => {
+    // A Failed duplicate has the same course as a stored entry, and is the one that needs attention.
+    const unsentEntries = entries.filter((entry) => entryStates.has(entry.id));
+    const searchedEntries = [...unsentEntries, ...entries];
+
     const rows = sortPlanItems(items).map((item): PlanRow => {
-      const entry = findCourseEntry(entries, item.personId, item.courseId);
+      const entry = findCourseEntry(searchedEntries, item.personId, item.courseId);
       const itemState = itemStates.get(item.id);
       const entryState = entry && entryStates.get(entry.id);
 
