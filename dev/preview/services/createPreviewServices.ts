@@ -4,6 +4,8 @@ import type { Services } from '@/platform/services';
 
 import { previewSettings } from '../settings';
 import { createPreviewReminderScheduler, previewNotifier } from './notifications';
+import { fileServices } from './fileServices';
+import { createPreviewExporter } from './exporter';
 import { secureStorage, storage } from './storage';
 
 export function createPreviewServices(): Services {
@@ -11,8 +13,10 @@ export function createPreviewServices(): Services {
     apiUrl: previewSettings.apiUrl,
     storage,
     secureStorage,
+    ...fileServices,
     reminderScheduler: createPreviewReminderScheduler(),
     notifier: previewNotifier,
+    exporter: createPreviewExporter(previewSettings.apiUrl),
     createId: () => createUuid(),
     watchConnectivity,
     setNativeColorScheme: (colorScheme) => {

@@ -4,6 +4,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { ApiError } from '@/api/apiError';
 import { createAuthorizedHttpClient, type HttpClient } from '@/api/httpClient';
 import { type Catalog, createCatalog } from '@/data/catalog/catalog';
+import { type Attachments, loadAttachments } from '@/data/files/attachments';
 import { listSendableWrites } from '@/data/queue/blockedWrites';
 import { loadWriteQueue, type WriteQueue } from '@/data/queue/writeQueue';
 import { createRecordReader, type RecordReader } from '@/data/records/recordReader';
@@ -30,6 +31,7 @@ export interface AccountScope extends UserStorage {
   syncScheduler: SyncScheduler;
   selectionStore: StoreApi<{ personId?: string }>;
   catalog: Catalog;
+  attachments: Attachments;
 }
 
 export async function openAccountScope(
@@ -70,6 +72,16 @@ export async function openAccountScope(
     syncScheduler,
     selectionStore,
     catalog: createCatalog({ http, cacheStorage, signal }),
+    attachments: await loadAttachments({
+      services,
+      userId,
+      signal,
+      http,
+      durableStorage,
+      queryClient,
+      writeQueue,
+      syncScheduler,
+    }),
   };
 }
 

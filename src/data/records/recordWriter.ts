@@ -120,7 +120,7 @@ export function createRecordWriter(queue: WriteQueue): RecordWriter {
   };
 }
 
-function listChangedFields(record: object, changes: object): string[] {
+export function listChangedFields(record: object, changes: object): string[] {
   const previousValues = new Map(Object.entries(record));
 
   // The API treats an absent field, null and an empty string alike.

@@ -1,3 +1,4 @@
+import { clearNotifications } from '@/data/reminders/reconcileReminders';
 import { clearStorage } from '@/data/storage/scopedStorage';
 import { createUserStorage } from '@/data/storage/userStorage';
 import type { Services } from '@/platform/services';
@@ -8,4 +9,7 @@ export async function clearDeviceData(services: Services, userId: string): Promi
 
   await clearStorage(durableStorage);
   await clearStorage(cacheStorage);
+  await services.fileStore.removeAllFiles(userId);
+  await services.exporter.deleteAllFiles();
+  await clearNotifications(services.reminderScheduler);
 }

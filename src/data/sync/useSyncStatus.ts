@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { getCachedAccount } from '@/data/account/accountCache';
 import { useAccountScope } from '@/data/account/AccountScopeContext';
+import { useUnsentUploads } from '@/data/files/useUnsentUploads';
 import { useQueuedWrites } from '@/data/queue/useQueuedWrites';
 
 import type { SyncSchedulerState } from './syncScheduler';
@@ -19,7 +20,10 @@ export function useSyncStatus(): SyncStatus {
   const { queryClient, recordReader, syncScheduler } = useAccountScope();
   const schedulerState = useStore(syncScheduler.store);
   const writes = useQueuedWrites();
-  const failedCount = writes.filter((write) => write.failure).length;
+  const uploads = useUnsentUploads();
+  const failedCount =
+    writes.filter((write) => write.failure).length +
+    uploads.filter((upload) => upload.state.status === 'failed').length;
   const syncedAt = useSyncExternalStore(
     recordReader.subscribe,
     () => getCachedAccount(queryClient)?.syncedAt,
@@ -28,7 +32,7 @@ export function useSyncStatus(): SyncStatus {
   return {
     ...schedulerState,
     syncedAt,
-    pendingCount: writes.length - failedCount,
+    pendingCount: writes.length + uploads.length - failedCount,
     failedCount,
     requestSync: syncScheduler.requestSync,
   };

@@ -3,12 +3,14 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnsentUploadRow } from '@/components/attachments/UnsentUploadRow';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StackScreen } from '@/components/ui/StackScreen';
+import { useUnsentUploads } from '@/data/files/useUnsentUploads';
 import { listSendableWrites } from '@/data/queue/blockedWrites';
 import { useQueuedWrites } from '@/data/queue/useQueuedWrites';
 import { usePullToRefresh } from '@/data/sync/usePullToRefresh';
@@ -20,11 +22,11 @@ import { QueuedWriteRow } from './QueuedWriteRow';
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation('sync');
   const { formatRelativeTime } = useFormatters();
-  const { syncedAt, pendingCount, failedCount } = useSyncStatus();
+  const { syncedAt } = useSyncStatus();
   const { isRefreshing, onRefresh } = usePullToRefresh();
   const writes = useQueuedWrites();
   const sendableWrites = useMemo(() => new Set(listSendableWrites(writes)), [writes]);
-  const unsentCount = pendingCount + failedCount;
+  const changes = [...writes, ...useUnsentUploads()];
 
   return (
     <StackScreen
@@ -42,18 +44,22 @@ export function SyncScreen(): ReactElement {
       }
     >
       <ScreenList
-        data={writes}
-        keyExtractor={(write) => write.id}
-        renderItem={({ item }) => (
-          <QueuedWriteRow write={item} isBlocked={!item.failure && !sendableWrites.has(item)} />
-        )}
+        data={changes}
+        keyExtractor={(change) => ('operation' in change ? change.id : change.fileUri)}
+        renderItem={({ item }) =>
+          'operation' in item ? (
+            <QueuedWriteRow write={item} isBlocked={!item.failure && !sendableWrites.has(item)} />
+          ) : (
+            <UnsentUploadRow upload={item} />
+          )
+        }
         header={
           <>
             <ConnectionBanner />
-            {unsentCount > 0 ? (
+            {changes.length > 0 ? (
               <SectionHeader
                 variant="overline"
-                title={t('unsentChanges', { count: unsentCount })}
+                title={t('unsentChanges', { count: changes.length })}
               />
             ) : (
               <EmptyState

@@ -6,6 +6,8 @@ import type { Services } from '@/platform/services';
 
 import { createExpoReminderScheduler } from './reminderScheduler';
 import { createExpoNotifier } from './notifier';
+import { fileServices } from './fileServices';
+import { createExpoExporter } from './exporter';
 import { secureStorage, storage } from './storage';
 
 export function createExpoServices(apiUrl: string | undefined): Services {
@@ -20,8 +22,10 @@ export function createExpoServices(apiUrl: string | undefined): Services {
     apiUrl,
     storage,
     secureStorage,
+    ...fileServices,
     reminderScheduler: createExpoReminderScheduler(),
     notifier: createExpoNotifier(),
+    exporter: createExpoExporter(),
     createId: randomUUID,
     watchConnectivity: (listener) =>
       NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
