@@ -5,6 +5,7 @@ CREATE TABLE users (
     language       text        NOT NULL CHECK (language IN ('en', 'ru')),
     is_deleted     boolean     NOT NULL,
     last_change_at timestamptz NOT NULL,
+    digest_sent_at timestamptz,
     created_at     timestamptz NOT NULL
 );
 

@@ -7,7 +7,6 @@ import (
 	"flag"
 	"fmt"
 	"log/slog"
-	"math"
 	"net"
 	"os"
 	"os/signal"
@@ -24,12 +23,7 @@ import (
 	"pentad/server/internal/config"
 )
 
-const (
-	defaultAddress = "127.0.0.1:8080"
-	jwtSecret      = "pentad-development-secret-not-for-production"
-	// A short interval lets a developer watch an erasure finish.
-	maintenanceInterval = 5 * time.Second
-)
+const defaultAddress = "127.0.0.1:8080"
 
 // Flags are the command-line flags that both entry points take.
 type Flags struct {
@@ -71,21 +65,29 @@ func RunMain(run func(ctx context.Context) error) {
 
 // Run serves at HTTP_ADDRESS and runs the worker until ctx ends.
 func Run(ctx context.Context, flags Flags, storage Storage) error {
+	settings, err := config.ParseApp(map[string]string{
+		"JWT_SECRET":      "pentad-development-secret-not-for-production",
+		"FILE_DIRECTORY":  storage.FileDirectory,
+		"REDIS_NAMESPACE": storage.RedisNamespace,
+		// Every test signs in from the loopback address.
+		"SIGN_IN_RATE_LIMIT": "1000000",
+		// A short interval lets a developer watch an erasure finish.
+		"MAINTENANCE_INTERVAL": "5s",
+		"SOCKET_PING_INTERVAL": os.Getenv("SOCKET_PING_INTERVAL"),
+	})
+	if err != nil {
+		return err
+	}
+
 	mailbox := &mailbox{output: os.Stdout}
 
 	server, err := app.New(app.Dependencies{
-		Settings: config.App{
-			Redis:               config.Redis{RedisNamespace: storage.RedisNamespace},
-			JWTSecret:           jwtSecret,
-			FileDirectory:       storage.FileDirectory,
-			SignInRateLimit:     math.MaxInt32,
-			MaintenanceInterval: maintenanceInterval,
-		},
-		DB:     storage.DB,
-		Redis:  storage.Redis,
-		Mailer: mailbox,
-		Logger: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
-		Now:    time.Now,
+		Settings: settings,
+		DB:       storage.DB,
+		Redis:    storage.Redis,
+		Mailer:   mailbox,
+		Logger:   slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Now:      time.Now,
 	})
 	if err != nil {
 		return err

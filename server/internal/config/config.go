@@ -5,8 +5,8 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
-	"net"
 	"net/netip"
+	"os"
 	"reflect"
 	"time"
 
@@ -48,6 +48,8 @@ type App struct {
 	SignInRateLimit int `env:"SIGN_IN_RATE_LIMIT" envDefault:"600"`
 	// MaintenanceInterval is the period of the erasure and pruning tasks.
 	MaintenanceInterval time.Duration `env:"MAINTENANCE_INTERVAL" envDefault:"10m"`
+	// SocketPingInterval is the period of the Socket.IO heartbeat. It must be shorter than a proxy's idle timeout.
+	SocketPingInterval time.Duration `env:"SOCKET_PING_INTERVAL" envDefault:"25s"`
 }
 
 // Server holds every setting of the serve and worker commands.
@@ -61,17 +63,17 @@ type Server struct {
 
 // LoadDatabase reads the Database settings.
 func LoadDatabase() (Database, error) {
-	return parseEnvironment[Database]()
+	return parseVariables[Database](env.ToMap(os.Environ()))
 }
 
 // LoadRedis reads the Redis settings.
 func LoadRedis() (Redis, error) {
-	return parseEnvironment[Redis]()
+	return parseVariables[Redis](env.ToMap(os.Environ()))
 }
 
 // LoadServer reads and validates the Server settings.
 func LoadServer() (Server, error) {
-	settings, err := parseEnvironment[Server]()
+	settings, err := parseVariables[Server](env.ToMap(os.Environ()))
 	if err != nil {
 		return Server{}, err
 	}
@@ -79,13 +81,19 @@ func LoadServer() (Server, error) {
 	return settings, settings.validate()
 }
 
-func (s Server) validate() error {
-	if len(s.JWTSecret) < minJWTSecretBytes {
-		return fmt.Errorf("JWT_SECRET must have at least %d bytes, got %d", minJWTSecretBytes, len(s.JWTSecret))
+// ParseApp reads and validates the App settings from variables, for an entry point that supplies its own.
+func ParseApp(variables map[string]string) (App, error) {
+	settings, err := parseVariables[App](variables)
+	if err != nil {
+		return App{}, err
 	}
 
-	if _, _, err := net.SplitHostPort(s.HTTPAddress); err != nil {
-		return fmt.Errorf("HTTP_ADDRESS must be HOST:PORT, got %q", s.HTTPAddress)
+	return settings, settings.validate()
+}
+
+func (s App) validate() error {
+	if len(s.JWTSecret) < minJWTSecretBytes {
+		return fmt.Errorf("JWT_SECRET must have at least %d bytes, got %d", minJWTSecretBytes, len(s.JWTSecret))
 	}
 
 	if s.SignInRateLimit < 1 {
@@ -96,11 +104,15 @@ func (s Server) validate() error {
 		return fmt.Errorf("MAINTENANCE_INTERVAL must be from 1s to 24h, got %s", s.MaintenanceInterval)
 	}
 
+	if s.SocketPingInterval < 10*time.Millisecond || s.SocketPingInterval > 5*time.Minute {
+		return fmt.Errorf("SOCKET_PING_INTERVAL must be from 10ms to 5m, got %s", s.SocketPingInterval)
+	}
+
 	return nil
 }
 
-func parseEnvironment[T any]() (T, error) {
-	settings, err := env.ParseAs[T]()
+func parseVariables[T any](variables map[string]string) (T, error) {
+	settings, err := env.ParseAsWithOptions[T](env.Options{Environment: variables})
 
 	// The library names the struct field in a parse error, but the operator knows only the variable.
 	if parseError, ok := errors.AsType[env.ParseError](err); ok {

@@ -17,6 +17,8 @@ import (
 const (
 	workerConcurrency = 4
 	enqueueTimeout    = time.Second
+	// A shutdown waits for the current poll interval to end.
+	pollInterval = 200 * time.Millisecond
 )
 
 // Task is one type of background work.
@@ -82,11 +84,12 @@ func (q *Queue) RunWorker(ctx context.Context, tasks []Task) error {
 	}
 
 	server := asynq.NewServer(redisConnector{q.Redis}, asynq.Config{
-		Concurrency:  workerConcurrency,
-		Queues:       map[string]int{q.Name: 1},
-		Logger:       logger,
-		LogLevel:     asynq.WarnLevel,
-		ErrorHandler: asynq.ErrorHandlerFunc(q.logFailure),
+		Concurrency:       workerConcurrency,
+		TaskCheckInterval: pollInterval,
+		Queues:            map[string]int{q.Name: 1},
+		Logger:            logger,
+		LogLevel:          asynq.WarnLevel,
+		ErrorHandler:      asynq.ErrorHandlerFunc(q.logFailure),
 	})
 
 	if err := server.Start(mux); err != nil {

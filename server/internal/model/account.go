@@ -34,6 +34,8 @@ type User struct {
 	IsDeleted bool
 	// LastChangeAt is the greatest UpdatedAt among the user's records.
 	LastChangeAt time.Time
+	// DigestSentAt is when a consultant was last emailed the count of open threads.
+	DigestSentAt *time.Time
 	CreatedAt    time.Time
 }
 

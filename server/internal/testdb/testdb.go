@@ -18,7 +18,11 @@ import (
 	"pentad/server/migrations"
 )
 
-const defaultServerURL = "postgres://postgres:postgres@localhost:5432/postgres"
+const (
+	defaultServerURL = "postgres://postgres:postgres@localhost:5432/postgres"
+	// Parallel tests share PostgreSQL's default limit of 100 connections.
+	maxConnections = 5
+)
 
 // Open returns a connection to a new database, which is dropped when the test passes.
 func Open(t testing.TB) *gorm.DB {
@@ -55,6 +59,10 @@ func Connect(t testing.TB, databaseURL string) *gorm.DB {
 	db, err := database.Open(t.Context(), databaseURL)
 	require.NoError(t, err)
 	t.Cleanup(func() { database.Close(db) })
+
+	pool, err := db.DB()
+	require.NoError(t, err)
+	pool.SetMaxOpenConns(maxConnections)
 
 	return db
 }
