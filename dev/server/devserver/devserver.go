@@ -18,6 +18,7 @@ import (
 	"gorm.io/gorm"
 
 	"pentad/server/dev/devcatalog"
+	"pentad/server/dev/devprint"
 	"pentad/server/dev/sampledata"
 	"pentad/server/internal/app"
 	"pentad/server/internal/config"
@@ -105,6 +106,7 @@ func Run(ctx context.Context, flags Flags, storage Storage) error {
 
 	registerRoutes(server, mailbox)
 	devcatalog.RegisterRoutes(server.Router, storage.DB)
+	devprint.RegisterRoutes(server.Router)
 
 	listener, err := net.Listen("tcp", cmp.Or(os.Getenv("HTTP_ADDRESS"), defaultAddress))
 	if err != nil {

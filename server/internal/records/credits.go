@@ -26,17 +26,20 @@ var creditEntryFields = updatemask.Fields[model.CreditEntry]{
 	"splitGroupId":   func(row, item *model.CreditEntry) { row.SplitGroupID = item.SplitGroupID },
 }
 
+// GetLatestDate returns the latest date that is today somewhere, and so the latest valid completedOn.
+func (s *Service) GetLatestDate() model.Date {
+	return model.NewDate(s.Now().In(earliestTimeZone))
+}
+
 // PutCredits creates or updates credit entries, and recomputes the status of the plan items for their courses.
 func (s *Service) PutCredits(ctx context.Context, request idempotency.Request, upsert Upsert[model.CreditEntry]) error {
-	today := model.NewDate(s.Now().In(earliestTimeZone))
-
 	return s.runWrite(ctx, request, func(w *accountWrite) error {
 		changes, err := mergeItems(w, upsert, creditEntryFields)
 		if err != nil {
 			return err
 		}
 
-		if err := checkCreditEntries(w, changes, today); err != nil {
+		if err := checkCreditEntries(w, changes, s.GetLatestDate()); err != nil {
 			return err
 		}
 
@@ -82,13 +85,13 @@ func deleteCreditEntries(w *accountWrite, column, value string) error {
 	return recomputePlanStatuses(w, affectedCourses)
 }
 
-func checkCreditEntries(w *accountWrite, changes []change[model.CreditEntry], today model.Date) error {
+func checkCreditEntries(w *accountWrite, changes []change[model.CreditEntry], latestDate model.Date) error {
 	for index, change := range changes {
 		if err := checkNotBlank(index, "title", change.row.Title); err != nil {
 			return err
 		}
 
-		if change.row.CompletedOn > today {
+		if change.row.CompletedOn > latestDate {
 			return apperror.NewInvalidItem(index, "completedOn", "must not be in the future")
 		}
 	}
