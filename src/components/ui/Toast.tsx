@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -58,12 +58,12 @@ export function Toast({ toast, onDismiss }: ToastProps): ReactElement {
     <KeyboardStickyView style={[styles.container, { bottom: tabBarInset }]}>
       <Animated.View style={entranceStyle}>
         <View style={styles.toast}>
-          <View role="status" style={styles.content}>
+          <Pressable role="status" onPress={onDismiss} style={styles.content}>
             <Icon icon={ICONS[tone]} color={tone} />
             <Text variant="link" style={styles.message}>
               {message}
             </Text>
-          </View>
+          </Pressable>
           {action && <TextButton label={action.label} onPress={runAction} />}
         </View>
       </Animated.View>

@@ -48,8 +48,6 @@ export const person = {
   edit: {
     title: 'Edit profile',
     saved: 'Profile saved',
-    notFoundTitle: 'This profile is no longer here',
-    notFoundMessage: 'It may have been deleted on another phone.',
   },
   deletion: {
     action: 'Delete profile',

@@ -57,8 +57,6 @@ export const person: Translation<typeof source> = {
   edit: {
     title: 'Изменить профиль',
     saved: 'Профиль сохранён',
-    notFoundTitle: 'Этого профиля больше нет',
-    notFoundMessage: 'Возможно, его удалили на другом телефоне.',
   },
   deletion: {
     action: 'Удалить профиль',
