@@ -12,18 +12,20 @@ CREATE TABLE articles (
 CREATE INDEX articles_feed_idx ON articles (updated_at);
 
 CREATE TABLE threads (
-    id                uuid PRIMARY KEY,
-    user_id           uuid        NOT NULL REFERENCES users,
-    topic             text        NOT NULL CHECK (topic IN ('requirements', 'procedure', 'types', 'orders', 'other')),
-    status            text        NOT NULL CHECK (status IN ('open', 'answered', 'resolved')),
-    subject           text        NOT NULL,
-    last_message_id   uuid        NOT NULL,
-    waiting_since     timestamptz,
-    reply_notified_at timestamptz,
-    updated_at        timestamptz NOT NULL
+    id                  uuid PRIMARY KEY,
+    user_id             uuid        NOT NULL REFERENCES users,
+    topic               text        NOT NULL CHECK (topic IN ('requirements', 'procedure', 'types', 'orders', 'other')),
+    status              text        NOT NULL CHECK (status IN ('open', 'answered', 'resolved')),
+    subject             text        NOT NULL,
+    last_message_id     uuid        NOT NULL,
+    waiting_since       timestamptz,
+    is_reply_notice_due boolean     NOT NULL,
+    reply_notified_at   timestamptz,
+    updated_at          timestamptz NOT NULL
 );
 
 CREATE INDEX threads_user_idx ON threads (user_id);
+CREATE INDEX threads_reply_notice_idx ON threads (updated_at) WHERE is_reply_notice_due;
 
 CREATE TABLE messages (
     thread_id   uuid        NOT NULL REFERENCES threads,

@@ -60,6 +60,8 @@ func SeedIfEmpty(ctx context.Context, server *app.App, db *gorm.DB, now time.Tim
 		s.seedLogins,
 		s.seedSpecialist,
 		s.seedStaff,
+		s.seedArticles,
+		s.seedThreads,
 	}
 
 	for _, step := range steps {

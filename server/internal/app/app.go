@@ -21,7 +21,9 @@ import (
 	"pentad/server/internal/httpapi"
 	"pentad/server/internal/jobs"
 	"pentad/server/internal/mail"
+	"pentad/server/internal/realtime"
 	"pentad/server/internal/records"
+	"pentad/server/internal/support"
 )
 
 // Dependencies is what an entry point injects. The entry point also closes the connections.
@@ -40,10 +42,12 @@ type App struct {
 	Catalog  *catalog.Service
 	Files    *files.Service
 	Records  *records.Service
+	Support  *support.Service
 	Router   *echo.Echo
 
 	settings config.App
 	queue    *jobs.Queue
+	sockets  *realtime.Server
 }
 
 // New wires the server. It starts nothing: see Serve and RunWorker.
@@ -62,6 +66,7 @@ func New(dependencies Dependencies) (*App, error) {
 	app.Catalog = &catalog.Service{DB: db}
 	app.Files = &files.Service{DB: db, Directory: settings.FileDirectory}
 	app.Records = &records.Service{DB: db, Files: app.Files, Logger: logger, Now: now}
+	app.Support = &support.Service{DB: db, Mailer: dependencies.Mailer, Events: bus, Now: now}
 	app.Accounts = &account.Service{
 		DB:     db,
 		Mailer: dependencies.Mailer,
@@ -81,18 +86,26 @@ func New(dependencies Dependencies) (*App, error) {
 		Catalog:  app.Catalog,
 		Files:    app.Files,
 		Records:  app.Records,
+		Support:  app.Support,
 	})
 	if err != nil {
 		return nil, err
 	}
 
 	app.Router = router
+	app.sockets = realtime.NewServer(app.Accounts, bus, logger, settings.SocketPingInterval)
+	router.GET(realtime.Path, echo.WrapHandler(app.sockets))
 
 	return app, nil
 }
 
 // Serve answers requests on listener until ctx ends, then shuts down gracefully.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
+
+	go a.sockets.Run(ctx)
+
 	return httpapi.Serve(ctx, listener, a.Router)
 }
 
@@ -101,6 +114,8 @@ func (a *App) RunWorker(ctx context.Context) error {
 	maintenanceSchedule := "@every " + a.settings.MaintenanceInterval.String()
 
 	return a.queue.RunWorker(ctx, []jobs.Task{
+		jobs.NewReplyNoticeTask(a.Support, a.settings.MaintenanceInterval),
+		jobs.NewInboxDigestTask(a.Support),
 		jobs.NewPeriodicTask("account:erase", maintenanceSchedule, a.Accounts.EraseDeletedAccounts),
 		jobs.NewPeriodicTask("account:prune", maintenanceSchedule, a.Accounts.PruneExpired),
 		jobs.NewPeriodicTask("files:prune", maintenanceSchedule, a.Files.RemoveAllUnreferenced),

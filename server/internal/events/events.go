@@ -5,13 +5,19 @@ package events
 import (
 	"context"
 	"encoding/json"
+	"errors"
+	"fmt"
 	"log/slog"
+	"os"
 	"time"
 
 	"github.com/redis/go-redis/v9"
 )
 
-const publishTimeout = time.Second
+const (
+	publishTimeout = time.Second
+	receiveTimeout = 10 * time.Second
+)
 
 // Name is the type of an event.
 type Name string
@@ -26,11 +32,18 @@ const (
 	RoleChanged Name = "role:changed"
 )
 
+// The names of the events about the thread ThreadID, which UserID owns. Clients receive them under these names.
+const (
+	MessageAdded        Name = "message:new"
+	ThreadStatusChanged Name = "thread:status"
+)
+
 // Event is one notification about the user UserID.
 type Event struct {
 	Name      Name   `json:"name"`
 	UserID    string `json:"userId"`
 	SessionID string `json:"sessionId,omitempty"`
+	ThreadID  string `json:"threadId,omitempty"`
 }
 
 // Bus publishes and receives events.
@@ -60,20 +73,46 @@ func (b *Bus) Publish(ctx context.Context, event Event) {
 	}
 }
 
-// Subscribe calls handle for each event until ctx ends. It resubscribes after a Redis outage.
-func (b *Bus) Subscribe(ctx context.Context, handle func(Event)) {
+// Listen subscribes, calls onSubscribed, and then calls handle for each event.
+// It returns when ctx ends or the connection fails, so that the caller knows when it may have missed an event.
+func (b *Bus) Listen(ctx context.Context, onSubscribed func(), handle func(Event)) error {
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
+
 	subscription := b.client.Subscribe(ctx, b.channel)
 	context.AfterFunc(ctx, func() { _ = subscription.Close() })
 
-	for message := range subscription.Channel() {
-		var event Event
-
-		if err := json.Unmarshal([]byte(message.Payload), &event); err != nil {
-			b.logger.WarnContext(ctx, "decode event", "error", err)
-
-			continue
+	for {
+		reply, err := receiveReply(ctx, subscription)
+		if err != nil {
+			return fmt.Errorf("receive from %s: %w", b.channel, err)
 		}
 
-		handle(event)
+		switch reply := reply.(type) {
+		case *redis.Subscription:
+			onSubscribed()
+		case *redis.Message:
+			var event Event
+
+			if err := json.Unmarshal([]byte(reply.Payload), &event); err != nil {
+				return fmt.Errorf("decode event: %w", err)
+			}
+
+			handle(event)
+		}
 	}
+}
+
+// receiveReply pings a silent connection, because a connection that the network dropped reports no error.
+func receiveReply(ctx context.Context, subscription *redis.PubSub) (any, error) {
+	reply, err := subscription.ReceiveTimeout(ctx, receiveTimeout)
+	if !errors.Is(err, os.ErrDeadlineExceeded) {
+		return reply, err
+	}
+
+	if err := subscription.Ping(ctx); err != nil {
+		return nil, err
+	}
+
+	return subscription.ReceiveTimeout(ctx, receiveTimeout)
 }

@@ -16,6 +16,7 @@ import (
 	"pentad/server/internal/config"
 	"pentad/server/internal/files"
 	"pentad/server/internal/records"
+	"pentad/server/internal/support"
 )
 
 // Dependencies is everything that the handlers use.
@@ -28,6 +29,7 @@ type Dependencies struct {
 	Catalog  *catalog.Service
 	Files    *files.Service
 	Records  *records.Service
+	Support  *support.Service
 }
 
 // handler implements api.StrictServerInterface, with one file for each resource.

@@ -61,7 +61,9 @@ type Thread struct {
 	LastMessageID string
 	// WaitingSince is the time of the oldest unanswered message, while the thread is open.
 	WaitingSince *time.Time
-	// ReplyNotifiedAt is when the user was last emailed about a reply.
+	// IsReplyNoticeDue is true from a reply until the user is emailed about it or writes again.
+	IsReplyNoticeDue bool
+	// ReplyNotifiedAt is the time of the last attempt to email the user about a reply.
 	ReplyNotifiedAt *time.Time
 	UpdatedAt       time.Time `gorm:"autoUpdateTime:false"`
 }

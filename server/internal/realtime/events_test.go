@@ -1,0 +1,105 @@
+package realtime_test
+
+import (
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"pentad/server/internal/model"
+	"pentad/server/internal/servertest"
+	"pentad/server/internal/testnet"
+	"pentad/server/internal/testredis"
+)
+
+func TestReplyReachesOwnerAndConsultants(t *testing.T) {
+	t.Parallel()
+
+	server := startServer(t, nil)
+	user, consultant := server.CreateUser(model.RoleSpecialist), server.CreateUser(model.RoleConsultant)
+	sockets := []client{connectSocket(t, server, user), connectSocket(t, server, consultant)}
+	threadID := user.CreateThread()
+
+	for _, socket := range sockets {
+		require.Equal(t, formatEventFrame("message:new", threadID), socket.readFrame())
+	}
+
+	consultant.AddMessage(threadID, "They do.")
+
+	for _, socket := range sockets {
+		assert.Equal(t, formatEventFrame("message:new", threadID), socket.readFrame())
+		assert.Equal(t, formatEventFrame("thread:status", threadID), socket.readFrame())
+	}
+}
+
+func TestResolveSendsStatusEvent(t *testing.T) {
+	t.Parallel()
+
+	server := startServer(t, nil)
+	user := server.CreateUser(model.RoleSpecialist)
+	socket := connectSocket(t, server, user)
+	threadID := user.CreateThread()
+	socket.readFrame()
+
+	server.CreateUser(model.RoleConsultant).Post("/threads/"+threadID+"/resolve", nil).RequireNoContent()
+
+	assert.Equal(t, formatEventFrame("thread:status", threadID), socket.readFrame())
+}
+
+func TestEventDoesNotReachOtherUser(t *testing.T) {
+	t.Parallel()
+
+	server := startServer(t, nil)
+	user, otherUser := server.CreateUser(model.RoleSpecialist), server.CreateUser(model.RoleHR)
+	socket, otherSocket := connectSocket(t, server, user), connectSocket(t, server, otherUser)
+
+	user.CreateThread()
+	socket.readFrame()
+
+	otherThreadID := otherUser.CreateThread()
+	assert.Equal(t, formatEventFrame("message:new", otherThreadID), otherSocket.readFrame())
+}
+
+func TestEventReachesSocketOfAnotherInstance(t *testing.T) {
+	t.Parallel()
+
+	server := startServer(t, nil)
+	user := server.CreateUser(model.RoleSpecialist)
+	socket := connectSocket(t, startServer(t, server.Variables), user)
+
+	threadID := user.CreateThread()
+
+	assert.Equal(t, formatEventFrame("message:new", threadID), socket.readFrame())
+}
+
+func TestRedisOutageClosesSocketsAndKeepsWritesWorking(t *testing.T) {
+	t.Parallel()
+
+	proxy, redisURL := testnet.StartURLProxy(t, testredis.GetURL())
+	server := startServer(t, servertest.Variables{"REDIS_URL": redisURL})
+	user := server.CreateUser(model.RoleSpecialist)
+	socket := connectSocket(t, server, user)
+
+	proxy.StartOutage()
+
+	assert.Equal(t, noFrame, socket.readFrame())
+	user.PostMessage(uuid.NewString(), servertest.BuildMessage("Hello")).RequireNoContent()
+}
+
+func TestEventsResumeAfterRedisOutage(t *testing.T) {
+	t.Parallel()
+
+	proxy, redisURL := testnet.StartURLProxy(t, testredis.GetURL())
+	server := startServer(t, servertest.Variables{"REDIS_URL": redisURL})
+	user := server.CreateUser(model.RoleSpecialist)
+	socket := connectSocket(t, server, user)
+	proxy.StartOutage()
+	socket.readFrame()
+
+	proxy.EndOutage()
+
+	socket = connectSocket(t, server, user)
+	threadID := user.CreateThread()
+	assert.Equal(t, formatEventFrame("message:new", threadID), socket.readFrame())
+}
