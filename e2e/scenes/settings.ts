@@ -1,0 +1,161 @@
+import { buildCourse, buildReminder, getDateFromToday } from '@test/builders';
+
+import { setNotifierPermission } from '../support/notifications';
+import { expect, test } from '../support/scenes';
+
+const SPECIALIST = { email: 'specialist@pentad.example' };
+const LONG_TITLE = 'Актуальные вопросы диагностики и лечения сердечно-сосудистых заболеваний. '
+  .repeat(4)
+  .slice(0, 250);
+
+test.describe('with sample data', () => {
+  test.use({ hasSampleData: true });
+
+  test('settings and the reminder form', async ({ page, device, captureScene }) => {
+    await setNotifierPermission(page, 'granted');
+    await device.openAs(SPECIALIST, '/settings');
+    await expect(page.getByText(/^Starts /)).toBeVisible();
+    await captureScene('settings-filled');
+
+    await page.getByRole('button', { name: 'Add reminder' }).click();
+    await expect(page.getByText('Next reminder')).toBeVisible();
+    await captureScene('reminder-points');
+
+    await page.getByRole('radio', { name: 'Take a break' }).click();
+    await captureScene('reminder-break');
+
+    await page.getByRole('radio', { name: 'Upcoming course' }).click();
+    await page.getByRole('button', { name: 'Set reminder' }).click();
+    await expect(page.getByRole('alert')).toBeVisible();
+    await captureScene('reminder-invalid');
+  });
+
+  test('editing a reminder', async ({ page, device, captureScene }) => {
+    await device.openAs(SPECIALIST, '/settings');
+    await expect(page.getByText(/^Starts /)).toBeVisible();
+    await captureScene('settings-new-device');
+
+    await page.getByRole('button', { name: /^Study time/ }).click();
+    await expect(page.getByText('Next reminder')).toBeVisible();
+    await captureScene('reminder-edit');
+
+    await page.getByRole('button', { name: 'Time: 19:00' }).click();
+    await captureScene('reminder-time-sheet');
+
+    await page.getByRole('button', { name: 'Done' }).click();
+    await page.getByRole('button', { name: 'Delete reminder' }).click();
+    await captureScene('reminder-delete-dialog');
+  });
+
+  test('settings for HR', async ({ page, device, captureScene }) => {
+    await setNotifierPermission(page, 'granted');
+    await device.openAs({ email: 'hr@pentad.example' }, '/settings');
+    await expect(page.getByText('Staff profiles')).toBeVisible();
+    await captureScene('settings-hr');
+  });
+
+  test('account deletion', async ({ page, device, captureScene }) => {
+    await device.openAs(SPECIALIST, '/delete-account');
+    await expect(page.getByText('Credit entries')).toBeVisible();
+    await captureScene('delete-account');
+
+    await page.getByRole('checkbox').click();
+    await page.getByRole('button', { name: 'Delete account' }).click();
+    await captureScene('delete-account-dialog');
+
+    device.setServerReachable(false);
+    await page.getByRole('button', { name: 'Delete forever' }).click();
+    await expect(page.getByText("Can't reach server, try again")).toBeVisible();
+    await captureScene('delete-account-error');
+
+    await device.setOnline(false);
+    await captureScene('delete-account-offline');
+  });
+});
+
+test('settings without reminders', async ({ page, server, device, captureScene }) => {
+  await device.openAs(await server.createSpecialist(), '/settings');
+  await expect(page.getByText('No reminders yet')).toBeVisible();
+  await captureScene('settings-empty');
+
+  await page.getByRole('button', { name: /^Switch to an HR account/ }).click();
+  await captureScene('settings-role-dialog');
+});
+
+test('settings with unsent changes', async ({ page, server, device, captureScene }) => {
+  const user = await server.createSpecialist();
+  const personId = user.person.id;
+  const study = buildReminder({ personId });
+  const elapsedBreak = buildReminder({
+    personId,
+    type: 'break',
+    rule: `${getDateFromToday(-1)}T15:30`,
+  });
+  await user.putRecords('reminders', [study, elapsedBreak]);
+  await setNotifierPermission(page, 'granted');
+  await device.openAs(user, '/settings');
+  await expect(page.getByText('Study time')).toBeVisible();
+
+  await device.setOnline(false);
+  await page.getByRole('switch', { name: 'Study time' }).click();
+  await expect(page.getByText('Pending')).toBeVisible();
+  await captureScene('settings-offline');
+
+  await user.deleteRecord('reminders', study.id);
+  await device.setOnline(true);
+  await expect(page.getByText('Failed', { exact: true })).toBeVisible();
+  await captureScene('settings-failed');
+});
+
+test('a course reminder', async ({ page, server, device, captureScene }) => {
+  const [course, startedCourse] = await server.importCourses([
+    buildCourse(),
+    buildCourse({ startDate: getDateFromToday(-2), endDate: getDateFromToday(5) }),
+  ]);
+  await device.openAs(await server.createSpecialist(), `/reminder/new?courseId=${course.id}`);
+  await expect(page.getByText('A course starts in 3 days')).toBeVisible();
+  await captureScene('reminder-course');
+
+  await page.goto(`/reminder/new?courseId=${startedCourse.id}`);
+  await expect(page.getByText('The course has already started')).toBeVisible();
+  await captureScene('reminder-course-started');
+});
+
+test('a course reminder while the catalog loads', async ({
+  page,
+  server,
+  device,
+  captureScene,
+}) => {
+  const [course] = await server.importCourses([buildCourse()]);
+  await page.route(
+    ({ pathname }) => pathname === '/courses',
+    () => undefined,
+  );
+  await device.openAs(await server.createSpecialist(), `/reminder/new?courseId=${course.id}`);
+  await expect(page.getByText('Waiting for the catalog')).toBeVisible();
+  await captureScene('reminder-course-loading');
+});
+
+test('notifications off, with a long title', async ({ page, server, device, captureScene }) => {
+  const [course] = await server.importCourses([buildCourse({ title: LONG_TITLE })]);
+  await setNotifierPermission(page, 'denied');
+  await device.openAs(await server.createSpecialist(), `/reminder/new?courseId=${course.id}`);
+  await expect(page.getByText('A course starts in 3 days')).toBeVisible();
+  await captureScene('reminder-denied');
+
+  await page.getByRole('button', { name: 'Set reminder' }).click();
+  await expect(page.getByRole('switch')).toBeVisible();
+  await device.waitUntilSynced();
+  await captureScene('settings-denied');
+});
+
+test('settings for a consultant', async ({ page, server, device, captureScene }) => {
+  await device.openAs(await server.createUser('consultant'), '/settings');
+  await expect(page.getByText('Delete account')).toBeVisible();
+  await captureScene('settings-consultant');
+
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await expect(page.getByText('What stays')).toBeVisible();
+  await captureScene('delete-account-consultant');
+});
