@@ -1,5 +1,5 @@
 import type { ReminderType } from './models';
-import { buildReminderRule, getDefaultTiming, getRuleOnEnable } from './reminderPresets';
+import { applyPreset, buildReminderRule, getDefaultTiming, getRuleOnEnable } from './reminderPresets';
 
 const NOW = new Date('2027-01-09T12:20');
 
@@ -25,4 +25,16 @@ it.each<[string, ReminderType, string, string]>([
   ['records the time for a course', 'upcomingCourse', '2026-12-01T08:00', '2027-01-09T12:20'],
 ])('on enabling, %s', (_description, type, rule, expected) => {
   expect(getRuleOnEnable({ type, rule }, NOW)).toBe(expected);
+});
+
+it('starts a daily preset today, whatever date was chosen before', () => {
+  const timing = { preset: 'P1M', date: '2027-03-01', time: '19:00' };
+
+  expect(applyPreset(timing, 'P1D', NOW).date).toBe('2027-01-09');
+});
+
+it('starts a one-time preset tomorrow when its time has passed today', () => {
+  const timing = { preset: 'P1D', date: '2026-03-01', time: '09:00' };
+
+  expect(applyPreset(timing, 'once', NOW).date).toBe('2027-01-10');
 });
