@@ -1,8 +1,9 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
 
 import type { CourseSummary } from './courses';
-import { addDaysToDate } from './dates';
+import { toDateString } from './dates';
 import type { CreditEntry, Person, PlanItem, Reminder } from './models';
 import { deriveCourseStatuses } from './planItems';
 import { parseReminderRule, type ReminderRule, toInstant } from './reminderRule';
@@ -83,17 +84,22 @@ function forecastPoints(
   now: Date,
   limit: number,
 ): ReminderForecast {
+  const today = toDateString(now);
+  const ranges = listShortfallRanges(person, entries).filter(({ endDate }) => endDate >= today);
   const occurrences: ReminderOccurrence[] = [];
 
-  for (const { startDate, endDate, shortfall } of listShortfallRanges(person, entries)) {
-    const previousDayEnd = endOfDay(parseISO(addDaysToDate(startDate, -1)));
+  for (const { startDate, endDate, shortfall } of ranges) {
+    const after = startDate > today ? endOfDay(subDays(parseISO(startDate), 1)) : now;
     const rangeEnd = endOfDay(parseISO(endDate));
-    const after = now > previousDayEnd ? now : previousDayEnd;
 
     for (const firesAt of listRuleTimes(rule, after, limit - occurrences.length)) {
       if (firesAt <= rangeEnd) {
         occurrences.push({ type: 'points', firesAt, shortfall });
       }
+    }
+
+    if (occurrences.length === limit) {
+      break;
     }
   }
 

@@ -1,5 +1,10 @@
 import type { ReminderType } from './models';
-import { applyPreset, buildReminderRule, getDefaultTiming, getRuleOnEnable } from './reminderPresets';
+import {
+  applyPreset,
+  buildReminderRule,
+  getDefaultTiming,
+  getRuleOnEnable,
+} from './reminderPresets';
 
 const NOW = new Date('2027-01-09T12:20');
 

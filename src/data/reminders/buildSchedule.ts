@@ -1,6 +1,10 @@
 import type { Reminder } from '@/domain/models';
 import { NOTIFICATION_BUDGET, selectWithinBudget } from '@/domain/notificationBudget';
-import { forecastReminder, type ReminderContext } from '@/domain/reminderForecast';
+import {
+  forecastReminder,
+  type ReminderContext,
+  type ReminderForecast,
+} from '@/domain/reminderForecast';
 import type { ScheduledReminder } from '@/platform/notifications';
 
 import { buildNotification, type ContentOptions } from './notificationContent';
@@ -17,48 +21,39 @@ export function buildSchedule(
   now: Date,
   options: ContentOptions,
 ): ScheduledReminder[] {
-  const activeItems: ReminderWithContext[] = [];
-  const keptSchedule: ScheduledReminder[] = [];
+  const nextForecasts = addForecasts(items, now, 1);
+  const activeForecasts = nextForecasts.filter(({ inactiveReason }) => !inactiveReason);
 
-  for (const item of items) {
-    const { inactiveReason } = forecastReminder(item.reminder, item.context, now, 1);
-
-    if (inactiveReason === undefined) {
-      activeItems.push(item);
-    } else if (inactiveReason === 'courseUnknown') {
-      // The catalog is still loading, so the notification from an earlier launch stays.
-      keptSchedule.push(...currentSchedule.filter(({ id }) => id === item.reminder.id));
-    }
-  }
+  // While the catalog loads, a course keeps the notification that an earlier launch scheduled.
+  const keptSchedule = nextForecasts
+    .filter(({ inactiveReason }) => inactiveReason === 'courseUnknown')
+    .flatMap(({ reminder }) => currentSchedule.filter(({ id }) => id === reminder.id));
 
   const budget = NOTIFICATION_BUDGET - keptSchedule.length;
-
-  return [...keptSchedule, ...fillBudget(activeItems, budget, now, options)];
-}
-
-function fillBudget(
-  activeItems: readonly ReminderWithContext[],
-  budget: number,
-  now: Date,
-  options: ContentOptions,
-): ScheduledReminder[] {
-  // Every other active reminder takes at least one notification of the budget.
-  const limit = Math.max(1, budget - (activeItems.length - 1));
-
-  const forecasts = activeItems.map(({ reminder, context }) => ({
-    id: reminder.id,
-    person: context.person,
-    occurrences: forecastReminder(reminder, context, now, limit).occurrences,
-  }));
+  const spareCount = budget - activeForecasts.length;
+  const forecasts =
+    spareCount > 0 ? addForecasts(activeForecasts, now, 1 + spareCount) : activeForecasts;
   const occurrenceLists = forecasts.map(({ occurrences }) => occurrences);
   const selectedOccurrences = selectWithinBudget(occurrenceLists, budget);
 
-  const schedule = forecasts.map(({ id, person, occurrences }) => ({
-    id,
+  const schedule = forecasts.map(({ reminder, context, occurrences }) => ({
+    id: reminder.id,
     notifications: occurrences
       .filter((occurrence) => selectedOccurrences.has(occurrence))
-      .map((occurrence) => buildNotification(occurrence, person, options)),
+      .map((occurrence) => buildNotification(occurrence, context.person, options)),
   }));
 
-  return schedule.filter(({ notifications }) => notifications.length > 0);
+  return [...keptSchedule, ...schedule.filter(({ notifications }) => notifications.length > 0)];
+}
+
+function addForecasts(
+  items: readonly ReminderWithContext[],
+  now: Date,
+  limit: number,
+): (ReminderWithContext & ReminderForecast)[] {
+  return items.map(({ reminder, context }) => ({
+    reminder,
+    context,
+    ...forecastReminder(reminder, context, now, limit),
+  }));
 }
