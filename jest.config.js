@@ -39,7 +39,7 @@ function buildPlatformProject(platform) {
       '/node_modules/@react-native/babel-preset/',
     ],
     setupFiles: ['<rootDir>/test/setup/mockNativeModules.js'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/stopTestResources.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/configureEnvironment.ts'],
   };
 }
 
@@ -50,7 +50,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'unit',
       testMatch: ['<rootDir>/src/**/*.test.ts', '!**/src/platform/expo/**'],
-      setupFilesAfterEnv: ['<rootDir>/test/setup/stopTestResources.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup/configureEnvironment.ts'],
     },
     buildPlatformProject('ios'),
     buildPlatformProject('android'),

@@ -17,6 +17,9 @@ export async function renderApp(device: TestDevice, initialUrl = '/'): Promise<v
   // renderRouter switches to fake timers, under which requests to the server never complete.
   jest.useRealTimers();
 
+  // Real responses update the app at any time, which React would report as updates outside act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+
   await act(() => new Promise((resolve) => setTimeout(resolve)));
 }
 

@@ -1,3 +1,0 @@
-import { runCleanups } from '../cleanup';
-
-afterEach(runCleanups);
