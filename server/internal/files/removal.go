@@ -6,6 +6,8 @@ import (
 	"fmt"
 	"io/fs"
 	"os"
+	"path/filepath"
+	"time"
 
 	"gorm.io/gorm"
 
@@ -13,6 +15,9 @@ import (
 	"pentad/server/internal/changefeed"
 	"pentad/server/internal/model"
 )
+
+// staleUploadAge is well past the longest time that an upload may take.
+const staleUploadAge = time.Hour
 
 const unreferencedCondition = `
 	NOT EXISTS (
@@ -44,7 +49,32 @@ func (s *Service) RemoveUnreferenced(ctx context.Context, userID string) error {
 	})
 }
 
-// RemoveAllUnreferenced removes the files left behind by a server that stopped between a write and RemoveUnreferenced.
+// Prune removes what a server left behind when it stopped during an upload, or between a write and RemoveUnreferenced.
+func (s *Service) Prune(ctx context.Context) error {
+	return errors.Join(s.removeStaleUploads(), s.RemoveAllUnreferenced(ctx))
+}
+
+func (s *Service) removeStaleUploads() error {
+	directory := filepath.Join(s.Directory, temporaryDirectoryName)
+
+	entries, err := os.ReadDir(directory)
+	if err != nil && !errors.Is(err, fs.ErrNotExist) {
+		return fmt.Errorf("list temporary files: %w", err)
+	}
+
+	var failures []error
+
+	for _, entry := range entries {
+		// Info fails for an upload that has finished since the listing.
+		if info, err := entry.Info(); err == nil && time.Since(info.ModTime()) > staleUploadAge {
+			failures = append(failures, removeIfPresent(filepath.Join(directory, entry.Name())))
+		}
+	}
+
+	return errors.Join(failures...)
+}
+
+// RemoveAllUnreferenced runs RemoveUnreferenced for every user who has such a file.
 func (s *Service) RemoveAllUnreferenced(ctx context.Context) error {
 	var userIDs []string
 
@@ -74,8 +104,7 @@ func (s *Service) RemoveUserDirectory(userID string) error {
 }
 
 func (s *Service) removeFile(tx *gorm.DB, file model.File) error {
-	err := os.Remove(s.getContentPath(file.OwnerUserID, file.ID))
-	if err != nil && !errors.Is(err, fs.ErrNotExist) {
+	if err := removeIfPresent(s.getContentPath(file.OwnerUserID, file.ID)); err != nil {
 		return err
 	}
 

@@ -1,0 +1,128 @@
+package files
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"io"
+	"os"
+
+	"gorm.io/gorm"
+
+	"pentad/server/internal/apperror"
+	"pentad/server/internal/changefeed"
+	"pentad/server/internal/model"
+)
+
+// QuotaBytes limits the total size of one person's files.
+const QuotaBytes = 500 << 20
+
+// Upload stores content as the file that one of the user's live records refers to.
+// A stored file never changes, so repeating an upload succeeds and has no effect.
+func (s *Service) Upload(ctx context.Context, userID, fileID string, content io.Reader) (err error) {
+	// The content arrives before the account is locked, so a slow upload delays no write.
+	temporaryFile, err := s.createTemporaryFile()
+	if err != nil {
+		return fmt.Errorf("create temporary file: %w", err)
+	}
+
+	defer func() { err = errors.Join(err, temporaryFile.Close(), removeIfPresent(temporaryFile.Name())) }()
+
+	file := model.File{OwnerUserID: userID, ID: fileID}
+
+	if file.SizeBytes, err = io.Copy(temporaryFile, io.LimitReader(content, maxPDFBytes+1)); err != nil {
+		return describeCopyError(err)
+	}
+
+	if file.ContentType, err = checkContent(io.NewSectionReader(temporaryFile, 0, file.SizeBytes)); err != nil {
+		return err
+	}
+
+	if err := temporaryFile.Sync(); err != nil {
+		return fmt.Errorf("flush file %s: %w", fileID, err)
+	}
+
+	// A client that disconnects now must not roll back the row of content that is already in place.
+	return s.DB.WithContext(context.WithoutCancel(ctx)).Transaction(func(tx *gorm.DB) error {
+		return changefeed.WithAccountLock(tx, userID, func(model.User, *changefeed.Clock) error {
+			return s.addFile(tx, file, temporaryFile.Name())
+		})
+	})
+}
+
+// describeCopyError separates a disk failure, which the app retries, from a malformed body, which it must not.
+func describeCopyError(err error) error {
+	if _, isDiskError := errors.AsType[*os.PathError](err); isDiskError {
+		return fmt.Errorf("write temporary file: %w", err)
+	}
+
+	return apperror.New(apperror.InvalidRequest, `the multipart field "file" is incomplete`)
+}
+
+// addFile moves the content into place before the row commits, so a row always has its content.
+func (s *Service) addFile(tx *gorm.DB, file model.File, temporaryPath string) error {
+	personID, err := findReferringPerson(tx, file)
+	if err != nil {
+		return err
+	}
+
+	file.PersonID = personID
+
+	if _, err := findFile(tx, file.OwnerUserID, file.ID); apperror.GetCode(err) != apperror.NotFound {
+		return err
+	}
+
+	if err := checkQuota(tx, file); err != nil {
+		return err
+	}
+
+	if err := tx.Create(&file).Error; err != nil {
+		return fmt.Errorf("insert file %s: %w", file.ID, err)
+	}
+
+	if err := s.moveContent(temporaryPath, file); err != nil {
+		return fmt.Errorf("store file %s: %w", file.ID, err)
+	}
+
+	return nil
+}
+
+// findReferringPerson returns the person of a live record that refers to file.
+func findReferringPerson(tx *gorm.DB, file model.File) (string, error) {
+	var personIDs []string
+
+	err := tx.Raw(`
+		SELECT person_id FROM credit_entries WHERE owner_user_id = @owner AND certificate_uri = @uri AND NOT is_deleted
+		UNION ALL
+		SELECT person_id FROM education_records WHERE owner_user_id = @owner AND scan_uri = @uri AND NOT is_deleted
+		LIMIT 1`,
+		map[string]any{"owner": file.OwnerUserID, "uri": "/files/" + file.ID},
+	).Scan(&personIDs).Error
+	if err != nil {
+		return "", fmt.Errorf("find references to file %s: %w", file.ID, err)
+	}
+
+	if len(personIDs) == 0 {
+		return "", apperror.New(apperror.RecordDeleted, "no record refers to file %s", file.ID)
+	}
+
+	return personIDs[0], nil
+}
+
+func checkQuota(tx *gorm.DB, file model.File) error {
+	var usedBytes int64
+
+	err := tx.Model(&model.File{}).
+		Where("owner_user_id = ? AND person_id = ?", file.OwnerUserID, file.PersonID).
+		Select("COALESCE(SUM(size_bytes), 0)").
+		Scan(&usedBytes).Error
+	if err != nil {
+		return fmt.Errorf("sum file sizes: %w", err)
+	}
+
+	if usedBytes+file.SizeBytes > QuotaBytes {
+		return apperror.New(apperror.FileQuotaReached, "a person's files must total at most %d MB", QuotaBytes>>20)
+	}
+
+	return nil
+}
