@@ -69,6 +69,10 @@ export function listSplitGroup(entries: readonly CreditEntry[], entry: CreditEnt
     : [entry];
 }
 
+export function getUnsplitTitle(entry: CreditEntry): string {
+  return entry.splitGroupId ? entry.title.replace(PART_LABEL_PATTERN, '') : entry.title;
+}
+
 export function findCourseEntry(
   entries: readonly CreditEntry[],
   personId: string,
@@ -102,7 +106,7 @@ function mergeSplitGroups(entries: readonly CreditEntry[]): Iterable<CreditSumma
     if (entry.splitGroupId) {
       groups.set(entry.splitGroupId, {
         ...entry,
-        title: entry.title.replace(PART_LABEL_PATTERN, ''),
+        title: getUnsplitTitle(entry),
         points: entry.points + (groups.get(entry.splitGroupId)?.points ?? 0),
       });
     }

@@ -37,7 +37,6 @@ export interface FileStore {
   removeAllFiles(userId: string): Promise<void>;
   removeTemporaryFile(uri: string): Promise<void>;
   readBytes(uri: string): Promise<Bytes>;
-  readBase64(uri: string): Promise<string>;
   /** Returns a multipart request body with `file` in the field "file". */
   createFormData(file: LocalFile): Promise<FormData>;
   openPdf(uri: string): Promise<void>;

@@ -72,17 +72,8 @@ export class FakeFileStore implements FileStore {
     return new Uint8Array(this.getContent(uri));
   }
 
-  async readBase64(uri: string) {
-    return this.getContent(uri).toString('base64');
-  }
-
-  // Under Expo's presets the global FormData is React Native's, which axios cannot send from Node.
-  async createFormData({ uri, name, contentType }: LocalFile) {
-    const formData = toFormData({});
-
-    formData.append('file', this.getContent(uri), { filename: name, contentType });
-
-    return formData as FormData;
+  async createFormData({ uri, name }: LocalFile) {
+    return buildFileFormData(name, this.getContent(uri));
   }
 
   async openPdf(uri: string) {
@@ -167,6 +158,15 @@ export function createFakeFileServices() {
   } satisfies FileServices;
 
   return { ...services, systemSettings };
+}
+
+// Under Expo's presets the global FormData is React Native's, which axios cannot send from Node.
+export function buildFileFormData(name: string, content: Buffer): FormData {
+  const formData = toFormData({});
+
+  formData.append('file', content, name);
+
+  return formData as FormData;
 }
 
 function getUserFileUri(userId: string, name: string): string {

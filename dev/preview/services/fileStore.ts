@@ -44,9 +44,6 @@ export const fileStore: FileStore = {
 
   readBytes,
 
-  readBase64: async (uri) =>
-    btoa(Array.from(await readBytes(uri), (byte) => String.fromCharCode(byte)).join('')),
-
   createFormData: async ({ uri, name, contentType }) => {
     const formData = new FormData();
 

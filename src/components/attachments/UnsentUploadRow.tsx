@@ -4,19 +4,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { Row } from '@/components/ui/Row';
 import type { UnsentUpload } from '@/data/files/useUnsentUploads';
 import { useCollection } from '@/data/records/useCollection';
 import { useFormatters } from '@/lib/format/useFormatters';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 
 import { FailedUploadNotice } from './FailedUploadNotice';
+import { UploadBadge } from './UploadBadge';
 
 export function UnsentUploadRow({ upload }: { upload: UnsentUpload }): ReactElement {
-  const { t } = useTranslation(['attachments', 'sync']);
+  const { t } = useTranslation('attachments');
   const { formatDateTime } = useFormatters();
   const styles = useStyles();
   const { record } = upload;
@@ -36,12 +35,7 @@ export function UnsentUploadRow({ upload }: { upload: UnsentUpload }): ReactElem
         subtitle={subtitle}
         onPress={() => router.push(href)}
       >
-        <Row>
-          <Badge
-            label={t(isFailed ? 'sync:failed' : 'sync:pending')}
-            tone={isFailed ? 'danger' : 'warning'}
-          />
-        </Row>
+        <UploadBadge upload={upload} />
       </ListRow>
       {isFailed && (
         <View style={styles.notice}>

@@ -23,7 +23,7 @@ export async function compressPhoto(image: DecodedImage): Promise<Bytes> {
   throw new Error(`cannot encode the image in under ${PHOTO_SIZE_LIMIT_BYTES} bytes`);
 }
 
-function fitSize({ width, height }: ImageSize, maxDimension: number): ImageSize {
+export function fitSize({ width, height }: ImageSize, maxDimension: number): ImageSize {
   const scale = Math.min(1, maxDimension / Math.max(width, height));
 
   return {

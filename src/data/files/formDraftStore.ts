@@ -20,6 +20,11 @@ export async function loadFormDraftStore(storage: KeyValueStorage): Promise<Form
   const storedDraft = await storage.getItem(STORAGE_KEY);
   let interruptedDraft = storedDraft ? (JSON.parse(storedDraft) as FormDraft) : undefined;
 
+  // A draft is offered once, so one whose record is gone cannot come back at every launch.
+  if (interruptedDraft) {
+    await storage.removeItems([STORAGE_KEY]);
+  }
+
   return {
     saveDraft: (draft) => storage.setItem(STORAGE_KEY, JSON.stringify(draft)),
     clearDraft: () => {

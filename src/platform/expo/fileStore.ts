@@ -46,8 +46,6 @@ export const fileStore: FileStore = {
 
   readBytes: (uri) => new File(uri).bytes(),
 
-  readBase64: (uri) => new File(uri).base64(),
-
   createFormData: async ({ uri, name, contentType }) => {
     const formData = new FormData();
 

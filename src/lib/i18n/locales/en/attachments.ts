@@ -1,7 +1,6 @@
 export const attachments = {
   sources: { camera: 'Camera', photos: 'Photos', pdf: 'PDF' },
   photo: 'Photo',
-  pdf: 'PDF document',
   file: 'Attached file',
   kilobytes: '{{size}} KB',
   megabytes: '{{size}} MB',
@@ -32,7 +31,6 @@ export const attachments = {
   upload: {
     subject: 'File',
     uploading: 'Uploading',
-    waiting: 'Waiting to upload',
     rejected: 'The record is saved, but its file is only on this phone.',
   },
 } as const;

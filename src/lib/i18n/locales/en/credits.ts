@@ -14,7 +14,6 @@ export const credits = {
     courseUnavailable: 'A catalog course',
     certificate: 'Certificate',
     certificateHint: 'Choose several photos to enter them one after another.',
-    certificateShared: 'All parts share this certificate.',
     details: 'Provider and document number',
     provider: 'Provider',
     documentNumber: 'Document number',
@@ -34,7 +33,8 @@ export const credits = {
     offer:
       'One entry holds up to 50 points. Record all {{points}} as entries that share one certificate.',
     action: 'Record as {{parts}}',
-    member: 'This is one of {{partCount}} parts, {{points}} in all.',
+    member:
+      'One of {{partCount}} parts, {{points}} in all. The parts share their kind, date and certificate.',
   },
   outsideCycle: "This date is outside every cycle, so the points won't count.",
   duplicate: 'An entry with this title, date and points already exists. You can still save.',

@@ -10,12 +10,6 @@ export const education = {
     certification: 'Specialist certificate or accreditation',
     retraining: 'Professional retraining in a new specialty',
   },
-  addKind: {
-    diploma: 'Add a diploma',
-    certification: 'Add a certification',
-    retraining: 'Add retraining',
-  },
-  hasScan: 'Scan',
   empty: {
     title: 'No education recorded yet',
     message: 'Diplomas, certifications and retraining that you add here go into the portfolio.',

@@ -5,7 +5,6 @@ import type { attachments as source } from '../en/attachments';
 export const attachments: Translation<typeof source> = {
   sources: { camera: 'Камера', photos: 'Галерея', pdf: 'PDF' },
   photo: 'Фото',
-  pdf: 'Документ PDF',
   file: 'Прикреплённый файл',
   kilobytes: '{{size}} КБ',
   megabytes: '{{size}} МБ',
@@ -36,7 +35,6 @@ export const attachments: Translation<typeof source> = {
   upload: {
     subject: 'Файл',
     uploading: 'Отправляется',
-    waiting: 'Ждёт отправки',
     rejected: 'Запись сохранена, но файл есть только на этом телефоне.',
   },
 };

@@ -18,7 +18,6 @@ export const credits: Translation<typeof source> = {
     courseUnavailable: 'Курс из каталога',
     certificate: 'Сертификат',
     certificateHint: 'Выберите несколько фото, чтобы внести их по очереди.',
-    certificateShared: 'Сертификат общий для всех частей.',
     details: 'Организатор и номер документа',
     provider: 'Организатор',
     documentNumber: 'Номер документа',
@@ -38,7 +37,8 @@ export const credits: Translation<typeof source> = {
     offer:
       'В одной записи не больше 50 баллов. Все {{points}} можно внести частями с общим сертификатом.',
     action: 'Записать как {{parts}}',
-    member: 'Это часть записи. Всего частей: {{partCount}}, в сумме {{points}}.',
+    member:
+      'Это часть записи. Всего частей: {{partCount}}, в сумме {{points}}. Вид, дата и сертификат у них общие.',
   },
   outsideCycle: 'Дата не входит ни в один цикл, поэтому баллы не будут учтены.',
   duplicate: 'Запись с таким названием, датой и баллами уже есть. Сохранить всё равно можно.',

@@ -1,0 +1,1 @@
+export { EditCreditScreen as default } from '@/features/credits/EditCreditScreen';

@@ -1,0 +1,1 @@
+export { NewCreditScreen as default } from '@/features/credits/NewCreditScreen';

@@ -1,0 +1,1 @@
+export { EditEducationScreen as default } from '@/features/education/EditEducationScreen';

@@ -1,0 +1,1 @@
+export { EducationScreen as default } from '@/features/education/EducationScreen';

@@ -1,0 +1,1 @@
+export { NewEducationScreen as default } from '@/features/education/NewEducationScreen';

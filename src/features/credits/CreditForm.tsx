@@ -1,0 +1,104 @@
+import Info from 'lucide-react-native/icons/info';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { AttachmentField } from '@/components/attachments/AttachmentField';
+import { FailedWriteNotice } from '@/components/FailedWriteNotice';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { IconLabel } from '@/components/ui/IconLabel';
+import { useCollection } from '@/data/records/useCollection';
+
+import { CreditCourseField } from './CreditCourseField';
+import { CreditDetailFields } from './CreditDetailFields';
+import { CreditFormFooter } from './CreditFormFooter';
+import { CreditMainFields } from './CreditMainFields';
+import { CreditNotices } from './CreditNotices';
+import { DeleteCreditButton } from './DeleteCreditButton';
+import { SplitGroupNotice } from './SplitGroupNotice';
+import { SplitOffer } from './SplitOffer';
+import { type CreditFormSubject, useCreditForm } from './useCreditForm';
+
+export function CreditForm(subject: CreditFormSubject): ReactElement {
+  const { person, entry } = subject;
+  const { t } = useTranslation('credits');
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { syncStates } = useCollection('credits');
+  const syncState = entry && syncStates.get(entry.id);
+
+  function scrollToTop(): void {
+    Keyboard.dismiss();
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  const model = useCreditForm(subject, scrollToTop);
+  const { form, picker, courseEntry } = model;
+  const [certificateUri, queuedFileUris, photoNumber, courseId] = useWatch({
+    control: form.control,
+    name: ['certificateUri', 'queuedFileUris', 'photoNumber', 'courseId'],
+  });
+  const photoCount = photoNumber + queuedFileUris.length;
+  const isBatch = photoCount > 1;
+  const title = t(entry ? 'editTitle' : 'newTitle');
+
+  // With several photos, the photo moves above the fields that the user copies from it.
+  useEffect(scrollToTop, [isBatch]);
+
+  const certificateField = (
+    <AttachmentField
+      label={t('fields.certificate')}
+      hint={entry ? undefined : t('fields.certificateHint')}
+      fileUri={certificateUri}
+      picker={picker}
+      onRemove={() => form.setValue('certificateUri', null, { shouldDirty: true })}
+    />
+  );
+
+  return (
+    <FormScreen
+      title={isBatch ? t('batch.progress', { photoNumber, photoCount }) : title}
+      subtitle={t('forPerson', { name: person.displayLabel })}
+      actions={entry && <DeleteCreditButton entry={entry} onDelete={model.confirmDeletion} />}
+      fallbackHref="/points"
+      scrollRef={scrollRef}
+      error={courseEntry ? t('errors.alreadyRecorded') : model.errorMessage}
+      footer={
+        <CreditFormFooter
+          model={model}
+          isEditing={entry !== undefined}
+          isBatch={isBatch}
+          hasNextPhoto={queuedFileUris.length > 0}
+        />
+      }
+    >
+      {syncState?.status === 'failed' && (
+        <FailedWriteNotice isInForm write={syncState.write} onDiscarded={model.closeForm} />
+      )}
+      {entry && <SplitGroupNotice entry={entry} />}
+      {isBatch && certificateField}
+      <CreditMainFields form={form} />
+      {!entry && (
+        <SplitOffer form={form} onAccept={() => model.submitForm({ shouldSplit: true })} />
+      )}
+      {!courseEntry && (
+        <CreditNotices form={form} person={person} otherEntries={model.otherEntries} />
+      )}
+      {(!isBatch || courseId !== null) && (
+        <CreditCourseField
+          form={form}
+          personId={person.id}
+          isEditing={entry !== undefined}
+          courseEntry={courseEntry}
+        />
+      )}
+      {!isBatch && certificateField}
+      <CreditDetailFields
+        form={form}
+        isInitiallyExpanded={Boolean(entry?.provider || entry?.documentNumber)}
+      />
+      {!entry && !isBatch && <IconLabel icon={Info} label={t('portalNote')} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import {
+  type AttachmentPicker,
+  useAttachmentPicker,
+} from '@/components/attachments/useAttachmentPicker';
+import { useFieldSchemas } from '@/components/ui/form/useFieldSchemas';
+import { useToast } from '@/components/ui/useToast';
+import { type RecordFormActions, useRecordFormActions } from '@/components/useRecordFormActions';
+import { useAccountScope } from '@/data/account/AccountScopeContext';
+import { useToday } from '@/data/useToday';
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
+import type { EducationRecord } from '@/domain/models';
+import { useServices } from '@/platform/ServicesContext';
+
+import { EDUCATION_KINDS } from './educationKinds';
+
+type EducationFormValues = Required<Omit<EducationRecord, 'id' | 'personId' | 'updatedAt'>>;
+
+interface EducationFormModel extends RecordFormActions {
+  form: UseFormReturn<EducationFormValues>;
+  picker: AttachmentPicker;
+  submitForm: () => Promise<void>;
+}
+
+export function useEducationForm(
+  personId: string,
+  record: EducationRecord | undefined,
+): EducationFormModel {
+  const { t } = useTranslation('education');
+  const { attachments, recordWriter } = useAccountScope();
+  const { createId } = useServices();
+  const showToast = useToast();
+
+  const form = useForm({
+    resolver: zodResolver(useEducationSchema()),
+    defaultValues: buildFormValues(record),
+  });
+
+  const picker = useAttachmentPicker({
+    form,
+    formHref: record ? `/education/${record.id}` : `/education/new?personId=${personId}`,
+    maxPhotoCount: 1,
+    onPick: (fileUri) => form.setValue('scanUri', fileUri, { shouldDirty: true }),
+  });
+
+  const actions = useRecordFormActions(form.formState.isDirty || picker.isBusy, '/education');
+
+  async function saveValues(values: EducationFormValues): Promise<void> {
+    const id = record?.id ?? createId();
+
+    if (values.scanUri && values.scanUri !== record?.scanUri) {
+      await attachments.uploadQueue.enqueueUpload(values.scanUri, [id]);
+    }
+
+    if (record) {
+      await recordWriter.updateRecord('education', record, values);
+    } else {
+      await recordWriter.createRecords('education', [{ ...values, id, personId }]);
+    }
+  }
+
+  const submitForm = form.handleSubmit(async (values) => {
+    if (await actions.attemptWrite(() => saveValues(values))) {
+      showToast({ message: t('saved'), tone: 'success' });
+      actions.closeForm();
+    }
+  });
+
+  return { ...actions, form, picker, submitForm };
+}
+
+function useEducationSchema(): z.ZodType<EducationFormValues, EducationFormValues> {
+  const { t } = useTranslation('education');
+  const { createTextSchema, createDateSchema } = useFieldSchemas();
+  const today = useToday();
+
+  return z.object({
+    kind: z.enum(EDUCATION_KINDS),
+    title: createTextSchema(MAX_LENGTHS.title, t('errors.titleRequired')),
+    issuedOn: createDateSchema().refine((date) => date <= today, t('errors.futureDate')),
+    institution: createTextSchema(MAX_LENGTHS.institution),
+    documentNumber: createTextSchema(MAX_LENGTHS.documentNumber),
+    scanUri: z.string().nullable(),
+  });
+}
+
+function buildFormValues(record: EducationRecord | undefined): EducationFormValues {
+  return {
+    kind: record?.kind ?? 'diploma',
+    title: record?.title ?? '',
+    issuedOn: record?.issuedOn ?? '',
+    institution: record?.institution ?? '',
+    documentNumber: record?.documentNumber ?? '',
+    scanUri: record?.scanUri ?? null,
+  };
+}
