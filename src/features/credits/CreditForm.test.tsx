@@ -1,0 +1,226 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildCourse, buildCreditEntry, buildPerson, getDateFromToday } from '@test/builders';
+import { fillFields, pressButton, setUpFormTest } from '@test/formScreen';
+import { renderApp, waitUntilSynced } from '@test/renderApp';
+import { startFakeServer } from '@test/startFakeServer';
+import { createTestDevice, startDataLayer } from '@test/testDevice';
+import { screen } from '@testing-library/react-native';
+
+import { buildCreditEntries } from '@/domain/credits';
+
+function buildSplitEntries(personId: string) {
+  return buildCreditEntries(buildCreditEntry({ personId, title: 'Cardiology', points: 72 }), {
+    createId: randomUUID,
+    formatPartLabel: (number, count) => `(${number} of ${count})`,
+  });
+}
+
+describe('a new entry', () => {
+  it('names every missing value', async () => {
+    const { openForm } = await setUpFormTest();
+    await openForm('/credit/new');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Enter a title')).toBeOnTheScreen();
+    expect(screen.getByText('Enter 1 to 50')).toBeOnTheScreen();
+  });
+
+  it('says that a date outside every cycle does not count', async () => {
+    const { openForm } = await setUpFormTest();
+    await openForm('/credit/new');
+
+    fillFields({ 'Completed on': '15.03.2001' });
+
+    expect(await screen.findByText(/outside every cycle/)).toBeOnTheScreen();
+  });
+
+  it('records over 50 points only through the offer to split them', async () => {
+    const { openForm, listSavedRecords } = await setUpFormTest();
+    await openForm('/credit/new');
+
+    fillFields({ Title: 'Cardiology', Points: '144' });
+    await pressButton('Save');
+    await pressButton('Record as 50 + 50 + 44');
+
+    expect(await listSavedRecords('credits', '144 points recorded')).toMatchObject([
+      { title: 'Cardiology (1 of 3)', points: 50 },
+      { title: 'Cardiology (2 of 3)', points: 50 },
+      { title: 'Cardiology (3 of 3)', points: 44 },
+    ]);
+  });
+
+  it('starts an empty form after "Save and add another"', async () => {
+    const { openForm, listSavedRecords } = await setUpFormTest();
+    await openForm('/credit/new');
+
+    fillFields({ Title: ' Arrhythmia Day ', Points: '6', 'Completed on': '15.03.2024' });
+    await pressButton('Save and add another');
+
+    expect(await listSavedRecords('credits', '6 points recorded')).toMatchObject([
+      { title: 'Arrhythmia Day', points: 6, completedOn: '2024-03-15' },
+    ]);
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('Completed on')).toHaveDisplayValue('');
+  });
+
+  it('warns about a duplicate and still saves it', async () => {
+    const { user, openForm, listSavedRecords } = await setUpFormTest();
+    const entry = buildCreditEntry({ personId: user.person.id });
+    await user.putRecords('credits', [entry]);
+    await openForm('/credit/new');
+
+    fillFields({ Title: entry.title, Points: '12' });
+    await screen.findByText(/already exists/);
+    await pressButton('Save');
+
+    expect(await listSavedRecords('credits', '12 points recorded')).toHaveLength(2);
+  });
+
+  it('keeps typed values when a course is linked, and fills the rest', async () => {
+    const { server, openForm, listSavedRecords } = await setUpFormTest();
+    const [course] = await server.importCourses([buildCourse({ kind: 'event' })]);
+    await openForm('/credit/new');
+
+    fillFields({ Points: '7' });
+    await pressButton('Course: Link a catalog course');
+    await pressButton(/Clinical Electrocardiography/);
+    await pressButton('Save');
+
+    expect(await listSavedRecords('credits', '7 points recorded')).toMatchObject([
+      { courseId: course.id, title: course.title, kind: 'event', provider: course.provider },
+    ]);
+  });
+
+  it('blocks a course that is already recorded', async () => {
+    const { server, user, openForm } = await setUpFormTest();
+    const [course] = await server.importCourses([buildCourse()]);
+    await user.putRecords('credits', [
+      buildCreditEntry({ personId: user.person.id, courseId: course.id }),
+    ]);
+    await openForm(`/credit/new?courseId=${course.id}`);
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Already recorded')).toBeOnTheScreen();
+    expect(screen.queryByText('18 points recorded')).toBeNull();
+  });
+
+  it('stays open with its values when the device is full', async () => {
+    const { device, openForm } = await setUpFormTest();
+    await openForm('/credit/new');
+    fillFields({ Title: 'Arrhythmia Day', Points: '6' });
+
+    device.services.storage.capacityBytes = 0;
+    await pressButton('Save');
+
+    expect(await screen.findByText(/Couldn't save on this phone/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Arrhythmia Day');
+  });
+
+  it('belongs to the person it was opened for, not the active one', async () => {
+    const server = await startFakeServer();
+    const user = await server.createUser('hr');
+    const person = buildPerson({ displayLabel: 'Igor Sokolov' });
+    await user.putRecords('people', [buildPerson(), person]);
+    const device = await createTestDevice(server, user);
+    await renderApp(device, `/credit/new?personId=${person.id}`);
+    await screen.findByText('For Igor Sokolov');
+
+    fillFields({ Title: 'Arrhythmia Day', Points: '6' });
+    await pressButton('Save');
+    await screen.findByText('6 points recorded');
+    await waitUntilSynced(device);
+
+    expect(await user.listRecords('credits')).toMatchObject([{ personId: person.id }]);
+  });
+});
+
+describe('an existing entry', () => {
+  it('keeps a certificate that another device attached during the edit', async () => {
+    const { user, openForm, listSavedRecords } = await setUpFormTest();
+    const entry = buildCreditEntry({ personId: user.person.id });
+    const certificateUri = `/files/${randomUUID()}`;
+    await user.putRecords('credits', [entry]);
+    await openForm(`/credit/${entry.id}`);
+
+    await user.putRecords('credits', [{ ...entry, certificateUri }]);
+    fillFields({ Title: 'Corrected' });
+    await pressButton('Save');
+
+    expect(await listSavedRecords('credits', 'Changes saved')).toMatchObject([
+      { title: 'Corrected', certificateUri },
+    ]);
+  });
+
+  it('gives a new certificate to every part of a split group', async () => {
+    const { user, device, openForm, listSavedRecords } = await setUpFormTest();
+    const parts = buildSplitEntries(user.person.id);
+    await user.putRecords('credits', parts);
+    await openForm(`/credit/${parts[0]?.id}`);
+
+    device.services.filePicker.selectPhotos();
+    await pressButton('Camera');
+    fillFields({ Points: '49' });
+    await pressButton('Save');
+
+    const [first, second] = await listSavedRecords('credits', 'Changes saved');
+    expect(first).toMatchObject({ points: 49, certificateUri: expect.any(String) });
+    expect(second).toMatchObject({ points: 22, certificateUri: first?.certificateUri });
+  });
+
+  it('deletes the parts of a split group together', async () => {
+    const { user, openForm, listSavedRecords } = await setUpFormTest();
+    const parts = buildSplitEntries(user.person.id);
+    await user.putRecords('credits', parts);
+    await openForm(`/credit/${parts[1]?.id}`);
+
+    await pressButton('Delete entry');
+    await screen.findByText(/“Cardiology” and its 72 points will be removed/);
+    await pressButton('Delete');
+
+    expect(await listSavedRecords('credits', 'Entry deleted')).toEqual([]);
+  });
+});
+
+describe('a Failed entry', () => {
+  async function openFailedEntry() {
+    const context = await setUpFormTest();
+    const scope = await startDataLayer(context.device);
+    const entry = buildCreditEntry({
+      personId: context.user.person.id,
+      completedOn: getDateFromToday(5),
+    });
+
+    await scope.recordWriter.createRecords('credits', [entry]);
+    await scope.syncScheduler.requestSync();
+    scope.session.close();
+    await context.openForm(`/credit/${entry.id}`);
+    await screen.findByText("The date is in the future. Check this phone's clock.");
+
+    return context;
+  }
+
+  it('reaches the server after a correction', async () => {
+    const { listSavedRecords } = await openFailedEntry();
+
+    fillFields({ 'Completed on': '15.03.2024' });
+    await pressButton('Save');
+
+    expect(await listSavedRecords('credits', 'Changes saved')).toMatchObject([
+      { completedOn: '2024-03-15' },
+    ]);
+  });
+
+  it('closes its form when discarded', async () => {
+    const { device } = await openFailedEntry();
+
+    await pressButton('Discard');
+    await screen.findByText('Discard this change?');
+    await pressButton('Discard');
+    await waitUntilSynced(device);
+
+    expect(screen.queryByText('Edit credit')).toBeNull();
+  });
+});
