@@ -1,13 +1,14 @@
 import { useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
 
 import type { Preferences } from '@/data/preferences/preferences';
 import { createI18n } from '@/lib/i18n/createI18n';
 import { type Language, LANGUAGES } from '@/lib/i18n/languages';
 import { ThemeProvider } from '@/lib/theme/ThemeProvider';
+import type { ColorScheme } from '@/lib/theme/themes';
 import { useServices } from '@/platform/ServicesContext';
 
 interface AppearanceProviderProps {
@@ -22,7 +23,7 @@ export function AppearanceProvider({
 }: AppearanceProviderProps): ReactElement {
   const { setNativeColorScheme } = useServices();
   const systemLanguage = useSystemLanguage();
-  const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemColorScheme = useSyncExternalStore(subscribeToAppearance, getSystemColorScheme);
 
   const language = preferences.language === 'system' ? systemLanguage : preferences.language;
   const colorScheme = preferences.theme === 'system' ? systemColorScheme : preferences.theme;
@@ -40,6 +41,16 @@ export function AppearanceProvider({
       </ThemeProvider>
     </I18nextProvider>
   );
+}
+
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+
+  return () => subscription.remove();
+}
+
+function getSystemColorScheme(): ColorScheme {
+  return Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
 }
 
 function useSystemLanguage(): Language {
