@@ -1,0 +1,31 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { renderApp } from '@test/renderApp';
+import { startFakeServer } from '@test/startFakeServer';
+import { createTestDevice } from '@test/testDevice';
+
+async function createSpecialistDevice() {
+  const server = await startFakeServer();
+
+  return createTestDevice(server, await server.createSpecialist());
+}
+
+it('does not send a returning user with an empty cache to Onboarding while offline', async () => {
+  const device = await createSpecialistDevice();
+  device.setOnline(false);
+
+  await renderApp(device);
+
+  expect(await screen.findByText("Couldn't load your account")).toBeOnTheScreen();
+});
+
+it('recovers when the device storage is unreadable at first', async () => {
+  const device = await createSpecialistDevice();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  jest.spyOn(device.services.storage, 'getItem').mockRejectedValueOnce(new Error('I/O error'));
+  await renderApp(device, '/sync');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText('Everything is saved')).toBeOnTheScreen();
+});
