@@ -43,7 +43,9 @@ export function ConfirmationDialog({
                 tone={tone}
                 size={52}
               />
-              <AlertDialog.Title style={styles.title}>{title}</AlertDialog.Title>
+              <AlertDialog.Title role="heading" style={styles.title}>
+                {title}
+              </AlertDialog.Title>
               <AlertDialog.Description style={styles.message}>{message}</AlertDialog.Description>
             </ScrollView>
             <ButtonRow>

@@ -83,7 +83,7 @@ export function SheetPanel({
                   <View style={styles.handle} />
                   <Row>
                     <Column flex={1}>
-                      <Dialog.Title numberOfLines={3} style={styles.title}>
+                      <Dialog.Title role="heading" numberOfLines={3} style={styles.title}>
                         {title}
                       </Dialog.Title>
                       {subtitle ? (

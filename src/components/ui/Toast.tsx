@@ -9,6 +9,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { getOverlaySurface } from '@/lib/theme/surfaces';
 import { motion, spacing } from '@/lib/theme/tokens';
+import { useTheme } from '@/lib/theme/useTheme';
 
 import { Icon } from './Icon';
 import type { ToastOptions } from './OverlayContext';
@@ -28,6 +29,7 @@ interface ToastProps {
 
 export function Toast({ toast, onDismiss }: ToastProps): ReactElement {
   const { message, tone = 'success', action } = toast;
+  const { tones } = useTheme();
   const styles = useStyles();
   const { tabBarInset } = useBottomInsets();
   const progress = useSharedValue(0);
@@ -57,7 +59,7 @@ export function Toast({ toast, onDismiss }: ToastProps): ReactElement {
   return (
     <KeyboardStickyView style={[styles.container, { bottom: tabBarInset }]}>
       <Animated.View style={entranceStyle}>
-        <View style={styles.toast}>
+        <View style={[styles.toast, { borderColor: tones[tone].bar }]}>
           <Pressable role="status" onPress={onDismiss} style={styles.content}>
             <Icon icon={ICONS[tone]} color={tone} />
             <Text variant="link" style={styles.message}>
@@ -77,7 +79,7 @@ const useStyles = createThemedStyles((theme) => ({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 480,
-    paddingHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.xxl,
   },
   toast: {
     ...getOverlaySurface(theme),

@@ -6,15 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { PersonSwitcher } from '@/components/PersonSwitcher';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useActivePerson } from '@/data/account/useActivePerson';
+import type { Person } from '@/domain/models';
 
 import { AccreditationLinks } from './AccreditationLinks';
 import { PersonCard } from './PersonCard';
 
-export function ActivePersonSection(): ReactElement {
+export function ActivePersonSection({ person }: { person: Person | undefined }): ReactElement {
   const { t } = useTranslation('profile');
   const router = useRouter();
-  const person = useActivePerson();
 
   if (!person) {
     return (

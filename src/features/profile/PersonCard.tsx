@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +10,6 @@ import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { StatisticStrip } from '@/components/ui/StatisticStrip';
 import { Text } from '@/components/ui/Text';
@@ -28,30 +26,23 @@ export function PersonCard({ person }: { person: Person }): ReactElement {
   const getSpecialtyName = useSpecialtyName();
   const cycle = useCycleDescription(person.cycleStart);
   const syncState = useCollection('people').syncStates.get(person.id);
-  const details = [
-    getSpecialtyName(person.specialtyId),
-    t(`profile:educationLevel.${person.educationLevel}`),
-  ];
-
-  function openForm(): void {
-    router.push(`/person/${person.id}`);
-  }
 
   return (
     <Card variant="summary">
       <Row gap="md">
-        <Avatar name={person.displayLabel} size={56} />
+        <Avatar name={person.displayLabel} size={60} />
         <Column flex={1}>
           <Text variant="section" numberOfLines={3}>
             {person.displayLabel}
           </Text>
-          {details.map((detail) => (
-            <Text key={detail} variant="caption" color="secondary">
-              {detail}
+          <Text color="secondary">{getSpecialtyName(person.specialtyId)}</Text>
+          <Row wrap>
+            <Text variant="caption" color="secondary">
+              {t(`profile:educationLevel.${person.educationLevel}`)}
             </Text>
-          ))}
+            <SyncBadge state={syncState} />
+          </Row>
         </Column>
-        <IconButton variant="tinted" icon={Pencil} label={t('edit.title')} onPress={openForm} />
       </Row>
       <Divider />
       <StatisticStrip
@@ -70,10 +61,12 @@ export function PersonCard({ person }: { person: Person }): ReactElement {
             {t('profile:cycleStart', { date: formatFullDate(person.cycleStart) })}
           </Text>
         </Column>
-        <SyncBadge state={syncState} />
       </Row>
       {syncState?.status === 'failed' && (
-        <FailedWriteNotice write={syncState.write} onEdit={openForm} />
+        <FailedWriteNotice
+          write={syncState.write}
+          onEdit={() => router.push(`/person/${person.id}`)}
+        />
       )}
     </Card>
   );

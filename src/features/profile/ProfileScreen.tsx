@@ -2,11 +2,13 @@ import Constants from 'expo-constants';
 import { useRouter } from 'expo-router';
 import Headset from 'lucide-react-native/icons/headset';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SyncBanner } from '@/components/SyncBanner';
+import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,6 +16,7 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { Text } from '@/components/ui/Text';
 import { useSignOut } from '@/components/useSignOut';
 import { useAccount } from '@/data/account/useAccount';
+import { useActivePerson } from '@/data/account/useActivePerson';
 import { useCollection } from '@/data/records/useCollection';
 import { usePullToRefresh } from '@/data/sync/usePullToRefresh';
 import { PERSON_LIMITS } from '@/domain/people';
@@ -25,13 +28,38 @@ export function ProfileScreen(): ReactElement {
   const { t } = useTranslation(['profile', 'person', 'common']);
   const router = useRouter();
   const { email, role } = useAccount();
+  const person = useActivePerson();
   const personCount = useCollection('people').records.length;
   const refresh = usePullToRefresh();
   const requestSignOut = useSignOut();
 
   return (
-    <TabScreen title={t('common:tabs.profile')} subtitle={email} refresh={refresh}>
+    <TabScreen
+      title={t('common:tabs.profile')}
+      subtitle={email}
+      refresh={refresh}
+      actions={
+        person && (
+          <IconButton
+            icon={Pencil}
+            label={t('person:edit.title')}
+            onPress={() => router.push(`/person/${person.id}`)}
+          />
+        )
+      }
+    >
       <SyncBanner />
+      {role === 'consultant' ? (
+        <ListGroup>
+          <ListRow
+            leading={<IconTile icon={Headset} tone="success" size={56} />}
+            title={t('consultant.title')}
+            subtitle={t('consultant.description')}
+          />
+        </ListGroup>
+      ) : (
+        <ActivePersonSection person={person} />
+      )}
       {role === 'hr' && (
         <ListGroup>
           <ListRow
@@ -45,17 +73,6 @@ export function ProfileScreen(): ReactElement {
             onPress={() => router.push('/staff')}
           />
         </ListGroup>
-      )}
-      {role === 'consultant' ? (
-        <ListGroup>
-          <ListRow
-            leading={<IconTile icon={Headset} tone="success" size={56} />}
-            title={t('consultant.title')}
-            subtitle={t('consultant.description')}
-          />
-        </ListGroup>
-      ) : (
-        <ActivePersonSection />
       )}
       <AppLinks />
       <ListGroup>
