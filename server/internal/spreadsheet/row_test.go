@@ -15,16 +15,17 @@ func TestReadTextCleansCell(t *testing.T) {
 	t.Parallel()
 
 	expectedByCell := map[string]string{
-		" two\u00A0 words\t":  "two words",
-		"two\nlines":          "two lines",
-		"и\u0306од":           "йод",
-		"nul\x00":             "nul",
-		"kar\u00ADdio\u200B":  "kardio",
-		"34 µm, № 7, 54 ㎡":    "34 µm, № 7, 54 ㎡",
-		"lab 👩\u200D🔬":        "lab 👩\u200D🔬",
-		"<b>bold</b> =SUM(1)": "<b>bold</b> =SUM(1)",
-		"—":                   "",
-		"n/a":                 "",
+		" two\u00A0 words\t":   "two words",
+		"two\nlines":           "two lines",
+		"и\u0306од":            "йод",
+		"\x1b[32mgreen\x1b[0m": "green",
+		"nul\x00":              "nul",
+		"kar\u00ADdio\u200B":   "kardio",
+		"34 µm, № 7, 54 ㎡":     "34 µm, № 7, 54 ㎡",
+		"lab 👩\u200D🔬":         "lab 👩\u200D🔬",
+		"<b>bold</b> =SUM(1)":  "<b>bold</b> =SUM(1)",
+		"—":                    "",
+		"n/a":                  "",
 	}
 
 	for cell, expected := range expectedByCell {

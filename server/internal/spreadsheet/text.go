@@ -1,6 +1,7 @@
 package spreadsheet
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 	"unicode"
@@ -16,6 +17,9 @@ const (
 )
 
 var blankPlaceholders = []string{"n/a", "N/A", "н/д", "Н/Д", "NULL"}
+
+// Removing only the escape character of a terminal color code would leave "[32m" in the text.
+var colorCodePattern = regexp.MustCompile(`\x1b\[[\d;]*m`)
 
 // NormalizeTerm reduces text to lowercase words separated by single spaces, with "ё" as "е".
 func NormalizeTerm(text string) string {
@@ -60,7 +64,8 @@ func countFilledCells(cells []string) int {
 func cleanCell(cell string) string {
 	// Normalization would dominate the time of a large import, and few cells need it.
 	if !isPlainText(cell) {
-		cell = norm.NFC.String(strings.Map(cleanCharacter, strings.ReplaceAll(cell, "\r\n", "\n")))
+		cell = colorCodePattern.ReplaceAllString(strings.ReplaceAll(cell, "\r\n", "\n"), "")
+		cell = norm.NFC.String(strings.Map(cleanCharacter, cell))
 	}
 
 	cell = strings.TrimSpace(cell)
