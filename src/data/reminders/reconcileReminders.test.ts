@@ -5,7 +5,7 @@ import type { TestServer } from '@test/server/testServer';
 import { startFakeServer } from '@test/startFakeServer';
 import { createTestDevice, startDataLayer } from '@test/testDevice';
 
-import { reconcileReminders } from './reconcileReminders';
+import { clearNotifications, reconcileReminders } from './reconcileReminders';
 
 const options = {
   t: createI18n('en').getFixedT('en', 'reminders'),
@@ -133,10 +133,19 @@ it('cancels what a previous user left scheduled', async () => {
   expect(scheduler.calls.at(-1)).toEqual({ method: 'cancel', id: 'other' });
 });
 
-it('schedules nothing after a sign-out', async () => {
+it('clears the notifications of a reconciliation that is still running', async () => {
+  const { scheduler, reconcile } = await startDevice([{}]);
+
+  await Promise.all([reconcile(), clearNotifications(scheduler)]);
+
+  expect(scheduler.listPending()).toEqual([]);
+});
+
+it('schedules nothing after the session ends', async () => {
   const { scheduler, scope, reconcile } = await startDevice([{}]);
 
-  await Promise.all([reconcile(), scope.session.signOut()]);
+  scope.session.close();
+  await clearNotifications(scheduler);
   await reconcile();
 
   expect(scheduler.listPending()).toEqual([]);

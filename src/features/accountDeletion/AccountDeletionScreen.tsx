@@ -48,7 +48,7 @@ export function AccountDeletionScreen(): ReactElement {
       title={t('deletion.title')}
       subtitle={email}
       fallbackHref="/settings"
-      error={deletion.isError ? getErrorMessage(deletion.error) : undefined}
+      error={deletion.isError && isOnline ? getErrorMessage(deletion.error) : undefined}
       footer={
         <>
           <Checkbox

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useReminderLabels } from '@/components/reminders/useReminderLabels';
 import { Chip } from '@/components/ui/Chip';
@@ -17,15 +18,21 @@ import {
   type ReminderTiming,
 } from '@/domain/reminderPresets';
 import { parsePeriod } from '@/domain/reminderRule';
+import { spacing } from '@/lib/theme/tokens';
 
 import type { ReminderFormApi } from './useReminderForm';
 import { WeekdayPicker } from './WeekdayPicker';
 
 const SHORTEST_MONTH_DAY_COUNT = 28;
 
+// The two fields share a row when both fit.
+const MIN_DATE_WIDTH = 190;
+const MIN_TIME_WIDTH = 110;
+
 export function TimingFields({ form }: { form: ReminderFormApi }): ReactElement {
   const { t } = useTranslation('reminders');
   const { formatPreset } = useReminderLabels();
+  const { fontScale } = useWindowDimensions();
   const today = useToday();
   const [type, timing] = useWatch({ control: form.control, name: ['type', 'timing'] });
   const errors = useFormState({ control: form.control }).errors.timing;
@@ -60,25 +67,36 @@ export function TimingFields({ form }: { form: ReminderFormApi }): ReactElement 
       {dateInputKind === 'weekday' && (
         <WeekdayPicker value={timing.date} onChange={(date) => updateTiming({ date })} />
       )}
-      {dateInputKind === 'date' && (
-        <DateField
-          label={t(timing.preset === 'once' ? 'form.date' : 'form.startDate')}
-          hint={isMonthly && isLateInMonth ? t('form.shortMonths') : undefined}
-          error={errors?.date?.message}
-          minDate={today}
-          value={timing.date}
-          onChange={(date) => updateTiming({ date })}
-        />
-      )}
       {timing.preset !== 'afterDelay' && (
-        <TimeField
-          label={t(isIntraday ? 'form.startTime' : 'form.time')}
-          hint={isIntraday ? t('form.quietHours') : undefined}
-          error={errors?.time?.message}
-          value={timing.time}
-          onChange={(time) => updateTiming({ time })}
-        />
+        <View style={styles.fields}>
+          {dateInputKind === 'date' && (
+            <View style={[styles.field, { flexBasis: MIN_DATE_WIDTH * fontScale }]}>
+              <DateField
+                label={t(timing.preset === 'once' ? 'form.date' : 'form.startDate')}
+                hint={isMonthly && isLateInMonth ? t('form.shortMonths') : undefined}
+                error={errors?.date?.message}
+                minDate={today}
+                value={timing.date}
+                onChange={(date) => updateTiming({ date })}
+              />
+            </View>
+          )}
+          <View style={[styles.field, { flexBasis: MIN_TIME_WIDTH * fontScale }]}>
+            <TimeField
+              label={t(isIntraday ? 'form.startTime' : 'form.time')}
+              hint={isIntraday ? t('form.quietHours') : undefined}
+              error={errors?.time?.message}
+              value={timing.time}
+              onChange={(time) => updateTiming({ time })}
+            />
+          </View>
+        </View>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.lg },
+  field: { flexGrow: 1, flexShrink: 1 },
+});

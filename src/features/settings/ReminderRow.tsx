@@ -69,7 +69,7 @@ export function ReminderRow({ reminder, person, syncState }: ReminderRowProps): 
               label={formatForecast(forecast)}
             />
           )}
-          {isBlocked && <Badge tone="warning" label={t('permission.off')} />}
+          {isBlocked && <Badge tone="warning" label={t('permission.offBadge')} />}
           <SyncBadge state={syncState} />
         </Row>
       </SwitchRow>

@@ -62,6 +62,7 @@ export const reminders = {
     granted: 'Allowed on this phone',
     undetermined: "We'll ask when you add a reminder",
     off: 'Notifications off',
+    offBadge: 'Notifications off',
     offMessage: 'Reminders are saved, and start working once you allow notifications.',
     openSettings: 'Open system settings',
     allow: 'Allow notifications',
