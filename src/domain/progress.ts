@@ -6,6 +6,7 @@ import {
   listCycleYears,
 } from './cycle';
 import { type DateRange, type DateString, isDateInRange } from './dates';
+import { listEntriesInRange } from './entryGroups';
 import type { CreditEntry } from './models';
 
 export interface PointTotals {
@@ -31,12 +32,14 @@ export function calculateShortfall(target: number, earnedPoints: number): number
 }
 
 export function sumPointsInRange(entries: readonly CreditEntry[], range: DateRange): PointTotals {
+  return sumPoints(listEntriesInRange(entries, range));
+}
+
+export function sumPoints(entries: readonly CreditEntry[]): PointTotals {
   const pointsByKind = { program: 0, event: 0 };
 
   for (const entry of entries) {
-    if (isDateInRange(entry.completedOn, range)) {
-      pointsByKind[entry.kind] += entry.points;
-    }
+    pointsByKind[entry.kind] += entry.points;
   }
 
   return {

@@ -1,1 +1,91 @@
-export const portfolio = {} as const;
+export const portfolio = {
+  title: 'Portfolio',
+  period: 'Period',
+  periods: {
+    currentCycle: 'Current cycle',
+    previousCycle: 'Earlier cycle',
+    all: 'All records',
+    allDescription: 'Every cycle',
+  },
+  educationLevels: { secondary: 'Secondary education', higher: 'Higher education' },
+  totals: {
+    points: 'Points',
+    program: 'From courses',
+    event: 'From events',
+    entries: 'Entries',
+    files: 'Files',
+  },
+  entryCount_one: '{{count}} entry',
+  entryCount_other: '{{count}} entries',
+  fileCount_one: '{{count}} file',
+  fileCount_other: '{{count}} files',
+  documentCount_one: '{{count}} document',
+  documentCount_other: '{{count}} documents',
+  contents: {
+    title: 'In the archive',
+    pdf: 'Summary, PDF',
+    pdfHint: 'Totals, entries, education and a page for each photo',
+    csv: 'Table of entries, CSV',
+    csvHint: 'Opens in Excel',
+  },
+  empty: {
+    title: 'Nothing to export for this period',
+    message: 'Choose another period, or record completed training.',
+  },
+  offline: {
+    title: "You're offline",
+    message: "Files that aren't on this phone can't be included.",
+  },
+  failedChanges: {
+    message: 'Changes marked Failed are left out of the portfolio.',
+    action: 'Review',
+  },
+  share: 'Share ZIP',
+  stages: {
+    collecting: 'Collecting files',
+    printing: 'Preparing the PDF',
+    archiving: 'Packing the archive',
+  },
+  finished: 'The archive was created',
+  failure: {
+    title: "Couldn't create the archive",
+    message: 'Check that the phone has free space, and try again.',
+  },
+  missing: {
+    title_one: '{{count}} file is missing',
+    title_other: '{{count}} files are missing',
+    heading: 'Files missing from this archive',
+    mark: 'missing',
+    reasons: {
+      notUploaded: 'not uploaded yet from the phone that attached it',
+      downloadFailed: 'could not be downloaded',
+    },
+    more: 'And {{remainingCount}} more.',
+    shareAnyway: 'Share anyway',
+  },
+  columns: {
+    date: 'Date',
+    title: 'Title',
+    kind: 'Kind',
+    points: 'Points',
+    year: 'Cycle year',
+    provider: 'Provider',
+    documentNumber: 'Document number',
+    file: 'File',
+    total: 'Total',
+  },
+  document: {
+    heading: 'Continuing education portfolio',
+    yearTotals: 'Points by year',
+    entries: 'Completed training',
+    education: 'Education',
+    numberSign: 'No.',
+    file: 'File {{fileNumber}}',
+    fileNote:
+      'The name of each file in the archive starts with its number. Photos also follow this summary as pages; a file marked PDF is a separate document.',
+    continuation: 'The photo pages continue in {{nextPdfName}} and any later parts.',
+    unreadablePhoto: 'This photo could not be printed. Its file is {{path}}.',
+    origin:
+      'Prepared in Pentad on {{date}} from the records of the account. It is not an extract from the official portal.',
+  },
+} as const;
