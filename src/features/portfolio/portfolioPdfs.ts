@@ -10,7 +10,7 @@ import { renderSummary } from './summaryHtml';
 
 // expo-print takes a document, photos included, as one string, and Android's WebView refuses one
 // over 15 MiB. This bound also keeps memory use independent of the number of photos.
-export const MAX_PHOTO_MARKUP_LENGTH = 10_000_000;
+const MAX_PHOTO_MARKUP_LENGTH = 10_000_000;
 
 /** Writes the summary and a page for each photo. Photos that do not fit continue in further PDFs. */
 export async function writePortfolioPdfs(
