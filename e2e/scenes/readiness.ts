@@ -1,0 +1,54 @@
+import type { CreditEntry } from '@/domain/models';
+import { getDateFromToday } from '@test/builders';
+import { createSpecialistWithEntries } from '@test/specialistWithEntries';
+
+import { clickButton, fillFields } from '../support/formControls';
+import { test } from '../support/scenes';
+import { scrollToEnd } from '../support/scrolling';
+
+const STATUS_SCENES = [
+  { name: 'no-records', elapsedDays: 1200, entryCount: 0, kind: 'event' },
+  { name: 'behind', elapsedDays: 800, entryCount: 2, kind: 'event' },
+  { name: 'at-risk', elapsedDays: 1780, entryCount: 5, kind: 'program' },
+  { name: 'complete', elapsedDays: 1600, entryCount: 7, kind: 'program' },
+  { name: 'expired', elapsedDays: 1900, entryCount: 6, kind: 'program' },
+] as const;
+
+for (const { name, elapsedDays, entryCount, kind } of STATUS_SCENES) {
+  test(`readiness: ${name}`, async ({ server, device, page, captureScene }) => {
+    const entry: Partial<CreditEntry> = { kind, points: 36, completedOn: getDateFromToday(-300) };
+    const user = await createSpecialistWithEntries(server, Array(entryCount).fill(entry), {
+      cycleStart: getDateFromToday(-elapsedDays),
+    });
+
+    await device.openAs(user, '/readiness');
+    await page.getByText('Checklist').waitFor();
+    await captureScene(`readiness-${name}`);
+  });
+}
+
+test.describe('with sample data', () => {
+  test.use({ hasSampleData: true });
+
+  test('readiness and a new cycle', async ({ device, page, captureScene }) => {
+    await device.openAs({ email: 'specialist@pentad.example' }, '/readiness');
+    await page.getByText('Checklist').waitFor();
+    await captureScene('readiness-on-track');
+
+    await scrollToEnd(page);
+    await captureScene('readiness-timing');
+
+    await page.getByRole('button', { name: /^Start new cycle/ }).click();
+    await page.getByText('What changes').waitFor();
+    await captureScene('cycle-new');
+
+    await fillFields(page, { 'New cycle starts on': '01.01.2020' });
+    await clickButton(page, 'Start new cycle');
+    await captureScene('cycle-new-error');
+
+    await clickButton(page, 'Today');
+    await clickButton(page, 'Start new cycle');
+    await page.getByRole('alertdialog').waitFor();
+    await captureScene('cycle-new-confirmation');
+  });
+});
