@@ -39,6 +39,20 @@ async function dragRow(page: Page, fromIndex: number, toIndex: number) {
   await page.mouse.up();
 }
 
+async function swipeVertically(page: Page, start: { x: number; y: number }, distance: number) {
+  const devTools = await page.context().newCDPSession(page);
+
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+
+  for (let step = 1; step <= 30; step += 1) {
+    const touchPoints = [{ x: start.x, y: start.y + (distance * step) / 30 }];
+
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  }
+
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 test('"Add all" plans the recommendations that cover the shortfall', async ({
   server,
   device,
@@ -130,4 +144,27 @@ test('two devices that add the same course make one item', async ({
   expect(await user.listRecords('plan')).toMatchObject([
     { courseId: course.id, status: 'planned' },
   ]);
+});
+
+test.describe('with a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a swipe on the handle moves the row', async ({ server, device, page }) => {
+    await device.openAs(await createUserWithPlan(server), '/plan');
+    await expect(getPlanTitles(page)).toHaveCount(3);
+
+    await swipeVertically(page, await getHandleCenter(page, 1), -90);
+
+    await expect(getPlanTitles(page)).toHaveText(['Module B', 'Module A', 'Module C']);
+  });
+
+  test('a swipe on the title scrolls the screen', async ({ server, device, page }) => {
+    await device.openAs(await createUserWithPlan(server), '/plan');
+    await expect(getPlanTitles(page)).toHaveCount(3);
+
+    await swipeVertically(page, { ...(await getHandleCenter(page, 2)), x: 150 }, -400);
+
+    await expect(page.getByRole('button', { name: 'Browse the catalog' })).toBeInViewport();
+    await expect(getPlanTitles(page)).toHaveText(['Module A', 'Module B', 'Module C']);
+  });
 });

@@ -86,7 +86,7 @@ test('plan items in every state', async ({ server, device, page, captureScene })
   await device.setOnline(false);
   await page.getByRole('button', { name: 'Mark done: Echocardiography in Practice' }).click();
   await expect(page.getByText('Pending')).toBeVisible();
-  await scrollToTop(page.getByText("You're offline"));
+  await page.getByText("You're offline").scrollIntoViewIfNeeded();
   await captureScene('plan-offline-pending');
 
   await user.putRecords('credits', [

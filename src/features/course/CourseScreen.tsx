@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
 import { CatalogDownloadBanner } from '@/components/CatalogDownloadBanner';
@@ -16,6 +17,8 @@ import { useScrollProps } from '@/components/ui/useScrollProps';
 import { useActivePerson } from '@/data/account/useActivePerson';
 import { useCatalog, useCourse } from '@/data/catalog/useCatalog';
 import type { CourseSummary } from '@/domain/courses';
+import { createThemedStyles } from '@/lib/theme/createThemedStyles';
+import { useTheme } from '@/lib/theme/useTheme';
 
 import { CourseActions } from './CourseActions';
 import { CourseDescription } from './CourseDescription';
@@ -50,16 +53,25 @@ function CourseContent({ course }: { course: CourseSummary }): ReactElement {
   const { t } = useTranslation('catalog');
   const { contentContainerStyle, ...scrollProps } = useScrollProps();
   const person = useActivePerson();
+  const { sizes } = useTheme();
+  const styles = useStyles();
   const isFocused = useIsFocused();
+  const isHeaderFullWidth = useWindowDimensions().width <= sizes.maxContentWidth;
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 
   return (
     <Screen hasTopInset={false}>
-      {isFocused && <StatusBar style="light" />}
+      {isFocused && isHeaderFullWidth && <StatusBar style="light" />}
       <CourseToolbar course={course} personId={person?.id} scrollOffset={scrollOffset} />
 
-      <Animated.ScrollView {...scrollProps} bounces={false} onScroll={handleScroll}>
+      <Animated.ScrollView
+        {...scrollProps}
+        bounces={false}
+        onScroll={handleScroll}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
         <CourseHeader course={course} />
         <Column gap="md" style={contentContainerStyle}>
           {course.status === 'archived' && (
@@ -76,3 +88,9 @@ function CourseContent({ course }: { course: CourseSummary }): ReactElement {
     </Screen>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The toolbar's light controls lie over the scroll view, so its own colour is the header's.
+  scrollView: { backgroundColor: colors.gradientStart },
+  content: { flexGrow: 1, backgroundColor: colors.background },
+}));

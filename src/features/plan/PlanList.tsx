@@ -6,7 +6,6 @@ import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { Column } from '@/components/ui/Column';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Text } from '@/components/ui/Text';
 import { useBottomInsets } from '@/components/ui/useBottomInsets';
 import { useScrollProps } from '@/components/ui/useScrollProps';
 import { useSheet } from '@/components/ui/useSheet';
@@ -17,6 +16,7 @@ import type { CycleProgress } from '@/domain/progress';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 
 import { createListGesture, DragHandle } from './DragHandle';
+import { NoPlanItems } from './NoPlanItems';
 import { PlanItemRow } from './PlanItemRow';
 import { PlanItemSheet } from './PlanItemSheet';
 import { type PlanRow, usePlanRows } from './usePlanRows';
@@ -97,7 +97,7 @@ export function PlanList({ personId, progress, header, footer }: PlanListProps):
               title={t('items.title')}
               action={{ label: t('items.add'), onPress: () => router.navigate('/catalog') }}
             />
-            {rows.length === 0 && <Text color="secondary">{t('items.empty')}</Text>}
+            {rows.length === 0 && <NoPlanItems />}
           </Column>
         }
         ListFooterComponent={

@@ -87,9 +87,14 @@ export function RingSummary({
               {shortfall}
             </Text>
             <Text variant="caption" color="secondary">
-              {[t('common:pointsUnit'), timeLeft].filter(Boolean).join(' · ')}
+              {[t('common:pointsUnit'), !isNarrow && timeLeft].filter(Boolean).join(' · ')}
             </Text>
           </Row>
+          {isNarrow && timeLeft && (
+            <Text variant="caption" color="secondary">
+              {timeLeft}
+            </Text>
+          )}
         </Column>
         {legend.map((item) => (
           <LegendRow key={item.label} {...item} />
@@ -101,11 +106,14 @@ export function RingSummary({
 
 function LegendRow({ label, points, color }: LegendItem): ReactElement {
   const styles = useStyles();
+  const labelVariant = useIsNarrowLayout() ? 'caption' : 'body';
 
   return (
     <Row accessible role="group" aria-label={`${label}: ${points}`}>
       {color && <View style={[styles.dot, { backgroundColor: color }]} />}
-      <Text style={styles.label}>{label}</Text>
+      <Text variant={labelVariant} style={styles.label}>
+        {label}
+      </Text>
       <Text variant="section">{points}</Text>
     </Row>
   );

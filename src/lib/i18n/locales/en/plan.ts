@@ -1,6 +1,6 @@
 export const plan = {
   title: 'Plan',
-  yearOfCycle: 'Year {{yearNumber}} of {{yearCount}}',
+  yearOfCycle: 'Year\u00a0{{yearNumber}}\u00a0of\u00a0{{yearCount}}',
   settings: 'Reminders and settings',
   noPerson: {
     title: 'Add your specialty to get a plan.',
@@ -37,7 +37,8 @@ export const plan = {
   items: {
     title: 'My plan',
     add: 'Add a course',
-    empty: 'Nothing is planned yet. Courses that you add appear here.',
+    emptyTitle: 'Nothing planned yet',
+    emptyMessage: 'Courses that you add appear here.',
     history: 'Dropped and earlier courses ({{total}})',
     notDownloaded: 'Course not downloaded yet',
     markDoneLabel: 'Mark done: {{title}}',

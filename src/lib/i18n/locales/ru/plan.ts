@@ -4,7 +4,7 @@ import type { plan as source } from '../en/plan';
 
 export const plan: Translation<typeof source> = {
   title: 'План',
-  yearOfCycle: 'Год {{yearNumber}} из {{yearCount}}',
+  yearOfCycle: 'Год\u00a0{{yearNumber}}\u00a0из\u00a0{{yearCount}}',
   settings: 'Напоминания и настройки',
   noPerson: {
     title: 'Укажите специальность, чтобы получить план.',
@@ -45,7 +45,8 @@ export const plan: Translation<typeof source> = {
   items: {
     title: 'Мой план',
     add: 'Добавить курс',
-    empty: 'План пока пуст. Добавленные курсы появятся здесь.',
+    emptyTitle: 'План пока пуст',
+    emptyMessage: 'Здесь появятся ваши курсы.',
     history: 'Убранные и прошлые курсы ({{total}})',
     notDownloaded: 'Курс ещё не загружен',
     markDoneLabel: 'Отметить пройденным: {{title}}',
