@@ -1,8 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
-import { shareAsync } from 'expo-sharing';
 
 import type { FileStore } from '@/platform/files';
+
+import { openPdf } from './openPdf';
 
 // The cache subdirectories into which the Expo modules of these names copy their results.
 const TEMPORARY_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
@@ -55,7 +56,7 @@ export const fileStore: FileStore = {
     return formData;
   },
 
-  openPdf: (uri) => shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }),
+  openPdf,
 };
 
 function getUserDirectory(userId: string): Directory {
