@@ -33,8 +33,6 @@ test('a 12-megapixel photo reaches a second device upright, within the limits an
   await clickButton(page, 'Save');
 
   const certificate = await waitForCertificate(user, 'Congress');
-  console.log('SIZES', photo.buffer.length, certificate.length);
-  require('fs').writeFileSync('/tmp/pentad/evidence-gps.jpg', addCameraMetadata(photo).buffer);
   expect(certificate.length).toBeLessThan(1_000_000);
   expect(certificate.includes('Exif\0')).toBe(false);
   expect(await measureImage(page, certificate)).toEqual([1200, 1600]);
