@@ -35,9 +35,12 @@ async function applyVariant(
 ): Promise<void> {
   const devTools = await page.context().newCDPSession(page);
 
+  // Chromium drops the color scheme's change event if a render reads the media query before it.
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: viewport.insets });
   await page.setViewportSize({ width: viewport.width, height: viewport.height });
-  await page.emulateMedia({ colorScheme });
   await page.evaluate((value) => {
     Object.defineProperty(navigator, 'languages', { value: [value], configurable: true });
     window.dispatchEvent(new Event('languagechange'));
