@@ -30,7 +30,7 @@ export function CodeInput({
 
   return (
     <View>
-      <Row aria-hidden>
+      <Row aria-hidden style={styles.cells}>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <Column key={index} flex={1}>
             <InputFrame
@@ -65,7 +65,8 @@ export function CodeInput({
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, height: 56, alignItems: 'center', justifyContent: 'center' },
+  cells: { columnGap: 6 },
+  cell: { flex: 1, height: 50, alignItems: 'center', justifyContent: 'center' },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, color: 'transparent' },
 });

@@ -28,6 +28,16 @@ export function OnboardingScreen(): ReactElement {
   const { errors, isSubmitting } = form.formState;
   const [role, setRole] = useState<SelectableRole>(account.role === 'hr' ? 'hr' : 'specialist');
 
+  // A hidden staff field must neither be saved nor block saving.
+  function selectRole(selectedRole: SelectableRole): void {
+    setRole(selectedRole);
+
+    if (selectedRole === 'specialist') {
+      form.resetField('department');
+      form.resetField('employeeNumber');
+    }
+  }
+
   // The navigator leaves this screen as soon as the account has a person.
   const submitForm = usePersonSubmit(form, async (values) => {
     await recordWriter.setRole(role);
@@ -45,15 +55,15 @@ export function OnboardingScreen(): ReactElement {
       error={errors.root?.message}
       footer={<Button label={t('submit')} isLoading={isSubmitting} onPress={submitForm} />}
     >
-      <RolePicker value={role} onChange={setRole} />
-      <Column gap="xs">
-        <SectionHeader title={t(`${role}Section`)} />
-        {role === 'hr' && (
+      <RolePicker value={role} onChange={selectRole} />
+      {role === 'hr' && (
+        <Column gap="xs">
+          <SectionHeader title={t('hrSection')} />
           <Text variant="caption" color="secondary">
             {t('hrHint')}
           </Text>
-        )}
-      </Column>
+        </Column>
+      )}
       <PersonFields form={form} isStaff={role === 'hr'} />
     </FormScreen>
   );

@@ -7,7 +7,6 @@ export const onboarding = {
     hr: 'I work in HR',
     hrDescription: 'I track points for up to {{limit}} staff',
   },
-  specialistSection: 'About you',
   hrSection: 'Your first staff member',
   hrHint: 'You can add the others later, one by one or from a spreadsheet.',
   submit: 'Create plan',

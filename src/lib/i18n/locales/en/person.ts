@@ -23,7 +23,7 @@ export const person = {
   targets: {
     title: 'Point targets',
     summary:
-      'Points needed: {{yearlyTarget}} a year and {{cycleTarget}} in all, with {{programTarget}} from courses.',
+      'Points: {{yearlyTarget}} a year, {{cycleTarget}} in all, {{programTarget}} from courses',
     yearly: 'Per year',
     cycle: 'Per cycle',
     program: 'From courses',
