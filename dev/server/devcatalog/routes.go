@@ -34,7 +34,7 @@ func (h handler) importCourses(c *echo.Context) error {
 	options := catalogimport.Options{Today: model.NewDate(time.Now()), KeepMissing: true}
 
 	summary, err := catalogimport.ImportCourses(request.Context(), h.db, file, options)
-	if _, isContentError := errors.AsType[*spreadsheet.Error](err); isContentError || errors.Is(err, catalogimport.ErrInvalidRows) {
+	if errors.As(err, new(*spreadsheet.Error)) || errors.Is(err, catalogimport.ErrInvalidRows) {
 		return c.String(http.StatusUnprocessableEntity, fmt.Sprintf("%v %v", err, summary.RowErrors))
 	}
 

@@ -53,7 +53,9 @@ func ImportCatalog(ctx context.Context, db *gorm.DB, today time.Time) error {
 		return err
 	}
 
-	summary, err := catalogimport.ImportCourses(ctx, db, file, catalogimport.Options{Today: model.NewDate(today), KeepMissing: true})
+	options := catalogimport.Options{Today: model.NewDate(today), KeepMissing: true}
+
+	summary, err := catalogimport.ImportCourses(ctx, db, file, options)
 	if err != nil {
 		return fmt.Errorf("import sample catalog: %w: %v", err, summary.RowErrors)
 	}

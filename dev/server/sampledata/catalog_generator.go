@@ -56,7 +56,11 @@ func (g *courseGenerator) buildCourse(template courseTemplate, specialty model.S
 	g.codeNumber++
 
 	specialtyName, _, _ := strings.Cut(specialty.Name, " (")
-	placeholders := strings.NewReplacer("{topic}", topic, "{Specialty}", specialtyName, "{specialty}", strings.ToLower(specialtyName))
+	placeholders := strings.NewReplacer(
+		"{topic}", topic,
+		"{Specialty}", specialtyName,
+		"{specialty}", strings.ToLower(specialtyName),
+	)
 	provider := pickRandom(g.random, providersByLevel[specialty.EducationLevel])
 	format := pickRandom(g.random, template.formats)
 	points := pickRandom(g.random, template.points)

@@ -34,7 +34,8 @@ var courseTemplates = []courseTemplate{
 		kind: model.CourseKindEvent, formats: onlineOnly, points: []int{2, 3, 4},
 		firstStartDay: 4, lastStartDay: 45, dayCount: 1,
 		descriptions: []string{
-			"A focused session on one question that comes up often in {specialty}: what the evidence says, and what to do on Monday morning.",
+			"A focused session on one question that comes up often in {specialty}: what the evidence " +
+				"says, and what to do on Monday morning.",
 			"Two speakers compare their approaches on three cases from everyday work in {specialty}, then take questions.",
 			"A short lecture and a live discussion for people who work in {specialty}, with a one-page summary to keep.",
 		},
@@ -46,7 +47,8 @@ var courseTemplates = []courseTemplate{
 		descriptions: []string{
 			"“{topic}” is a practical day: a demonstration in the morning, then supervised work in small groups.",
 			"A one-day workshop for specialists in {specialty}. Each exercise ends with feedback from an instructor.",
-			"Bring a difficult case of your own. The day alternates short talks with practice, and closes with a review of common mistakes in {specialty}.",
+			"Bring a difficult case of your own. The day alternates short talks with practice, and " +
+				"closes with a review of common mistakes in {specialty}.",
 		},
 	},
 	{
@@ -54,8 +56,10 @@ var courseTemplates = []courseTemplate{
 		kind: model.CourseKindProgram, formats: anyFormat, points: []int{16, 18, 18, 24},
 		firstStartDay: 5, lastStartDay: 75, dayCount: 4,
 		descriptions: []string{
-			"“{topic}” takes four days, from the underlying principles to worked examples and documentation. It ends with a short test.",
-			"A compact program for specialists in {specialty}, built on current guidelines and the cases in which they are hardest to apply.",
+			"“{topic}” takes four days, from the underlying principles to worked examples and " +
+				"documentation. It ends with a short test.",
+			"A compact program for specialists in {specialty}, built on current guidelines and the " +
+				"cases in which they are hardest to apply.",
 			"Four modules, each with a lecture, a case and a checklist for daily work in {specialty}.",
 		},
 	},
@@ -64,8 +68,10 @@ var courseTemplates = []courseTemplate{
 		kind: model.CourseKindProgram, formats: anyFormat, points: []int{36},
 		firstStartDay: 76, lastStartDay: 120, dayCount: 6,
 		descriptions: []string{
-			"“{topic}” is a full week of lectures, seminars and case reviews led by the department of {specialty}. Graduates receive a certificate of advanced training.",
-			"An in-depth week for those with at least two years in {specialty}. Participants prepare a project for their own workplace and defend it on the last day.",
+			"“{topic}” is a full week of lectures, seminars and case reviews led by the department of " +
+				"{specialty}. Graduates receive a certificate of advanced training.",
+			"An in-depth week for those with at least two years in {specialty}. Participants prepare " +
+				"a project for their own workplace and defend it on the last day.",
 		},
 	},
 	{
@@ -74,7 +80,8 @@ var courseTemplates = []courseTemplate{
 		firstStartDay: 90, lastStartDay: 240, dayCount: 2,
 		descriptions: []string{
 			"Two days of plenary talks, round tables and posters on the year's main developments in {specialty}.",
-			"Regional teams present their results and debate the open questions of {specialty}, with a session for early-career colleagues.",
+			"Regional teams present their results and debate the open questions of {specialty}, with " +
+				"a session for early-career colleagues.",
 		},
 	},
 	{
@@ -82,7 +89,8 @@ var courseTemplates = []courseTemplate{
 		kind:   model.CourseKindProgram, formats: onSite, points: []int{72, 144},
 		firstStartDay: 125, lastStartDay: 270, dayCount: 26,
 		descriptions: []string{
-			"A systematic review of {specialty} for those approaching periodic accreditation, with supervised practice and a final examination.",
+			"A systematic review of {specialty} for those approaching periodic accreditation, with " +
+				"supervised practice and a final examination.",
 		},
 	},
 	{
@@ -90,7 +98,8 @@ var courseTemplates = []courseTemplate{
 		kind:   model.CourseKindProgram, formats: onlineOnly, points: []int{18, 36},
 		firstStartDay: -40, lastStartDay: -5, dayCount: 90,
 		descriptions: []string{
-			"A self-paced tour of the guidelines and regulations that govern {specialty}, taught through cases. Join on any day while it is open.",
+			"A self-paced tour of the guidelines and regulations that govern {specialty}, taught " +
+				"through cases. Join on any day while it is open.",
 		},
 	},
 	{
@@ -98,7 +107,8 @@ var courseTemplates = []courseTemplate{
 		kind:   model.CourseKindEvent, formats: anyFormat, points: []int{6, 8},
 		firstStartDay: -200, lastStartDay: -10, dayCount: 1,
 		descriptions: []string{
-			"The publications and rule changes that mattered most for {specialty} this year, each summarized and discussed by a panel.",
+			"The publications and rule changes that mattered most for {specialty} this year, each " +
+				"summarized and discussed by a panel.",
 		},
 	},
 }
@@ -106,7 +116,7 @@ var courseTemplates = []courseTemplate{
 var notesByFormat = map[model.CourseFormat][]string{
 	model.CourseFormatOnline:   {"Recordings stay available for a month.", "All you need is a browser and a headset."},
 	model.CourseFormatInPerson: {"Places are limited, so register early.", "Printed materials are included."},
-	model.CourseFormatMixed:    {"Lectures are online; practical sessions are on site.", "The first half is online and the second is on site."},
+	model.CourseFormatMixed:    {"Lectures are online; practice is on site.", "The second half is held on site."},
 }
 
 var providersByLevel = map[model.EducationLevel][]courseProvider{

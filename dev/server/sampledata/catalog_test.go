@@ -20,7 +20,9 @@ func TestImportCatalogCoversEverySpecialtysYearlyTarget(t *testing.T) {
 	require.NoError(t, sampledata.ImportCatalog(t.Context(), db, today))
 
 	var upcoming []model.Course
-	require.NoError(t, db.Where("status = 'active' AND points <= 50 AND start_date > ?", model.NewDate(today)).Find(&upcoming).Error)
+
+	query := db.Where("status = 'active' AND points <= 50 AND start_date > ?", model.NewDate(today))
+	require.NoError(t, query.Find(&upcoming).Error)
 
 	pointsBySpecialty := map[string]int{}
 

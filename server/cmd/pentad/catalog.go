@@ -45,20 +45,23 @@ Optional fields: end_date, description, education_level, provider, city, price, 
 		RunE: func(command *cobra.Command, args []string) error {
 			progress := newImportProgress(command.ErrOrStderr())
 
-			return runImport(command, args[0], &flags, progress, func(db *gorm.DB, file spreadsheet.File) (catalogimport.Summary, error) {
+			importFile := func(db *gorm.DB, file spreadsheet.File) (catalogimport.Summary, error) {
 				options.Spreadsheet = flags.spreadsheet
 				options.DryRun = flags.isDryRun
 				options.Today = model.NewDate(time.Now())
 				options.ReportProgress = progress.reportWritten
 
 				return catalogimport.ImportCourses(command.Context(), db, file, options)
-			})
+			}
+
+			return runImport(command, args[0], &flags, progress, importFile)
 		},
 	}
 
 	flags.register(command)
 	command.Flags().BoolVar(&options.SkipInvalid, skipInvalidFlag, false, "import the valid rows and report the rest")
-	command.Flags().BoolVar(&options.KeepMissing, "keep-missing", false, "treat the file as a partial list and archive nothing")
+	command.Flags().BoolVar(&options.KeepMissing, "keep-missing", false,
+		"treat the file as a partial list and archive nothing")
 	command.Flags().BoolVar(&options.AllowBulkArchive, "allow-bulk-archive", false,
 		"allow archiving over a fifth of the courses that have not ended")
 

@@ -19,14 +19,16 @@ var hintsByCode = map[spreadsheet.Code]string{
 	spreadsheet.CodeWrongEncoding:   "pass the file's encoding, such as --encoding windows-1251, or save it as UTF-8",
 	spreadsheet.CodeAmbiguousDate:   "pass --date-order dmy or --date-order mdy",
 	spreadsheet.CodeAmbiguousSheet:  "choose one with --sheet NAME",
-	spreadsheet.CodeMissingColumn:   `map a header with --column field="Header", or give a value with --default field=value`,
+	spreadsheet.CodeMissingColumn:   `map a header with --column field="Header", or pass --default field=value`,
 	spreadsheet.CodeDuplicateColumn: `remove one, or choose one with --column field="Header"`,
 }
 
 type importFunc func(db *gorm.DB, file spreadsheet.File) (catalogimport.Summary, error)
 
 // runImport opens the file at path and the database, calls importFile, and prints its outcome.
-func runImport(command *cobra.Command, path string, flags *importFlags, progress *importProgress, importFile importFunc) error {
+func runImport(
+	command *cobra.Command, path string, flags *importFlags, progress *importProgress, importFile importFunc,
+) error {
 	file, err := os.Open(path)
 	if err != nil {
 		return err

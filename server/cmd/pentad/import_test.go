@@ -43,7 +43,8 @@ func writeImportFile(t *testing.T, content string) (path string) {
 func importOneCourse(t *testing.T, databaseURL, code string, flags ...string) (string, error) {
 	t.Helper()
 
-	path := writeImportFile(t, "code,title,specialties,kind,format,points,start_date\n"+code+",ECG,Cardiology,event,online,6,2099-01-01\n")
+	path := writeImportFile(t, "code,title,specialties,kind,format,points,start_date\n"+
+		code+",ECG,Cardiology,event,online,6,2099-01-01\n")
 
 	return executeEditorCommand(t, databaseURL, append([]string{"catalog", "import", path}, flags...)...)
 }
@@ -58,7 +59,8 @@ func TestCatalogImportPrintsProgressAndSummary(t *testing.T) {
 }
 
 func TestCatalogImportNamesEncodingFlag(t *testing.T) {
-	_, err := executeEditorCommand(t, testdb.Create(t), "catalog", "import", sampleListDirectory+"russian-windows-1251.csv")
+	_, err := executeEditorCommand(t, testdb.Create(t),
+		"catalog", "import", sampleListDirectory+"russian-windows-1251.csv")
 
 	assert.ErrorContains(t, err, "--encoding windows-1251")
 }
@@ -67,7 +69,8 @@ func TestCatalogImportPrintsRowErrorWithItsFlag(t *testing.T) {
 	output, err := executeEditorCommand(t, testdb.Create(t), "catalog", "import", sampleListDirectory+"invalid-rows.csv")
 
 	require.ErrorContains(t, err, "--skip-invalid")
-	assert.Contains(t, output, `row 5, column "start_date": the order of day and month is ambiguous, got "03/04/2031"; pass --date-order`)
+	assert.Contains(t, output,
+		`row 5, column "start_date": the order of day and month is ambiguous, got "03/04/2031"; pass --date-order`)
 }
 
 func TestCatalogImportAppliesColumnDefaultAndDateOrderFlags(t *testing.T) {

@@ -29,11 +29,13 @@ Optional fields: yearly_target, cycle_target.`,
 		RunE: func(command *cobra.Command, args []string) error {
 			progress := newImportProgress(command.ErrOrStderr())
 
-			return runImport(command, args[0], &flags, progress, func(db *gorm.DB, file spreadsheet.File) (catalogimport.Summary, error) {
+			importFile := func(db *gorm.DB, file spreadsheet.File) (catalogimport.Summary, error) {
 				options := catalogimport.SpecialtyOptions{Spreadsheet: flags.spreadsheet, DryRun: flags.isDryRun}
 
 				return catalogimport.ImportSpecialties(command.Context(), db, file, options)
-			})
+			}
+
+			return runImport(command, args[0], &flags, progress, importFile)
 		},
 	}
 

@@ -46,13 +46,19 @@ type courseList struct {
 // unknownCode stands for an invalid row that could be about any course.
 const unknownCode = ""
 
-func parseCourseList(file spreadsheet.File, options spreadsheet.Options, specialties []model.Specialty) (*courseList, error) {
+func parseCourseList(
+	file spreadsheet.File, options spreadsheet.Options, specialties []model.Specialty,
+) (*courseList, error) {
 	table, err := spreadsheet.Read(file, courseSchema, options)
 	if err != nil {
 		return nil, err
 	}
 
-	list := &courseList{ignoredColumns: table.IgnoredColumns, absentFields: map[string]bool{}, invalidCodes: map[string]bool{}}
+	list := &courseList{
+		ignoredColumns: table.IgnoredColumns,
+		absentFields:   map[string]bool{},
+		invalidCodes:   map[string]bool{},
+	}
 	for _, text := range optionalTexts {
 		list.absentFields[text.fieldName] = !table.HasField(text.fieldName)
 	}

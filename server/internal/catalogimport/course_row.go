@@ -55,7 +55,8 @@ func readDates(row *spreadsheet.Row) (startDate, endDate model.Date) {
 
 	startDate, endDate = model.NewDate(period.Start), model.NewDate(period.End)
 	if hasStart && endDate < startDate {
-		row.AddError(fieldEndDate, spreadsheet.CodeConflictingValues, "end_date must not be before start_date "+string(startDate))
+		message := "end_date must not be before start_date " + string(startDate)
+		row.AddError(fieldEndDate, spreadsheet.CodeConflictingValues, message)
 	}
 
 	return startDate, endDate

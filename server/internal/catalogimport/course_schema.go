@@ -63,15 +63,20 @@ var courseSchema = spreadsheet.Schema{
 		importfield.EducationLevel,
 		importfield.Kind,
 		{
-			Name:            fieldFormat,
-			Headers:         []string{"delivery format", "формат", "форма обучения", "формат обучения", "форма проведения", "формат проведения"},
+			Name: fieldFormat,
+			Headers: []string{
+				"delivery format", "формат", "форма обучения", "формат обучения", "форма проведения",
+				"формат проведения",
+			},
 			FallbackHeaders: []string{"delivery", "mode", "форма"},
 			Required:        true,
 		},
 		importfield.Points,
 		{
-			Name:    fieldStartDate,
-			Headers: []string{"start", "starts", "date from", "дата начала", "начало", "начало обучения", "дата начала обучения"},
+			Name: fieldStartDate,
+			Headers: []string{
+				"start", "starts", "date from", "дата начала", "начало", "начало обучения", "дата начала обучения",
+			},
 			FallbackHeaders: []string{
 				"date", "dates", "дата", "даты", "дата проведения", "даты проведения", "сроки", "сроки проведения",
 				"сроки обучения", "период обучения",
@@ -98,12 +103,13 @@ var courseSchema = spreadsheet.Schema{
 
 var formatVocabulary = spreadsheet.NewVocabulary(map[model.CourseFormat][]string{
 	model.CourseFormatOnline: {
-		"online", "on-line", "remote", "distance", "virtual", "e-learning", "webinar", "онлайн", "он-лайн", "заочная", "заочно",
-		"заочное", "заочный", "дистанционная", "дистанционно", "дистанционное", "дистанционный", "дистанционных", "дот", "вебинар",
+		"online", "on-line", "remote", "distance", "virtual", "e-learning", "webinar", "онлайн", "он-лайн",
+		"заочная", "заочно", "заочное", "заочный", "дистанционная", "дистанционно", "дистанционное",
+		"дистанционный", "дистанционных", "дот", "вебинар",
 	},
 	model.CourseFormatInPerson: {
-		"inPerson", "in person", "face to face", "on-site", "onsite", "offline", "classroom", "очная", "очно", "очное", "очный",
-		"офлайн", "оффлайн", "аудиторная", "аудиторное",
+		"inPerson", "in person", "face to face", "on-site", "onsite", "offline", "classroom", "очная",
+		"очно", "очное", "очный", "офлайн", "оффлайн", "аудиторная", "аудиторное",
 	},
 	model.CourseFormatMixed: {
 		"mixed", "blended", "hybrid", "смешанная", "смешанное", "смешанный", "гибридная", "гибридное", "гибридный", "гибрид",

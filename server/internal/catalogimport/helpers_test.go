@@ -51,7 +51,9 @@ func buildListOfCodes(codes ...string) string {
 	return buildList(rows...)
 }
 
-func importCourses(t *testing.T, db *gorm.DB, content string, options catalogimport.Options) (catalogimport.Summary, error) {
+func importCourses(
+	t *testing.T, db *gorm.DB, content string, options catalogimport.Options,
+) (catalogimport.Summary, error) {
 	t.Helper()
 
 	options.Today = today

@@ -1,4 +1,5 @@
-// Package catalogimport holds the catalog editor's operations: importing courses and specialties, and archiving by hand.
+// Package catalogimport holds the catalog editor's operations:
+// importing courses and specialties, and archiving by hand.
 package catalogimport
 
 import (
@@ -70,7 +71,11 @@ func ImportCourses(ctx context.Context, db *gorm.DB, file spreadsheet.File, opti
 		return Summary{}, err
 	}
 
-	summary := Summary{SkippedRowCount: list.invalidRowCount, IgnoredColumns: list.ignoredColumns, RowErrors: list.rowErrors}
+	summary := Summary{
+		SkippedRowCount: list.invalidRowCount,
+		IgnoredColumns:  list.ignoredColumns,
+		RowErrors:       list.rowErrors,
+	}
 	if list.invalidRowCount > 0 && (!options.SkipInvalid || len(list.courses) == 0) {
 		return summary, ErrInvalidRows
 	}
@@ -107,7 +112,8 @@ func checkBulkArchive(archived, storedCourses []*model.Course, options Options) 
 	activeCount := countNotEnded(storedCourses, model.CourseStatusActive, options.Today)
 
 	if archivedCount*bulkArchiveDivisor > activeCount && !options.AllowBulkArchive {
-		return fmt.Errorf("%w: it would archive %d of the %d active courses that have not ended", ErrBulkArchive, archivedCount, activeCount)
+		return fmt.Errorf("%w: it would archive %d of the %d active courses that have not ended",
+			ErrBulkArchive, archivedCount, activeCount)
 	}
 
 	return nil
@@ -125,7 +131,9 @@ func countNotEnded(courses []*model.Course, status model.CourseStatus, today mod
 	return courseCount
 }
 
-func writeChanges(tx *gorm.DB, clock *changefeed.Clock, changes changeSet, reportProgress func(writtenCount, totalCount int)) error {
+func writeChanges(
+	tx *gorm.DB, clock *changefeed.Clock, changes changeSet, reportProgress func(writtenCount, totalCount int),
+) error {
 	updated := slices.Concat(changes.changed, changes.archived)
 	writtenCount, totalCount := 0, len(changes.added)+len(updated)
 

@@ -18,9 +18,12 @@ func TestImportCountsAddedChangedUnchangedAndArchived(t *testing.T) {
 	db := testdb.Open(t)
 	replaceCatalog(t, db, buildListOfCodes("A", "B", "C"))
 
-	actual := replaceCatalog(t, db, buildList(buildRow("A", futureDate), buildRowWithPoints("B", futureDate, "8"), buildRow("D", futureDate)))
+	list := buildList(buildRow("A", futureDate), buildRowWithPoints("B", futureDate, "8"), buildRow("D", futureDate))
+	actual := replaceCatalog(t, db, list)
 
-	expected := catalogimport.Summary{AddedCount: 1, ChangedCount: 1, UnchangedCount: 1, ArchivedCount: 1, IgnoredColumns: []string{}}
+	expected := catalogimport.Summary{
+		AddedCount: 1, ChangedCount: 1, UnchangedCount: 1, ArchivedCount: 1, IgnoredColumns: []string{},
+	}
 	assert.Equal(t, expected, actual)
 }
 

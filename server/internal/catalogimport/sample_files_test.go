@@ -35,7 +35,8 @@ func TestImportGivesSameCoursesForEveryFileForm(t *testing.T) {
 			t.Parallel()
 
 			db := testdb.Open(t)
-			requireImport(t, db, readTestFile(t, name), catalogimport.Options{Spreadsheet: spreadsheet.Options{Encoding: encoding}})
+			options := catalogimport.Options{Spreadsheet: spreadsheet.Options{Encoding: encoding}}
+			requireImport(t, db, readTestFile(t, name), options)
 
 			actual := listCourses(t, db)
 			for index := range actual {

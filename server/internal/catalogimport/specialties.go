@@ -54,7 +54,9 @@ type SpecialtyOptions struct {
 
 // ImportSpecialties adds and updates the specialties in file, in one transaction.
 // It removes none, because people and courses refer to them.
-func ImportSpecialties(ctx context.Context, db *gorm.DB, file spreadsheet.File, options SpecialtyOptions) (Summary, error) {
+func ImportSpecialties(
+	ctx context.Context, db *gorm.DB, file spreadsheet.File, options SpecialtyOptions,
+) (Summary, error) {
 	table, err := spreadsheet.Read(file, specialtySchema, options.Spreadsheet)
 	if err != nil {
 		return Summary{}, err

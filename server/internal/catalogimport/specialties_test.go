@@ -18,7 +18,9 @@ const somnologyFile = "id,education_level,name,name_ru,yearly_target\nsomnology,
 func importSpecialties(t *testing.T, db *gorm.DB, content string) catalogimport.Summary {
 	t.Helper()
 
-	summary, err := catalogimport.ImportSpecialties(t.Context(), db, spreadsheettest.NewFile(content), catalogimport.SpecialtyOptions{})
+	file := spreadsheettest.NewFile(content)
+
+	summary, err := catalogimport.ImportSpecialties(t.Context(), db, file, catalogimport.SpecialtyOptions{})
 	require.NoError(t, err)
 
 	return summary
@@ -40,7 +42,9 @@ func TestImportSpecialtiesAddsWithoutRemovingOthers(t *testing.T) {
 
 	importSpecialties(t, db, somnologyFile)
 
-	expected := model.Specialty{ID: "somnology", EducationLevel: "higher", Name: "Somnology", NameRu: "Сомнология", YearlyTarget: new(36)}
+	expected := model.Specialty{
+		ID: "somnology", EducationLevel: "higher", Name: "Somnology", NameRu: "Сомнология", YearlyTarget: new(36),
+	}
 	assert.Equal(t, []model.Specialty{expected}, findSpecialties(t, db, "somnology"))
 	assert.Len(t, findSpecialties(t, db, "cardiology"), 1)
 }

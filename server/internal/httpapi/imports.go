@@ -62,7 +62,7 @@ func (h *handler) ParseCreditsImport(
 	}, nil
 }
 
-// readSpreadsheetUpload buffers the file, because a multipart part has no size and an interrupted one must not be parsed.
+// readSpreadsheetUpload buffers the file: a multipart part has no size, and an interrupted one must not be parsed.
 func readSpreadsheetUpload(body *multipart.Reader) (spreadsheet.File, error) {
 	part, err := readFilePart(body)
 	if err != nil {

@@ -41,7 +41,9 @@ func TestPeopleImportReturnsValidRowsAndErrors(t *testing.T) {
 		[]any{2, "Майоров Пётр", "Хирургия", "01.11.2027", "0107", 0},
 	)
 
-	response := uploadImportFile(servertest.Start(t).CreateHR(), "/imports/people", spreadsheettest.EncodeWorkbook(t, workbook))
+	user := servertest.Start(t).CreateHR()
+
+	response := uploadImportFile(user, "/imports/people", spreadsheettest.EncodeWorkbook(t, workbook))
 
 	assert.Equal(t, api.PeopleImport{
 		Rows: []api.PersonImportRow{{
@@ -61,7 +63,9 @@ func TestPeopleImportReportsFileProblemWithoutRow(t *testing.T) {
 
 	response := uploadImportFile(servertest.Start(t).CreateHR(), "/imports/people", buildWindows1251StaffFile(t))
 
-	expected := []api.ImportError{{Code: "wrong_encoding", Message: "file is not valid utf-8 text at row 1", Value: "utf-8"}}
+	expected := []api.ImportError{
+		{Code: "wrong_encoding", Message: "file is not valid utf-8 text at row 1", Value: "utf-8"},
+	}
 	assert.Equal(t, expected, servertest.Decode[api.PeopleImport](response).Errors)
 }
 

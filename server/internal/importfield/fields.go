@@ -51,9 +51,14 @@ var (
 		Required:        true,
 	}
 	Provider = spreadsheet.Field{
-		Name:            "provider",
-		Headers:         []string{"provider name", "organizer", "organiser", "провайдер", "организатор", "образовательная организация"},
-		FallbackHeaders: []string{"organization", "organisation", "institution", "организация", "учреждение", "наименование организации"},
+		Name: "provider",
+		Headers: []string{
+			"provider name", "organizer", "organiser", "провайдер", "организатор", "образовательная организация",
+		},
+		FallbackHeaders: []string{
+			"organization", "organisation", "institution", "организация", "учреждение",
+			"наименование организации",
+		},
 	}
 	EducationLevel = spreadsheet.Field{
 		Name:            "education_level",
@@ -68,8 +73,11 @@ var (
 		},
 	}
 	CycleTarget = spreadsheet.Field{
-		Name:    "cycle_target",
-		Headers: []string{"points per cycle", "цель на цикл", "цель цикла", "норма на цикл", "норма за цикл", "баллов за цикл", "зет за цикл"},
+		Name: "cycle_target",
+		Headers: []string{
+			"points per cycle", "цель на цикл", "цель цикла", "норма на цикл", "норма за цикл", "баллов за цикл",
+			"зет за цикл",
+		},
 	}
 )
 

@@ -28,7 +28,8 @@ func buildRow(t *testing.T, specialty, level, kind string) *spreadsheet.Row {
 	fields := []spreadsheet.Field{{Name: "specialty"}, importfield.EducationLevel, importfield.Kind}
 	content := spreadsheettest.EncodeCSV(t, []string{"specialty", "level", "kind"}, []string{specialty, level, kind})
 
-	table, err := spreadsheet.Read(spreadsheettest.NewFile(content), spreadsheet.Schema{Fields: fields, MaxRows: 1, MaxBytes: 1000}, spreadsheet.Options{})
+	schema := spreadsheet.Schema{Fields: fields, MaxRows: 1, MaxBytes: 1000}
+	table, err := spreadsheet.Read(spreadsheettest.NewFile(content), schema, spreadsheet.Options{})
 	require.NoError(t, err)
 
 	return table.Rows[0]
@@ -42,7 +43,8 @@ func TestReadSpecialtiesMatchesSpellings(t *testing.T) {
 		cell, level string
 		expected    []string
 	}{
-		{"Urology, Surgery; Oncology | Neurology\n• Cardiology;", "", []string{"cardiology", "neurology", "oncology", "surgery", "urology"}},
+		{"Urology, Surgery; Oncology", "", []string{"oncology", "surgery", "urology"}},
+		{"Oncology | Neurology\n• Cardiology;", "", []string{"cardiology", "neurology", "oncology"}},
 		{"1) 31.08.36 КАРДИОЛОГИЯ.", "", []string{"cardiology"}},
 		{"Кардиология (взрослые, амбулаторно)", "", []string{"cardiology"}},
 		{"Акушерство и гинекология", "", []string{"obstetrics-and-gynecology"}},
@@ -126,7 +128,10 @@ func TestReadKindMatchesTerms(t *testing.T) {
 	t.Parallel()
 
 	expectedByCell := map[string]model.CourseKind{
-		"Course": "program", "Программа повышения квалификации": "program", "Образовательное мероприятие": "event", "Мастер-класс": "event",
+		"Course": "program",
+		"Программа повышения квалификации": "program",
+		"Образовательное мероприятие":      "event",
+		"Мастер-класс":                     "event",
 	}
 
 	for cell, expected := range expectedByCell {

@@ -47,7 +47,9 @@ func (i *SpecialtyIndex) ReadSpecialty(row *spreadsheet.Row, fieldName string) [
 	return i.resolveName(row, fieldName, names[0], level)
 }
 
-func (i *SpecialtyIndex) resolveName(row *spreadsheet.Row, fieldName, name string, level model.EducationLevel) []string {
+func (i *SpecialtyIndex) resolveName(
+	row *spreadsheet.Row, fieldName, name string, level model.EducationLevel,
+) []string {
 	ids := i.findIDs(name, level)
 	if len(ids) > 0 {
 		return ids

@@ -38,7 +38,11 @@ func NewSpecialtyIndex(specialties []model.Specialty) *SpecialtyIndex {
 	}
 
 	for _, specialty := range specialties {
-		names := []string{specialty.ID, specialty.Name, specialty.NameRu, removeParentheses(specialty.Name), removeParentheses(specialty.NameRu)}
+		names := []string{
+			specialty.ID,
+			specialty.Name, removeParentheses(specialty.Name),
+			specialty.NameRu, removeParentheses(specialty.NameRu),
+		}
 
 		for _, name := range names {
 			nameKey, wordSetKey := buildNameKey(name), buildWordSetKey(name)

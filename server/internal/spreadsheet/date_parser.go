@@ -19,6 +19,9 @@ const (
 	ordinalSuffix  = `(?:st|nd|rd|th|-?го|-?е)?`
 	gap            = `[ ,./-]*`
 	clockTime      = `\d{1,2}:\d{2}(?::\d{2}(?:\.\d+)?)? ?(?:[ap]m)?`
+	timeZone       = `(?:z|\(?(?:utc|gmt|msk|мск)\)?)?(?:\+\d{2}:?\d{0,2})?`
+	englishWeekday = `(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*`
+	russianWeekday = `пн|вт|ср|чт|пт|сб|вс|понедельник|вторник|среда|четверг|пятница|суббота|воскресенье`
 
 	// twoDigitYearPivot is the first two-digit year of the 1900s, as in package time.
 	twoDigitYearPivot = 69
@@ -47,10 +50,10 @@ var (
 	}, dateLayouts...)
 
 	timeOfDayPattern = regexp.MustCompile(
-		`(?:t|,? (?:в |с |at )?)` + clockTime + `(?:(?:[-–—]|до) ?` + clockTime + `)?(?:z|\(?(?:utc|gmt|msk|мск)\)?)?(?:\+\d{2}:?\d{0,2})?`)
+		`(?:t|,? (?:в |с |at )?)` + clockTime + `(?:(?:[-–—]|до) ?` + clockTime + `)?` + timeZone)
 	// A leading weekday or preposition, the year's "г.", and the quotes of «3» апреля.
 	dateDecorationPattern = regexp.MustCompile(
-		`^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|пн|вт|ср|чт|пт|сб|вс|понедельник|вторник|среда|четверг|пятница|суббота|воскресенье|с|до|по|from)[.,]? ` +
+		`^(?:` + englishWeekday + `|` + russianWeekday + `|с|до|по|from)[.,]? ` +
 			`| ?г(?:ода?)?(?:\.|$)|[«»"]`)
 	rangeSeparatorPattern = regexp.MustCompile(`[-–—]| по | до | to `)
 	// Five digits cover 1927 to 2173, so a bare year is never taken for a serial number.

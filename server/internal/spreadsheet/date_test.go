@@ -35,8 +35,9 @@ func TestReadDateRejectsOtherText(t *testing.T) {
 	t.Parallel()
 
 	cells := []string{
-		"0001-01-01", "2100-01-01", "29.02.2031", "31.04.2031", "04.13.2031", "13/13/2031", "00/01/1900", "2031", "0", "04.2031",
-		"апрель 2031", "3 апреля", "09-01-31", "по мере набора", "3 smarch 2031", "3–5 апреля 2031",
+		"0001-01-01", "2100-01-01", "29.02.2031", "31.04.2031", "04.13.2031", "13/13/2031", "00/01/1900",
+		"2031", "0", "04.2031", "апрель 2031", "3 апреля", "09-01-31", "по мере набора", "3 smarch 2031",
+		"3–5 апреля 2031",
 	}
 
 	for _, row := range readColumn(t, "start_date", spreadsheet.Options{}, cells...) {
@@ -51,7 +52,11 @@ func TestReadDateRejectsOtherText(t *testing.T) {
 func TestReadDateTakesOrderFromColumn(t *testing.T) {
 	t.Parallel()
 
-	expectedByOtherCell := map[string]string{"25/04/2031": "2031-04-03", "4/25/31": "2031-03-04", "25-04-2031": "2031-04-03"}
+	expectedByOtherCell := map[string]string{
+		"25/04/2031": "2031-04-03",
+		"4/25/31":    "2031-03-04",
+		"25-04-2031": "2031-04-03",
+	}
 
 	for otherCell, expected := range expectedByOtherCell {
 		rows := readColumn(t, "start_date", spreadsheet.Options{}, "03/04/2031", otherCell)
@@ -90,7 +95,10 @@ func TestReadDateNeedsNoOrderWhenDayEqualsMonth(t *testing.T) {
 func TestReadPeriodAcceptsRanges(t *testing.T) {
 	t.Parallel()
 
-	expected := spreadsheet.Period{Start: time.Date(2031, 2, 8, 0, 0, 0, 0, time.UTC), End: time.Date(2031, 2, 13, 0, 0, 0, 0, time.UTC)}
+	expected := spreadsheet.Period{
+		Start: time.Date(2031, 2, 8, 0, 0, 0, 0, time.UTC),
+		End:   time.Date(2031, 2, 13, 0, 0, 0, 0, time.UTC),
+	}
 	cells := []string{
 		"08.02.2031-13.02.2031", "2031-02-08 – 2031-02-13", "с 08.02.2031 г. по 13.02.2031 г.", "8–13 февраля 2031",
 		"08.02 - 13.02.2031", "8 Feb to 13 Feb 2031", "08/02/2031 - 13/02/2031", "08.02.2031 10:00 - 13.02.2031 18:00",

@@ -32,7 +32,7 @@ func FuzzDelimitedReaderReadsWhatEncodingCSVWrites(f *testing.F) {
 }
 
 func FuzzParsePeriod(f *testing.F) {
-	for _, seed := range []string{"с 8.2.31 по 13 февраля 2031 г.", "Thu, April 3rd, 2031 9:00 AM", "03/04/2031", "47941.5"} {
+	for _, seed := range []string{"с 8.2.31 по 13 февраля 2031 г.", "Thu, April 3rd, 2031 9:00 AM", "3/4/31", "47941.5"} {
 		f.Add(seed)
 	}
 

@@ -19,7 +19,7 @@ func requireStorableOrRejected(t *testing.T, content string) {
 	t.Helper()
 
 	table, err := spreadsheet.Read(spreadsheettest.NewFile(content), testSchema, spreadsheet.Options{})
-	if _, isContentError := errors.AsType[*spreadsheet.Error](err); isContentError || errors.Is(err, spreadsheet.ErrFileTooLarge) {
+	if errors.As(err, new(*spreadsheet.Error)) || errors.Is(err, spreadsheet.ErrFileTooLarge) {
 		return
 	}
 

@@ -128,7 +128,8 @@ func (m *headerMatcher) matchHeader(labels []string) header {
 	return result
 }
 
-// matchLabel also accepts a label with a unit, a hint or a number: "Стоимость, руб.", "Date (dd.mm.yyyy)", "Specialty 2".
+// matchLabel also accepts a label that is qualified with a unit, a hint or a number:
+// "Стоимость, руб.", "Date (dd.mm.yyyy)", "Specialty 2".
 func (m *headerMatcher) matchLabel(label string) headerMatch {
 	if match, isKnown := m.matchesByKey[buildHeaderKey(label)]; isKnown {
 		return match

@@ -12,7 +12,8 @@ var (
 	numberPattern = regexp.MustCompile(`^([+-]?\d+(?: \d{3})*(?:[.,]\d+)?(?:e[+-]?\d{1,2})?)\.?\s*(.*)$`)
 	// One academic hour earns one point, so lists use either unit.
 	unitPattern = regexp.MustCompile(
-		`^(?:(?:зет|з\.? ?е|балл(?:а|ов)?|б|кредит(?:а|ов)?|нмо|ак(?:ад)?|час(?:а|ов)?|ч|cme|points?|pts?|credits?|hours?|hrs?|h)\.? ?)*$`)
+		`^(?:(?:зет|з\.? ?е|балл(?:а|ов)?|б|кредит(?:а|ов)?|нмо|ак(?:ад)?|час(?:а|ов)?|ч` +
+			`|cme|points?|pts?|credits?|hours?|hrs?|h)\.? ?)*$`)
 	// "1.000" is one or one thousand, depending on the locale.
 	ambiguousThousandsPattern = regexp.MustCompile(`^[1-9][.,]000$`)
 )
@@ -32,7 +33,7 @@ func (r *Row) ReadInteger(fieldName string, bounds Bounds) (value int, ok bool) 
 
 	if number < float64(bounds.Minimum) || number > float64(bounds.Maximum) {
 		message := fmt.Sprintf("%s must be from %d to %d", fieldName, bounds.Minimum, bounds.Maximum)
-		r.AddError(fieldName, CodeOutOfRange, message).Bounds = &bounds
+		r.addBoundsError(fieldName, CodeOutOfRange, message, bounds)
 
 		return 0, false
 	}

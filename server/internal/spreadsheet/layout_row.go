@@ -8,7 +8,8 @@ import (
 )
 
 // A label such as "Total", "Итого по отделению" or "Всего: 12 чел.", but not the title "Total hip replacement".
-var totalLabelPattern = regexp.MustCompile(`^(?i)\s*(?:(?:grand |sub)?totals?\s*(?:$|[:\d])|(?:итого?|всего)(?:$|[\s:]))`)
+var totalLabelPattern = regexp.MustCompile(
+	`^(?i)\s*(?:(?:grand |sub)?totals?\s*(?:$|[:\d])|(?:итого?|всего)(?:$|[\s:]))`)
 
 // isLayoutRow reports whether record belongs to the table's layout rather than its data.
 func isLayoutRow(record []string, tableHeader header) bool {

@@ -50,7 +50,7 @@ func Read(file File, schema Schema, options Options) (*Table, error) {
 	case zipSignature:
 		return readWorkbook(content, matcher)
 	case compoundFileSignature:
-		return nil, newUnreadableError(errors.New("it is an XLS or password-protected workbook; save it as XLSX without a password"))
+		return nil, newUnreadableError(errors.New("it is an XLS or password-protected workbook; save it as plain XLSX"))
 	case pdfSignature:
 		return nil, newUnreadableError(errors.New("it is a PDF document"))
 	default:

@@ -56,7 +56,7 @@ func (r *Row) CheckText(fieldName, text string, maxLength int) string {
 
 	if len(text) > maxLength && utf8.RuneCountInString(text) > maxLength {
 		message := fmt.Sprintf("%s must have at most %d characters", fieldName, maxLength)
-		r.AddError(fieldName, CodeTooLong, message).Bounds = &Bounds{Maximum: maxLength}
+		r.addBoundsError(fieldName, CodeTooLong, message, Bounds{Maximum: maxLength})
 
 		return ""
 	}
@@ -64,23 +64,26 @@ func (r *Row) CheckText(fieldName, text string, maxLength int) string {
 	return text
 }
 
-// AddError records and returns an error about the field's cell.
-func (r *Row) AddError(fieldName string, code Code, message string) *Error {
-	return r.AddValueError(fieldName, r.Cell(fieldName), code, message)
+// AddError records an error about the field's cell.
+func (r *Row) AddError(fieldName string, code Code, message string) {
+	r.AddValueError(fieldName, r.Cell(fieldName), code, message)
 }
 
 // AddValueError is AddError for one value of a cell that holds a list.
-func (r *Row) AddValueError(fieldName, value string, code Code, message string) *Error {
-	cellError := &Error{
-		Code:    code,
-		Message: message,
-		Row:     r.Number,
-		Column:  r.formatColumn(fieldName),
-		Value:   truncateValue(value),
-	}
-	r.cellErrors = append(r.cellErrors, cellError)
+func (r *Row) AddValueError(fieldName, value string, code Code, message string) {
+	r.addCellError(fieldName, value, &Error{Code: code, Message: message})
+}
 
-	return cellError
+func (r *Row) addBoundsError(fieldName string, code Code, message string, bounds Bounds) {
+	r.addCellError(fieldName, r.Cell(fieldName), &Error{Code: code, Message: message, Bounds: &bounds})
+}
+
+func (r *Row) addCellError(fieldName, value string, cellError *Error) {
+	cellError.Row = r.Number
+	cellError.Column = r.formatColumn(fieldName)
+	cellError.Value = truncateValue(value)
+
+	r.cellErrors = append(r.cellErrors, cellError)
 }
 
 // Errors returns the errors recorded so far.

@@ -56,7 +56,9 @@ func openWorkbook(content io.Reader, matcher *headerMatcher) (*workbook, error) 
 		}
 	}
 
-	file, err := excelize.OpenReader(bytes.NewReader(data), excelize.Options{UnzipSizeLimit: matcher.schema.MaxUnzippedBytes})
+	options := excelize.Options{UnzipSizeLimit: matcher.schema.MaxUnzippedBytes}
+
+	file, err := excelize.OpenReader(bytes.NewReader(data), options)
 	if err != nil {
 		return nil, newUnreadableError(err)
 	}
@@ -169,7 +171,9 @@ func (w *workbook) readSheet(name string) (*Table, error) {
 		return nil, err
 	}
 
-	table, err := readTable(stored, w.matcher, func(row *Row, _ []string) error { return restoreLeadingZeros(row, displayed) })
+	table, err := readTable(stored, w.matcher, func(row *Row, _ []string) error {
+		return restoreLeadingZeros(row, displayed)
+	})
 	if err != nil {
 		return nil, err
 	}

@@ -53,7 +53,8 @@ func TestWorkbookDateCellsInBothDateSystems(t *testing.T) {
 func TestWorkbookKeepsDisplayedZerosOfIdentifier(t *testing.T) {
 	t.Parallel()
 
-	workbook := spreadsheettest.NewWorkbook(t, []any{"code", "title"}, []any{"A", "ECG"}, nil, []any{417, "EEG"}, []any{123456789012345, "MRI"})
+	workbook := spreadsheettest.NewWorkbook(t,
+		[]any{"code", "title"}, []any{"A", "ECG"}, nil, []any{417, "EEG"}, []any{123456789012345, "MRI"})
 	setNumberFormat(t, workbook, "A4", "00000")
 
 	assert.Equal(t, []string{"A", "00417", "123456789012345"}, listCells(readWorkbook(t, workbook), "code"))
@@ -82,12 +83,17 @@ func TestWorkbookFlattensMergedHeader(t *testing.T) {
 	t.Parallel()
 
 	workbook := spreadsheettest.NewWorkbook(t,
-		[]any{"Код", "Наименование", "Дата"}, []any{nil, nil, "начала", "окончания"}, []any{"A", "ECG", "1.2.2031", "3.2.2031"})
+		[]any{"Код", "Наименование", "Дата"},
+		[]any{nil, nil, "начала", "окончания"},
+		[]any{"A", "ECG", "1.2.2031", "3.2.2031"},
+	)
 	for _, cells := range [][2]string{{"A1", "A2"}, {"B1", "B2"}, {"C1", "D1"}} {
 		require.NoError(t, workbook.MergeCell(spreadsheettest.FirstSheet, cells[0], cells[1]))
 	}
 
-	assert.Equal(t, []string{"A|1.2.2031|3.2.2031"}, listCells(readWorkbook(t, workbook), "code", "start_date", "end_date"))
+	table := readWorkbook(t, workbook)
+
+	assert.Equal(t, []string{"A|1.2.2031|3.2.2031"}, listCells(table, "code", "start_date", "end_date"))
 }
 
 func TestWorkbookFindsTableAfterNotesSheet(t *testing.T) {
@@ -120,7 +126,9 @@ func TestWorkbookWithTwoTablesIsAmbiguous(t *testing.T) {
 func TestWorkbookReadsNamedSheet(t *testing.T) {
 	t.Parallel()
 
-	table := readTable(t, spreadsheettest.EncodeWorkbook(t, buildWorkbookWithTwoTables(t)), spreadsheet.Options{Sheet: "March"})
+	content := spreadsheettest.EncodeWorkbook(t, buildWorkbookWithTwoTables(t))
+
+	table := readTable(t, content, spreadsheet.Options{Sheet: "March"})
 
 	assert.Equal(t, []string{"B"}, listCells(table, "code"))
 }

@@ -27,8 +27,10 @@ var creditSchema = spreadsheet.Schema{
 				"completion date", "date completed", "end date", "дата завершения", "дата окончания", "дата прохождения",
 				"дата окончания обучения",
 			},
-			FallbackHeaders: []string{"date", "dates", "дата", "дата проведения", "дата обучения", "сроки обучения", "период обучения"},
-			Required:        true,
+			FallbackHeaders: []string{
+				"date", "dates", "дата", "дата проведения", "дата обучения", "сроки обучения", "период обучения",
+			},
+			Required: true,
 		},
 		importfield.Provider,
 		spreadsheet.Field{

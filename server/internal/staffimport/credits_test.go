@@ -30,7 +30,8 @@ func TestParseCreditsReadsRussianHeaders(t *testing.T) {
 		"Лебедева Ольга;0042;Программа \"ЭКГ\";Курс;150;144 ЗЕТ;01.09.2026 – 28.09.2026;Северный институт;007\n")
 
 	assert.Equal(t, []staffimport.Credit{{
-		RowNumber: 2, DisplayLabel: "Лебедева Ольга", EmployeeNumber: "0042", Title: `Программа "ЭКГ"`, Kind: model.CourseKindProgram,
+		RowNumber: 2, DisplayLabel: "Лебедева Ольга", EmployeeNumber: "0042",
+		Title: `Программа "ЭКГ"`, Kind: model.CourseKindProgram,
 		Points: 144, CompletedOn: "2026-09-28", Provider: "Северный институт", DocumentNumber: "007",
 	}}, result.Rows)
 }
@@ -46,7 +47,9 @@ func TestParseCreditsReadsNameAsPersonNotTitle(t *testing.T) {
 func TestParseCreditsRequiresNameOrEmployeeNumber(t *testing.T) {
 	t.Parallel()
 
-	result := parseCredits(t, "Name,Employee ID,Title,Kind,Points,Date\n,42,ECG,event,6,2026-09-28\n,,ECG,event,6,2026-09-28\n")
+	result := parseCredits(t, "Name,Employee ID,Title,Kind,Points,Date\n"+
+		",42,ECG,event,6,2026-09-28\n"+
+		",,ECG,event,6,2026-09-28\n")
 
 	assert.Len(t, result.Rows, 1)
 	assert.Equal(t, []string{"3 Name required"}, spreadsheettest.FormatErrors(result.Errors))

@@ -87,7 +87,9 @@ type Person struct {
 }
 
 // ParsePeople reads a staff file. Its error is that of spreadsheet.Read.
-func ParsePeople(file spreadsheet.File, options spreadsheet.Options, specialties []model.Specialty) (Result[Person], error) {
+func ParsePeople(
+	file spreadsheet.File, options spreadsheet.Options, specialties []model.Specialty,
+) (Result[Person], error) {
 	table, err := spreadsheet.Read(file, peopleSchema, options)
 	if err != nil {
 		return Result[Person]{}, err
@@ -122,7 +124,8 @@ func readCycleStart(row *spreadsheet.Row) time.Time {
 	if !hasStart {
 		start = addYears(lastDay.AddDate(0, 0, 1), -cycleYearCount)
 		if start.Year() < spreadsheet.MinYear {
-			row.AddError(fieldValidUntil, spreadsheet.CodeInvalidDate, fmt.Sprintf("the cycle must not start before %d", spreadsheet.MinYear))
+			message := fmt.Sprintf("the cycle must not start before %d", spreadsheet.MinYear)
+			row.AddError(fieldValidUntil, spreadsheet.CodeInvalidDate, message)
 		}
 
 		return start

@@ -34,8 +34,14 @@ func TestParsePeopleReadsRussianWorkbook(t *testing.T) {
 
 	workbook := spreadsheettest.NewWorkbook(t,
 		[]any{"Список сотрудников"},
-		[]any{"Таб. №", "Ф.И.О.", "Должность", "Специальность", "Образование", "Дата аккредитации", "Отделение", "Цель на год", "Цель по курсам"},
-		[]any{"0042", "Лебедева  Ольга", "медсестра", "Сестринское дело", "СПО", time.Date(2024, 3, 15, 0, 0, 0, 0, time.UTC), "ОРИТ", 36, 0},
+		[]any{
+			"Таб. №", "Ф.И.О.", "Должность", "Специальность", "Образование",
+			"Дата аккредитации", "Отделение", "Цель на год", "Цель по курсам",
+		},
+		[]any{
+			"0042", "Лебедева  Ольга", "медсестра", "Сестринское дело", "СПО",
+			time.Date(2024, 3, 15, 0, 0, 0, 0, time.UTC), "ОРИТ", 36, 0,
+		},
 	)
 
 	result := parsePeople(t, spreadsheettest.EncodeWorkbook(t, workbook))
@@ -85,7 +91,9 @@ func TestParsePeopleDerivesCycleStartFromLastDay(t *testing.T) {
 	}
 
 	for lastDay, expected := range expectedByLastDay {
-		assert.Equal(t, expected, parsePeople(t, "ФИО;Специальность;Действует до\nОльга;Кардиология;"+lastDay).Rows[0].CycleStart)
+		result := parsePeople(t, "ФИО;Специальность;Действует до\nОльга;Кардиология;"+lastDay)
+
+		assert.Equal(t, expected, result.Rows[0].CycleStart)
 	}
 }
 
@@ -150,8 +158,10 @@ func TestParsePeopleKnowsEveryDocumentedHeader(t *testing.T) {
 	t.Parallel()
 
 	for _, header := range []string{
-		"Name,Specialty,Education level,Cycle start,Valid until,Department,Employee number,Yearly target,Cycle target,Course target",
-		"ФИО,Специальность,Уровень образования,Начало цикла,Действует до,Отделение,Табельный номер,Цель на год,Цель на цикл,Цель по курсам",
+		"Name,Specialty,Education level,Cycle start,Valid until,Department,Employee number," +
+			"Yearly target,Cycle target,Course target",
+		"ФИО,Специальность,Уровень образования,Начало цикла,Действует до,Отделение,Табельный номер," +
+			"Цель на год,Цель на цикл,Цель по курсам",
 	} {
 		assert.Empty(t, parsePeople(t, header+"\nOlga\n").IgnoredColumns)
 	}
