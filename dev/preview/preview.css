@@ -7,6 +7,11 @@ textarea:focus {
   outline: none;
 }
 
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 .stage,
 .login,
 .login-bar,

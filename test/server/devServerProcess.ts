@@ -12,9 +12,10 @@ export interface DevServerProcess {
 export async function startDevServer(
   kind: DevServerKind,
   flags: string[],
+  env: Record<string, string> = {},
 ): Promise<DevServerProcess> {
   const child = spawn(getDevServerPath(kind), flags, {
-    env: { ...process.env, HTTP_ADDRESS: '127.0.0.1:0' },
+    env: { ...process.env, HTTP_ADDRESS: '127.0.0.1:0', ...env },
   });
   const exit = once(child, 'close');
 

@@ -12,6 +12,7 @@ import { createRecordWriter, type RecordWriter } from '@/data/records/recordWrit
 import { type Credentials, refreshCredentialsIfDue } from '@/data/session/credentials';
 import { loadPersistedStore } from '@/data/storage/persistedStore';
 import { createUserStorage, type UserStorage } from '@/data/storage/userStorage';
+import { openSupportScope, type SupportScope } from '@/data/support/supportScope';
 import { loadQueryClient } from '@/data/sync/persistedQueryClient';
 import { syncAccount } from '@/data/sync/syncAccount';
 import { createSyncScheduler, type SyncScheduler } from '@/data/sync/syncScheduler';
@@ -31,6 +32,7 @@ export interface AccountScope extends UserStorage {
   syncScheduler: SyncScheduler;
   selectionStore: StoreApi<{ personId?: string }>;
   catalog: Catalog;
+  support: SupportScope;
   attachments: Attachments;
 }
 
@@ -49,10 +51,29 @@ export async function openAccountScope(
   const writeQueue = await loadWriteQueue(durableStorage, services.createId);
   const { queryClient, saveCache } = await loadQueryClient(cacheStorage, signal);
   const selectionStore = await loadPersistedStore(durableStorage, 'selection', {});
+  const support = await openSupportScope({
+    userId,
+    apiUrl: services.apiUrl,
+    getToken,
+    http,
+    queryClient,
+    saveCache,
+    writeQueue,
+    durableStorage,
+    signal,
+  });
 
+  const { downloadThreads } = support;
   const acknowledgedWriteIds = new Set<string>();
   const syncScheduler = createSyncScheduler(async () => {
-    await syncAccount({ http, queryClient, saveCache, writeQueue, acknowledgedWriteIds });
+    await syncAccount({
+      http,
+      queryClient,
+      saveCache,
+      writeQueue,
+      acknowledgedWriteIds,
+      downloadThreads,
+    });
     credentials = await refreshCredentialsIfDue(http, services.secureStorage, credentials);
   }, signal);
 
@@ -71,6 +92,7 @@ export async function openAccountScope(
     recordWriter: createRecordWriter(writeQueue),
     syncScheduler,
     selectionStore,
+    support,
     catalog: createCatalog({ http, cacheStorage, signal }),
     attachments: await loadAttachments({
       services,

@@ -21,8 +21,23 @@ export function createQueryPersister(storage: KeyValueStorage): Persister {
     }
   }
 
+  async function deleteRemovedQueries(queries: readonly DehydratedQuery[]): Promise<void> {
+    const currentHashes = new Set(queries.map((query) => query.queryHash));
+
+    for (const hash of savedDataByHash.keys()) {
+      if (!currentHashes.has(hash)) {
+        await storage.removeItems([hash]);
+        savedDataByHash.delete(hash);
+      }
+    }
+  }
+
   return {
-    persistClient: (client) => runSerially(() => saveChangedQueries(client.clientState.queries)),
+    persistClient: ({ clientState }) =>
+      runSerially(async () => {
+        await deleteRemovedQueries(clientState.queries);
+        await saveChangedQueries(clientState.queries);
+      }),
 
     restoreClient: async () => {
       const queries = await readJsonValues<DehydratedQuery>(storage);

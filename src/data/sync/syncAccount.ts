@@ -27,6 +27,7 @@ export interface SyncContext extends PersistedQueryClient {
   writeQueue: WriteQueue;
   /** Writes that the server has accepted. After a restart they are sent again with the same key. */
   acknowledgedWriteIds: Set<string>;
+  downloadThreads: () => Promise<void>;
 }
 
 /**
@@ -65,13 +66,14 @@ function findNextWrite({ writeQueue, acknowledgedWriteIds }: SyncContext): Queue
   );
 }
 
-async function downloadChanges({ http, queryClient }: SyncContext): Promise<void> {
+async function downloadChanges({ http, queryClient, downloadThreads }: SyncContext): Promise<void> {
   const account = await fetchAccount(http);
   const isConsultant = account.role === 'consultant';
   const feeds = isConsultant ? CONSULTANT_FEEDS : USER_FEEDS;
 
   const downloads = [
     updateCachedSpecialties(http, queryClient),
+    downloadThreads(),
     ...feeds.map((name) => updateCachedFeed(http, queryClient, name, isConsultant)),
   ];
 

@@ -9,10 +9,12 @@ import { useTranslation } from 'react-i18next';
 
 import { TabBar } from '@/components/navigation/TabBar';
 import { useAccount } from '@/data/account/useAccount';
+import { useSupportBadgeCount } from '@/data/support/useUnreadMarks';
 
 export function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   const { role } = useAccount();
+  const supportBadgeCount = useSupportBadgeCount();
 
   return (
     <Tabs
@@ -25,7 +27,13 @@ export function TabsLayout(): ReactElement {
         <Tabs.Screen name="plan" options={buildOptions(t('tabs.plan'), CalendarCheck)} />
         <Tabs.Screen name="points" options={buildOptions(t('tabs.points'), Award)} />
       </Tabs.Protected>
-      <Tabs.Screen name="support" options={buildOptions(t('tabs.support'), MessageCircle)} />
+      <Tabs.Screen
+        name="support"
+        options={{
+          ...buildOptions(t('tabs.support'), MessageCircle),
+          tabBarBadge: supportBadgeCount,
+        }}
+      />
       <Tabs.Screen name="profile" options={buildOptions(t('tabs.profile'), CircleUser)} />
     </Tabs>
   );

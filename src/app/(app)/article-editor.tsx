@@ -1,0 +1,1 @@
+export { ArticleEditorScreen as default } from '@/features/support/ArticleEditorScreen';

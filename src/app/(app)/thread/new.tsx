@@ -1,0 +1,1 @@
+export { NewQuestionScreen as default } from '@/features/support/NewQuestionScreen';

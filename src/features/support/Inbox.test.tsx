@@ -1,0 +1,68 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { fetchThreads } from '@/api/threads';
+import { renderApp } from '@test/renderApp';
+import {
+  createConversation,
+  createThread,
+  postMessage,
+  QUESTION_TEXT,
+} from '@test/server/supportData';
+import { startFakeServer } from '@test/startFakeServer';
+import { createTestDevice } from '@test/testDevice';
+
+async function startInbox() {
+  const conversation = await createConversation(await startFakeServer());
+  const { server, user, consultant } = conversation;
+
+  await createThread(user, 'When do I file?');
+
+  return { ...conversation, device: await createTestDevice(server, consultant) };
+}
+
+async function openOldestThread() {
+  const inbox = await startInbox();
+
+  await renderApp(inbox.device, `/thread/${inbox.threadId}`);
+  await screen.findByText(QUESTION_TEXT);
+
+  return inbox;
+}
+
+it('counts and filters the threads by status', async () => {
+  const { device, user, consultant } = await startInbox();
+
+  await postMessage(consultant, await createThread(user, 'Is it free?'), 'Yes.');
+  await renderApp(device, '/support');
+  expect(await screen.findByRole('checkbox', { name: 'Open: 2' })).toBeChecked();
+
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Answered: 1' }));
+
+  expect(await screen.findByText('Is it free?')).toBeOnTheScreen();
+  expect(screen.queryByText(QUESTION_TEXT)).toBeNull();
+});
+
+it('resolves a thread right after a reply that is still queued', async () => {
+  const { device, user, threadId } = await openOldestThread();
+
+  device.setServerReachable(false);
+  fireEvent.changeText(screen.getByLabelText('Message'), 'They do.');
+  await userEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await screen.findByText('Pending');
+  device.setServerReachable(true);
+  await userEvent.press(screen.getByRole('button', { name: 'Resolve' }));
+  await screen.findByText('Resolved');
+
+  expect((await fetchThreads(user.http)).find(({ id }) => id === threadId)).toMatchObject({
+    status: 'resolved',
+    lastMessage: { body: 'They do.' },
+  });
+});
+
+it('goes on to the next open thread', async () => {
+  await openOldestThread();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Next open question' }));
+
+  expect(await screen.findByText('When do I file?')).toBeOnTheScreen();
+});

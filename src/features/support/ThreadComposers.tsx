@@ -1,0 +1,75 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconLabel } from '@/components/ui/IconLabel';
+import { Row } from '@/components/ui/Row';
+import { TextButton } from '@/components/ui/TextButton';
+import { useErrorToast } from '@/components/useErrorToast';
+import { useRecordWriter } from '@/data/records/useRecordWriter';
+import { useMessageDraft } from '@/data/support/useMessageDraft';
+import type { Message, Thread } from '@/domain/models';
+import { useServices } from '@/platform/ServicesContext';
+
+import { Composer } from './Composer';
+import { useIsConsultant } from './useIsConsultant';
+
+export function DraftComposer({ thread }: { thread: Thread }): ReactElement {
+  const { createId } = useServices();
+  const sendMessage = useSendMessage(thread);
+  const showErrorToast = useErrorToast();
+  const [draft, setDraft] = useMessageDraft(thread.id);
+
+  // The field is cleared at once, so a second tap sends nothing and typing can go on.
+  function sendDraft(body: string): void {
+    setDraft('');
+    sendMessage(createId(), body).catch((error: unknown) => {
+      setDraft(body);
+      showErrorToast(error);
+    });
+  }
+
+  return <Composer text={draft} onChangeText={setDraft} onSend={sendDraft} />;
+}
+
+interface FailedMessageComposerProps {
+  thread: Thread;
+  message: Message;
+  onClose: () => void;
+}
+
+/** Corrects a Failed message, and leaves the thread's draft as it is. */
+export function FailedMessageComposer({
+  thread,
+  message,
+  onClose,
+}: FailedMessageComposerProps): ReactElement {
+  const { t } = useTranslation(['support', 'common']);
+  const sendMessage = useSendMessage(thread);
+  const showErrorToast = useErrorToast();
+  const [text, setText] = useState(message.body);
+
+  return (
+    <>
+      <Row justify="space-between">
+        <IconLabel icon={Pencil} label={t('chat.editing')} color="primary" />
+        <TextButton isInline label={t('common:actions.cancel')} onPress={onClose} />
+      </Row>
+      <Composer
+        autoFocus
+        text={text}
+        onChangeText={setText}
+        onSend={(body) => sendMessage(message.id, body).then(onClose, showErrorToast)}
+      />
+    </>
+  );
+}
+
+function useSendMessage(thread: Thread): (id: string, body: string) => Promise<void> {
+  const { sendMessage } = useRecordWriter();
+
+  // Each of a user's messages can create the thread, in case an earlier one was discarded.
+  const topic = useIsConsultant() ? undefined : thread.topic;
+
+  return (id, body) => sendMessage(thread.id, { id, body, topic });
+}
