@@ -118,7 +118,7 @@ describe('a thread', () => {
   it('keeps the text when the device cannot store the message', async () => {
     const { device } = await openThread();
 
-    jest.spyOn(console, 'error').mockImplementation();
+    jest.spyOn(console, 'warn').mockImplementation();
     device.services.storage.capacityBytes = 0;
     await sendMessage('It was in March');
 
