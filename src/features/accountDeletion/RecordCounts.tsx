@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { useCollection } from '@/data/records/useCollection';
+import { useThreads } from '@/data/support/useThreads';
 import { getAttachedFileUri } from '@/domain/attachments';
 import { useFormatters } from '@/lib/format/useFormatters';
 
@@ -24,6 +26,7 @@ export function RecordCounts(): ReactElement | null {
     ({ status }) => status !== 'dropped',
   );
   const reminders = useCollection('reminders').listedRecords;
+  const threads = useThreads();
 
   // The parts of a split entry share one file.
   const fileUris = new Set([...entries, ...education].map(getAttachedFileUri).filter(Boolean));
@@ -35,6 +38,7 @@ export function RecordCounts(): ReactElement | null {
     { kind: 'education', icon: GraduationCap, count: education.length },
     { kind: 'plan', icon: CalendarCheck, count: planItems.length },
     { kind: 'reminders', icon: Bell, count: reminders.length },
+    { kind: 'threads', icon: MessageCircle, count: threads.length },
   ] as const;
   const visibleRows = rows.filter(({ count }) => count > 0);
 
