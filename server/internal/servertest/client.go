@@ -140,7 +140,13 @@ func (c Client) TrySend(method, path string, body any) (Response, error) {
 		return Response{t: c.t}, err
 	}
 
-	response := Response{t: c.t, Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: content}
+	response := Response{
+		Status:        httpResponse.StatusCode,
+		Header:        httpResponse.Header,
+		Body:          content,
+		WasCompressed: httpResponse.Uncompressed,
+		t:             c.t,
+	}
 	assert.NoError(c.t, validateResponse(request, response), "the response to %s %s breaks openapi.yaml", method, path)
 
 	return response, nil
@@ -172,7 +178,8 @@ func (c Client) buildRequest(method, path string, body any) (*http.Request, erro
 func BuildUploadBody(fileName string, content io.Reader) (body io.Reader, contentType string) {
 	const boundary = "pentad-test-boundary"
 
-	header := "--" + boundary + "\r\nContent-Disposition: " + multipart.FileContentDisposition("file", fileName) + "\r\n\r\n"
+	disposition := multipart.FileContentDisposition("file", fileName)
+	header := "--" + boundary + "\r\nContent-Disposition: " + disposition + "\r\n\r\n"
 	trailer := "\r\n--" + boundary + "--\r\n"
 
 	return io.MultiReader(strings.NewReader(header), content, strings.NewReader(trailer)),

@@ -1,10 +1,13 @@
 package servertest
 
 import (
+	"net/http"
+
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
+	"pentad/server/api"
 	"pentad/server/internal/changefeed"
 	"pentad/server/internal/model"
 )
@@ -105,4 +108,35 @@ func (s *Server) InsertCourses(courses ...model.Course) {
 			return tx.Create(courses).Error
 		})
 	}))
+}
+
+// CreateEntryWithFileURI saves an entry whose certificate has yet to be uploaded.
+func (u User) CreateEntryWithFileURI() api.CreditEntry {
+	u.t.Helper()
+
+	entry := BuildCreditEntry(u.PersonID)
+	entry.CertificateURI = new("/files/" + uuid.NewString())
+	u.PutItems("/credits", entry).RequireNoContent()
+
+	return entry
+}
+
+// CreateCertificate saves an entry, uploads content as its certificate, and returns the file's URI.
+func (u User) CreateCertificate(content []byte) string {
+	u.t.Helper()
+
+	fileURI := *u.CreateEntryWithFileURI().CertificateURI
+	u.Upload(http.MethodPut, fileURI, "certificate.pdf", content).RequireNoContent()
+
+	return fileURI
+}
+
+// CreateThread asks the consultants a question, and returns the thread's id.
+func (u User) CreateThread() string {
+	u.t.Helper()
+
+	threadID := uuid.NewString()
+	u.Post("/threads/"+threadID+"/messages", BuildMessage()).RequireNoContent()
+
+	return threadID
 }

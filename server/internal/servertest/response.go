@@ -21,6 +21,8 @@ type Response struct {
 	Status int
 	Header http.Header
 	Body   []byte
+	// WasCompressed is true if Body arrived with gzip encoding.
+	WasCompressed bool
 
 	t testing.TB
 }
