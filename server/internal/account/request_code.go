@@ -22,7 +22,7 @@ const (
 	resendDelay       = time.Minute
 	sendWindow        = time.Hour
 	maxSendsPerWindow = 5
-	deliveryTimeout   = 14 * time.Second
+	updateTimeout     = 10 * time.Second
 )
 
 // RequestCode emails a new sign-in code, which replaces the previous one.
@@ -48,8 +48,7 @@ func (s *Service) RequestCode(ctx context.Context, email string, language model.
 	}
 
 	// A client that disconnects must not leave a delivered code uncounted or unstored.
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), deliveryTimeout)
-	defer cancel()
+	ctx = context.WithoutCancel(ctx)
 
 	if err := s.Mailer.Send(ctx, buildCodeMessage(email, code, language)); err != nil {
 		s.Logger.ErrorContext(ctx, "send sign-in code", "error", err)
@@ -108,6 +107,9 @@ func (s *Service) releaseSend(ctx context.Context, email string, reservedAt time
 
 // updateAttempt stores the changes that update makes to the email's row, unless it returns an error.
 func (s *Service) updateAttempt(ctx context.Context, email string, update func(*model.SignInAttempt) error) error {
+	ctx, cancel := context.WithTimeout(ctx, updateTimeout)
+	defer cancel()
+
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		attempt, err := lockAttempt(tx, email, s.Now())
 		if err != nil {

@@ -92,7 +92,7 @@ func createExampleArguments(server *servertest.Server, owner servertest.User) ma
 		"putArticles":           {body: api.ArticleUpsert{Items: []api.Article{article}}},
 		"deleteArticle":         {id: article.ID},
 		"listMessages":          {id: threadID},
-		"postMessage":           {id: threadID, body: servertest.BuildMessage()},
+		"postMessage":           {id: threadID, body: servertest.BuildMessage("One more question.")},
 		"resolveThread":         {id: threadID, body: api.ResolveRequest{}},
 		"putFile":               {id: fileID, body: servertest.BuildPDF(200)},
 		"getFile":               {id: fileID},

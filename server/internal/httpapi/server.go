@@ -53,6 +53,8 @@ func Serve(ctx context.Context, listener net.Listener, router *echo.Echo) error 
 	case <-ctx.Done():
 	}
 
+	router.Logger.Info("shutting down")
+
 	shutdownContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 	defer cancel()
 

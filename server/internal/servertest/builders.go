@@ -65,25 +65,6 @@ func BuildEducationRecord(personID string) api.EducationRecord {
 	}
 }
 
-// BuildMessage returns a valid message with a new id. It has a topic, so it can start a thread.
-func BuildMessage() api.NewMessage {
-	return api.NewMessage{
-		ID:    uuid.NewString(),
-		Body:  "Do the points from my previous job count?",
-		Topic: new(api.ThreadTopicRequirements),
-	}
-}
-
-// BuildArticle returns a valid published article with a new id.
-func BuildArticle() api.Article {
-	return api.Article{
-		ID:    uuid.NewString(),
-		Topic: api.ArticleTopicProcedure,
-		Title: "Filing a portfolio",
-		Body:  "File **90 days** before the cycle ends.",
-	}
-}
-
 // BuildCourse returns an active course with a new id and code.
 func BuildCourse() model.Course {
 	id := uuid.NewString()

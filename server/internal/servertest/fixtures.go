@@ -130,13 +130,3 @@ func (u User) CreateCertificate(content []byte) string {
 
 	return fileURI
 }
-
-// CreateThread asks the consultants a question, and returns the thread's id.
-func (u User) CreateThread() string {
-	u.t.Helper()
-
-	threadID := uuid.NewString()
-	u.Post("/threads/"+threadID+"/messages", BuildMessage()).RequireNoContent()
-
-	return threadID
-}
