@@ -184,11 +184,14 @@ func TestWorkerErasesAccountAfterRedisKeysAreLost(t *testing.T) {
 	t.Parallel()
 
 	server := servertest.Start(t)
-	deleteAccount(createUserWithRowsInEveryTable(server, signInEmail))
-
-	redisClient := testredis.Connect(t, server.Settings.RedisURL)
-	require.NoError(t, testredis.DeleteNamespace(redisClient, server.Settings.RedisNamespace))
+	redisClient, namespace := testredis.Connect(t, server.Settings.RedisURL), server.Settings.RedisNamespace
 	server.StartWorker()
+	servertest.WaitUntil(t, "the worker's queue exists", func() bool {
+		return redisClient.SIsMember(t.Context(), "asynq:queues", namespace).Val()
+	})
+
+	deleteAccount(createUserWithRowsInEveryTable(server, signInEmail))
+	require.NoError(t, testredis.DeleteNamespace(redisClient, namespace))
 
 	servertest.WaitUntil(t, "the user is erased", func() bool { return server.CountRows(&model.User{}) == 0 })
 }

@@ -34,7 +34,6 @@ type Dependencies struct {
 
 // handler implements api.StrictServerInterface, with one file for each resource.
 type handler struct {
-	api.StrictServerInterface
 	Dependencies
 }
 

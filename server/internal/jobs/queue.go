@@ -1,7 +1,8 @@
 // Package jobs runs background tasks on asynq.
 //
 // Delivery is at least once and every worker schedules its own copy of a periodic task,
-// so a task must be safe to repeat and to run concurrently. A payload holds ids only.
+// so a task must be safe to repeat and to run concurrently. A task has no payload: it finds its work in PostgreSQL,
+// so losing Redis loses no work.
 package jobs
 
 import (
@@ -16,26 +17,20 @@ import (
 
 const (
 	workerConcurrency = 4
-	enqueueTimeout    = time.Second
 	// A shutdown waits for the current poll interval to end.
 	pollInterval = 200 * time.Millisecond
 )
 
-// Task is one type of background work.
+// Task is background work that runs on a schedule.
 type Task struct {
-	Type string
-	// Schedule is a cron expression in UTC. It is empty for a task that only Enqueue starts.
-	Schedule string
-	Run      func(ctx context.Context, payload []byte) error
+	taskType string
+	schedule string
+	run      func(context.Context) error
 }
 
-// NewPeriodicTask returns a task without a payload that runs on schedule.
+// NewPeriodicTask returns a task. schedule is a cron expression in UTC, or "@every" and a duration.
 func NewPeriodicTask(taskType, schedule string, run func(context.Context) error) Task {
-	return Task{
-		Type:     taskType,
-		Schedule: schedule,
-		Run:      func(ctx context.Context, _ []byte) error { return run(ctx) },
-	}
+	return Task{taskType: taskType, schedule: schedule, run: run}
 }
 
 // Queue is the asynq queue of a Redis namespace.
@@ -43,19 +38,6 @@ type Queue struct {
 	Redis  *redis.Client
 	Name   string
 	Logger *slog.Logger
-}
-
-// Enqueue adds one task. It gives up after enqueueTimeout, so that a Redis outage does not stall a request.
-func (q *Queue) Enqueue(ctx context.Context, taskType string, payload []byte) error {
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), enqueueTimeout)
-	defer cancel()
-
-	task := asynq.NewTask(taskType, payload, asynq.Queue(q.Name))
-	if _, err := asynq.NewClientFromRedisClient(q.Redis).EnqueueContext(ctx, task); err != nil {
-		return fmt.Errorf("enqueue %s: %w", taskType, err)
-	}
-
-	return nil
 }
 
 // RunWorker schedules and processes tasks until ctx ends, then waits for the running ones.
@@ -68,18 +50,12 @@ func (q *Queue) RunWorker(ctx context.Context, tasks []Task) error {
 	})
 
 	for _, task := range tasks {
-		mux.HandleFunc(task.Type, func(ctx context.Context, message *asynq.Task) error {
-			return task.Run(ctx, message.Payload())
-		})
-
-		if task.Schedule == "" {
-			continue
-		}
+		mux.HandleFunc(task.taskType, func(ctx context.Context, _ *asynq.Task) error { return task.run(ctx) })
 
 		// The next scheduled run takes the place of a retry.
-		_, err := scheduler.Register(task.Schedule, asynq.NewTask(task.Type, nil), asynq.Queue(q.Name), asynq.MaxRetry(0))
-		if err != nil {
-			return fmt.Errorf("schedule %s: %w", task.Type, err)
+		message := asynq.NewTask(task.taskType, nil, asynq.Queue(q.Name), asynq.MaxRetry(0))
+		if _, err := scheduler.Register(task.schedule, message); err != nil {
+			return fmt.Errorf("schedule %s: %w", task.taskType, err)
 		}
 	}
 
