@@ -59,6 +59,7 @@ func SeedIfEmpty(ctx context.Context, server *app.App, db *gorm.DB, now time.Tim
 		s.seedCatalog,
 		s.seedLogins,
 		s.seedSpecialist,
+		s.seedCertificates,
 		s.seedStaff,
 		s.seedArticles,
 		s.seedThreads,

@@ -61,6 +61,10 @@ func (s *seeder) seedStaff(ctx context.Context) error {
 		content.reminders = append(content.reminders, s.buildMonthlyPointsReminder(person.ID))
 	}
 
+	studyRule := s.now.Format(time.DateOnly) + "T16:00/P2W"
+	studyReminder := buildReminder(content.people[0].ID, model.ReminderTypePeriodicStudy, studyRule)
+	content.reminders = append(content.reminders, studyReminder)
+
 	return s.saveRecords(ctx, model.RoleHR, content)
 }
 

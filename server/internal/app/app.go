@@ -118,6 +118,6 @@ func (a *App) RunWorker(ctx context.Context) error {
 		jobs.NewInboxDigestTask(a.Support),
 		jobs.NewPeriodicTask("account:erase", maintenanceSchedule, a.Accounts.EraseDeletedAccounts),
 		jobs.NewPeriodicTask("account:prune", maintenanceSchedule, a.Accounts.PruneExpired),
-		jobs.NewPeriodicTask("files:prune", maintenanceSchedule, a.Files.RemoveAllUnreferenced),
+		jobs.NewPeriodicTask("files:prune", maintenanceSchedule, a.Files.Prune),
 	})
 }

@@ -88,6 +88,9 @@ func validateResponse(request *http.Request, response Response) error {
 		return err
 	}
 
+	// This router splits the decoded path, in which %2F would be a separator.
+	request.URL.Path = request.URL.EscapedPath()
+
 	route, pathParameters, err := router.FindRoute(request)
 	if err != nil {
 		if response.Status == http.StatusNotFound || response.Status == http.StatusMethodNotAllowed {
