@@ -1,3 +1,4 @@
+import { collapseWhitespace } from './collapseWhitespace';
 import type { DateString } from './dates';
 import { INTEGER_RANGES, MAX_LENGTHS } from './fieldLimits';
 import type { Course, CreditEntry } from './models';
@@ -94,7 +95,7 @@ export function createDuplicateCheck(
 }
 
 function getDuplicateKey({ personId, completedOn, points, title }: CreditSummary): string {
-  const normalizedTitle = title.trim().toLowerCase().replace(/\s+/g, ' ').replaceAll('ё', 'е');
+  const normalizedTitle = collapseWhitespace(title).toLowerCase().replaceAll('ё', 'е');
 
   return `${personId} ${completedOn} ${points} ${normalizedTitle}`;
 }

@@ -84,10 +84,10 @@ export function AttachmentField({
 
   return (
     <>
-      <Field isOptional label={label} hint={fileUri || picker.failure ? undefined : hint}>
+      {picker.failure && <PickerFailureNotice {...picker.failure} />}
+      <Field isOptional label={label} hint={fileUri ? undefined : hint}>
         {renderContent()}
       </Field>
-      {picker.failure && <PickerFailureNotice {...picker.failure} />}
       <ActionSheet {...sheet.props} title={t('replaceTitle')} actions={actions} />
     </>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DOCUMENT_NUMBER_INPUT_PROPS, NEXT_INPUT_PROPS } from '@/components/recordInputProps';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { FormTextField } from '@/components/ui/form/FormTextField';
 
@@ -31,8 +32,7 @@ export function CreditDetailFields({
         name="provider"
         label={t('fields.provider')}
         isOptional
-        enterKeyHint="next"
-        submitBehavior="submit"
+        {...NEXT_INPUT_PROPS}
         onSubmitEditing={() => form.setFocus('documentNumber')}
       />
       <FormTextField
@@ -40,9 +40,7 @@ export function CreditDetailFields({
         name="documentNumber"
         label={t('fields.documentNumber')}
         isOptional
-        autoCapitalize="characters"
-        autoCorrect={false}
-        enterKeyHint="done"
+        {...DOCUMENT_NUMBER_INPUT_PROPS}
       />
     </Disclosure>
   );

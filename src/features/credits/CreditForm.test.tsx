@@ -36,12 +36,12 @@ describe('a new entry', () => {
     expect(await screen.findByText(/outside every cycle/)).toBeOnTheScreen();
   });
 
-  it('records over 50 points only through the offer to split them', async () => {
+  it('shows the range error for over 50 points, and records them in parts', async () => {
     const { openForm, listSavedRecords } = await setUpFormTest();
     await openForm('/credit/new');
 
     fillFields({ Title: 'Cardiology', Points: '144' });
-    await pressButton('Save');
+    await screen.findByText('Enter 1 to 50');
     await pressButton('Record as 50 + 50 + 44');
 
     expect(await listSavedRecords('credits', '144 points recorded')).toMatchObject([
@@ -55,7 +55,7 @@ describe('a new entry', () => {
     const { openForm, listSavedRecords } = await setUpFormTest();
     await openForm('/credit/new');
 
-    fillFields({ Title: ' Arrhythmia Day ', Points: '6', 'Completed on': '15.03.2024' });
+    fillFields({ Title: ' Arrhythmia\nDay ', Points: '6', 'Completed on': '15.03.2024' });
     await pressButton('Save and add another');
 
     expect(await listSavedRecords('credits', '6 points recorded')).toMatchObject([
@@ -138,6 +138,19 @@ describe('a new entry', () => {
 });
 
 describe('an existing entry', () => {
+  it('cannot be raised over 50 points', async () => {
+    const { user, openForm } = await setUpFormTest();
+    const entry = buildCreditEntry({ personId: user.person.id });
+    await user.putRecords('credits', [entry]);
+    await openForm(`/credit/${entry.id}`);
+
+    fillFields({ Points: '72' });
+    await pressButton('Save');
+
+    expect(screen.getByText('Enter 1 to 50')).toBeOnTheScreen();
+    expect(screen.queryByText('Changes saved')).toBeNull();
+  });
+
   it('keeps a certificate that another device attached during the edit', async () => {
     const { user, openForm, listSavedRecords } = await setUpFormTest();
     const entry = buildCreditEntry({ personId: user.person.id });

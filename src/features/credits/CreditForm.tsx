@@ -18,15 +18,16 @@ import { CreditMainFields } from './CreditMainFields';
 import { CreditNotices } from './CreditNotices';
 import { DeleteCreditButton } from './DeleteCreditButton';
 import { SplitGroupNotice } from './SplitGroupNotice';
-import { SplitOffer } from './SplitOffer';
 import { type CreditFormSubject, useCreditForm } from './useCreditForm';
 
 export function CreditForm(subject: CreditFormSubject): ReactElement {
   const { person, entry } = subject;
-  const { t } = useTranslation('credits');
+  const { t } = useTranslation(['credits', 'errors']);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { syncStates } = useCollection('credits');
   const syncState = entry && syncStates.get(entry.id);
+  const failedWrite = syncState?.status === 'failed' ? syncState.write : undefined;
+  const isEditing = entry !== undefined;
 
   function scrollToTop(): void {
     Keyboard.dismiss();
@@ -63,33 +64,35 @@ export function CreditForm(subject: CreditFormSubject): ReactElement {
       actions={entry && <DeleteCreditButton entry={entry} onDelete={model.confirmDeletion} />}
       fallbackHref="/points"
       scrollRef={scrollRef}
-      error={courseEntry ? t('errors.alreadyRecorded') : model.errorMessage}
+      error={courseEntry && !failedWrite ? t('errors:codes.already_recorded') : model.errorMessage}
       footer={
         <CreditFormFooter
           model={model}
-          isEditing={entry !== undefined}
+          isEditing={isEditing}
           isBatch={isBatch}
           hasNextPhoto={queuedFileUris.length > 0}
         />
       }
     >
-      {syncState?.status === 'failed' && (
-        <FailedWriteNotice isInForm write={syncState.write} onDiscarded={model.closeForm} />
+      {failedWrite && (
+        <FailedWriteNotice isInForm write={failedWrite} onDiscarded={model.closeForm} />
       )}
       {entry && <SplitGroupNotice entry={entry} />}
       {isBatch && certificateField}
       <CreditMainFields form={form} />
-      {!entry && (
-        <SplitOffer form={form} onAccept={() => model.submitForm({ shouldSplit: true })} />
-      )}
       {!courseEntry && (
-        <CreditNotices form={form} person={person} otherEntries={model.otherEntries} />
+        <CreditNotices
+          isEditing={isEditing}
+          form={form}
+          person={person}
+          otherEntries={model.otherEntries}
+        />
       )}
       {(!isBatch || courseId !== null) && (
         <CreditCourseField
           form={form}
           personId={person.id}
-          isEditing={entry !== undefined}
+          isEditing={isEditing}
           courseEntry={courseEntry}
         />
       )}

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 
+import { canSplitPoints, formatSplitPoints } from './splitOffer';
 import type { CreditFormModel } from './useCreditForm';
 
 interface CreditFormFooterProps {
@@ -22,10 +24,21 @@ export function CreditFormFooter({
   const { t } = useTranslation(['credits', 'common']);
   const { form, picker, submitForm, finishEntry } = model;
   const isDisabled = picker.isBusy || form.formState.isSubmitting;
+  const points = Number(useWatch({ control: form.control, name: 'points' }));
 
   const secondaryAction = isBatch
     ? { label: t('batch.skip'), onPress: finishEntry }
     : { label: t('saveAndAdd'), onPress: () => submitForm({ shouldAddAnother: true }) };
+
+  if (!isEditing && canSplitPoints(points)) {
+    return (
+      <Button
+        label={t('split.action', { parts: formatSplitPoints(points) })}
+        isDisabled={isDisabled}
+        onPress={() => submitForm({ shouldSplit: true })}
+      />
+    );
+  }
 
   return (
     <ButtonRow>

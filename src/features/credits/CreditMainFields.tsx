@@ -3,6 +3,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { NEXT_INPUT_PROPS, TITLE_INPUT_PROPS } from '@/components/recordInputProps';
 import { DateField } from '@/components/ui/DateField';
 import { FormSegmentedField } from '@/components/ui/form/FormSegmentedField';
 import { FormTextField } from '@/components/ui/form/FormTextField';
@@ -37,8 +38,7 @@ export function CreditMainFields({ form }: { form: CreditFormControls }): ReactE
         name="title"
         label={t('fields.title')}
         placeholder={t('fields.titlePlaceholder')}
-        enterKeyHint="next"
-        submitBehavior="submit"
+        {...TITLE_INPUT_PROPS}
         onSubmitEditing={() => form.setFocus('points')}
       />
       <FormSegmentedField
@@ -61,8 +61,7 @@ export function CreditMainFields({ form }: { form: CreditFormControls }): ReactE
                 onChangeText={onChange}
                 error={Number(value) > MAX_ENTRY_POINTS ? t('errors.pointsRange') : error?.message}
                 inputMode="numeric"
-                enterKeyHint="next"
-                submitBehavior="submit"
+                {...NEXT_INPUT_PROPS}
                 onSubmitEditing={() => form.setFocus('completedOn')}
               />
             )}

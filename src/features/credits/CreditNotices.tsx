@@ -1,5 +1,6 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Copy from 'lucide-react-native/icons/copy';
+import Layers from 'lucide-react-native/icons/layers';
 import { type ReactElement, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,15 +14,22 @@ import type { CreditEntry, Person } from '@/domain/models';
 import { parseTypedDate } from '@/lib/format/parseTypedDate';
 
 import type { CreditFormControls } from './creditFormValues';
+import { canSplitPoints } from './splitOffer';
 
 interface CreditNoticesProps {
   form: CreditFormControls;
   person: Person;
+  isEditing: boolean;
   otherEntries: readonly CreditEntry[];
 }
 
-/** Warnings that do not block saving. */
-export function CreditNotices({ form, person, otherEntries }: CreditNoticesProps): ReactElement {
+/** Notices that do not block saving. */
+export function CreditNotices({
+  form,
+  person,
+  isEditing,
+  otherEntries,
+}: CreditNoticesProps): ReactElement {
   const { t } = useTranslation('credits');
   const today = useToday();
   const checkDuplicate = useMemo(() => createDuplicateCheck(otherEntries), [otherEntries]);
@@ -44,6 +52,9 @@ export function CreditNotices({ form, person, otherEntries }: CreditNoticesProps
 
   return (
     <>
+      {!isEditing && canSplitPoints(Number(points)) && (
+        <Banner tone="primary" icon={Layers} message={t('split.offer', { points })} />
+      )}
       {isOutsideCycles && <Banner icon={CalendarOff} message={t('outsideCycle')} />}
       {isDuplicate && <Banner icon={Copy} message={t('duplicate')} />}
     </>

@@ -80,6 +80,11 @@ export function useCreditForm(
 
       form.setValue('certificateUri', fileUri, { shouldDirty: true });
       form.setValue('queuedFileUris', queuedFileUris, { shouldDirty: true });
+
+      // Today is a poor default for the first of several old certificates.
+      if (otherFileUris.length > 0 && form.getValues('completedOn') === today) {
+        form.setValue('completedOn', '');
+      }
     },
   });
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { useFieldSchemas } from '@/components/ui/form/useFieldSchemas';
 import { useToday } from '@/data/useToday';
+import { collapseWhitespace } from '@/domain/collapseWhitespace';
 import { COURSE_KINDS } from '@/domain/courses';
 import { INTEGER_RANGES, MAX_LENGTHS } from '@/domain/fieldLimits';
 
@@ -15,7 +16,9 @@ export function useCreditSchema(): z.ZodType<ValidCreditFormValues, CreditFormVa
   const today = useToday();
 
   return z.object({
-    title: createTextSchema(MAX_LENGTHS.title, t('errors.titleRequired')),
+    title: createTextSchema(MAX_LENGTHS.title, t('errors.titleRequired')).overwrite(
+      collapseWhitespace,
+    ),
     kind: z.enum(COURSE_KINDS),
     points: createIntegerSchema(INTEGER_RANGES.coursePoints, t('errors.pointsRange')),
     completedOn: createDateSchema().refine((date) => date <= today, t('errors.futureDate')),

@@ -5,6 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AttachmentField } from '@/components/attachments/AttachmentField';
 import { FailedWriteNotice } from '@/components/FailedWriteNotice';
+import {
+  DOCUMENT_NUMBER_INPUT_PROPS,
+  NEXT_INPUT_PROPS,
+  TITLE_INPUT_PROPS,
+} from '@/components/recordInputProps';
 import { Button } from '@/components/ui/Button';
 import { FormDateField } from '@/components/ui/form/FormDateField';
 import { FormSelectField } from '@/components/ui/form/FormSelectField';
@@ -90,8 +95,7 @@ export function EducationForm({ person, record }: EducationFormProps): ReactElem
         name="title"
         label={t('fields.title')}
         placeholder={t('fields.titlePlaceholder')}
-        enterKeyHint="next"
-        submitBehavior="submit"
+        {...TITLE_INPUT_PROPS}
         onSubmitEditing={() => form.setFocus('issuedOn')}
       />
       <FormDateField
@@ -105,8 +109,7 @@ export function EducationForm({ person, record }: EducationFormProps): ReactElem
         name="institution"
         label={t('fields.institution')}
         isOptional
-        enterKeyHint="next"
-        submitBehavior="submit"
+        {...NEXT_INPUT_PROPS}
         onSubmitEditing={() => form.setFocus('documentNumber')}
       />
       <FormTextField
@@ -114,9 +117,7 @@ export function EducationForm({ person, record }: EducationFormProps): ReactElem
         name="documentNumber"
         label={t('fields.documentNumber')}
         isOptional
-        autoCapitalize="characters"
-        autoCorrect={false}
-        enterKeyHint="done"
+        {...DOCUMENT_NUMBER_INPUT_PROPS}
       />
       <AttachmentField
         label={t('fields.scan')}

@@ -12,6 +12,7 @@ import { useToast } from '@/components/ui/useToast';
 import { type RecordFormActions, useRecordFormActions } from '@/components/useRecordFormActions';
 import { useAccountScope } from '@/data/account/AccountScopeContext';
 import { useToday } from '@/data/useToday';
+import { collapseWhitespace } from '@/domain/collapseWhitespace';
 import { MAX_LENGTHS } from '@/domain/fieldLimits';
 import type { EducationRecord } from '@/domain/models';
 import { useServices } from '@/platform/ServicesContext';
@@ -80,7 +81,9 @@ function useEducationSchema(): z.ZodType<EducationFormValues, EducationFormValue
 
   return z.object({
     kind: z.enum(EDUCATION_KINDS),
-    title: createTextSchema(MAX_LENGTHS.title, t('errors.titleRequired')),
+    title: createTextSchema(MAX_LENGTHS.title, t('errors.titleRequired')).overwrite(
+      collapseWhitespace,
+    ),
     issuedOn: createDateSchema().refine((date) => date <= today, t('errors.futureDate')),
     institution: createTextSchema(MAX_LENGTHS.institution),
     documentNumber: createTextSchema(MAX_LENGTHS.documentNumber),

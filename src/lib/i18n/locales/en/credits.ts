@@ -22,7 +22,6 @@ export const credits = {
     titleRequired: 'Enter a title',
     pointsRange: 'Enter 1 to 50',
     futureDate: "The date can't be in the future",
-    alreadyRecorded: 'Already recorded',
   },
   alreadyRecorded: {
     message: 'A course counts once for each person.',

@@ -5,7 +5,7 @@ import type { attachments as source } from '../en/attachments';
 export const attachments: Translation<typeof source> = {
   sources: { camera: 'Камера', photos: 'Галерея', pdf: 'PDF' },
   photo: 'Фото',
-  file: 'Прикреплённый файл',
+  file: 'Файл',
   kilobytes: '{{size}} КБ',
   megabytes: '{{size}} МБ',
   viewPhoto: 'Открыть фото',

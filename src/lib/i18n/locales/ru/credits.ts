@@ -26,7 +26,6 @@ export const credits: Translation<typeof source> = {
     titleRequired: 'Введите название',
     pointsRange: 'Нужно от 1 до 50',
     futureDate: 'Дата не может быть в будущем',
-    alreadyRecorded: 'Уже записано',
   },
   alreadyRecorded: {
     message: 'Курс засчитывается один раз.',
@@ -43,10 +42,10 @@ export const credits: Translation<typeof source> = {
   outsideCycle: 'Дата не входит ни в один цикл, поэтому баллы не будут учтены.',
   duplicate: 'Запись с таким названием, датой и баллами уже есть. Сохранить всё равно можно.',
   portalNote: 'Запись в приложении не регистрирует баллы на официальном портале.',
-  saveAndAdd: 'Сохранить и добавить ещё',
+  saveAndAdd: 'Добавить ещё',
   batch: {
     progress: 'Фото {{photoNumber}} из {{photoCount}}',
-    saveAndNext: 'Сохранить и далее',
+    saveAndNext: 'Сохранить',
     skip: 'Пропустить',
   },
   recorded: 'Записано: {{points}}',
