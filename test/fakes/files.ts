@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 
 import { toFormData } from 'axios';
 
@@ -14,7 +13,7 @@ import {
   type LocalFile,
 } from '@/platform/files';
 
-export const JPEG_CONTENT = readFileSync(join(__dirname, '../fixtures/photo.jpg'));
+export const JPEG_CONTENT = readFileSync('test/fixtures/photo.jpg');
 export const PDF_CONTENT = Buffer.from('%PDF-1.4\n1 0 obj\n<<>>\nendobj\n%%EOF\n');
 
 export class FakeFileStore implements FileStore {
