@@ -66,15 +66,12 @@ export function PointsList({
         );
       case 'emptyCycle':
         return (
-          <Card>
-            <EmptyState
-              isCompact
-              icon={Award}
-              title={t('emptyCycle.title')}
-              message={t('emptyCycle.message')}
-              action={{ label: t('emptyCycle.action'), icon: Plus, onPress: onAddEntry }}
-            />
-          </Card>
+          <EmptyState
+            icon={Award}
+            title={t('emptyCycle.title')}
+            message={t('emptyCycle.message')}
+            action={{ label: t('emptyCycle.action'), icon: Plus, onPress: onAddEntry }}
+          />
         );
     }
   }

@@ -79,7 +79,7 @@ function PersonPoints({ person }: { person: Person }): ReactElement {
         />
         {!previousCycle && <CyclePhaseBanner personId={person.id} progress={progress} />}
         <KindTotals totals={progress} />
-        <YearChart progress={progress} />
+        {progress.earnedPoints > 0 && <YearChart progress={progress} />}
       </PointsList>
     </TabScreen>
   );
