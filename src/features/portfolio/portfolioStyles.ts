@@ -4,16 +4,18 @@ const { colors } = lightPalette;
 
 export const PORTFOLIO_STYLES = `
   .period { margin-bottom: 8pt; font-size: 11pt; }
+  .notes { margin-top: 8pt; }
   .figures small { color: ${colors.textSecondary}; font-size: 11pt; font-weight: 600; }
 
   .date-column { width: 76pt; }
-  .kind-column { width: 92pt; }
-  .file-column { width: 60pt; }
+  .kind-column { width: 84pt; }
+  .file-column { width: 54pt; }
   .points-column { width: 44pt; }
-  .year-column { width: 196pt; }
+  .year-column { width: 170pt; }
   .total-column { width: 52pt; }
   .events-column { width: 84pt; }
 
+  .bar-cell { vertical-align: middle; }
   .bar { display: flex; height: 6pt; overflow: hidden; border-radius: 3pt; background: ${colors.track}; }
   .bar > * { background: var(--bar); }
   .dates { margin-left: 4pt; }
@@ -22,8 +24,6 @@ export const PORTFOLIO_STYLES = `
   h2 + h3 { margin-top: 6pt; }
   ul { padding: 0; list-style: none; }
   li { padding: 2pt 0; break-inside: avoid; }
-  footer { margin-top: 18pt; break-inside: avoid; }
-  footer p + p { margin-top: 3pt; }
 
   figure { break-before: page; break-inside: avoid; }
   figcaption { margin-bottom: 12pt; padding-bottom: 8pt; border-bottom: 0.75pt solid ${colors.track}; }

@@ -20,8 +20,15 @@ export function renderSummary(
   };
   const missingFiles = files.filter((file) => file.status !== 'included');
 
+  const notes = [
+    t('document.origin', { date: formatFullDate(today, language) }),
+    files.length > 0 && t('document.fileNote'),
+    nextPdfName && t('document.continuation', { nextPdfName }),
+  ];
+
   const sections = [
     renderTotals(context),
+    html`<p class="secondary notes">${notes.filter(Boolean).join(' ')}</p>`,
     portfolio.years.length > 1 && renderYearTotals(context),
     portfolio.entries.length > 0 && renderEntries(tableContext),
     portfolio.education.length > 0 && renderEducation(tableContext),
@@ -35,11 +42,6 @@ export function renderSummary(
       <p>${describePerson(context)}</p>
     </header>
     ${sections}
-    <footer class="secondary">
-      ${files.length > 0 && html`<p>${t('document.fileNote')}</p>`}
-      ${nextPdfName && html`<p class="strong">${t('document.continuation', { nextPdfName })}</p>`}
-      <p>${t('document.origin', { date: formatFullDate(today, language) })}</p>
-    </footer>
   `;
 }
 
@@ -87,7 +89,7 @@ function renderYearRow(context: DocumentContext, year: PortfolioYear): SafeHtml 
 
   return html`<tr>
     <td>${renderYearTitle(context, year)}</td>
-    <td>
+    <td class="bar-cell">
       <div class="bar">
         <div class="tone-primary" style="width: ${year.programPoints * percentPerPoint}%"></div>
         <div class="tone-event" style="width: ${year.eventPoints * percentPerPoint}%"></div>

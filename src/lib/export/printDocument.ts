@@ -53,7 +53,7 @@ function buildPageRule({ width, height, margin }: PageLayout): string {
       @bottom-right {
         content: counter(page) ' / ' counter(pages);
         color: ${lightPalette.colors.textSecondary};
-        font: 8pt system-ui, sans-serif;
+        font: 8pt Roboto, system-ui, sans-serif;
       }
     }
   `;

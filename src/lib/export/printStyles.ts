@@ -15,7 +15,7 @@ export const PRINT_STYLES = `
   html { -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none; }
   body {
     color: ${colors.text};
-    font: 9.5pt/1.35 -apple-system, system-ui, Roboto, sans-serif;
+    font: 9.5pt/1.35 -apple-system, Roboto, system-ui, sans-serif;
     overflow-wrap: break-word;
   }
 
