@@ -36,7 +36,7 @@ test.describe('with sample data', () => {
     await captureScene('readiness-on-track');
 
     await scrollToEnd(page);
-    await captureScene('readiness-timing');
+    await captureScene('readiness-certificates');
 
     await page.getByRole('button', { name: /^Start new cycle/ }).click();
     await page.getByText('What changes').waitFor();

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { CreditEntry } from '@/domain/models';
 import { useFormatters } from '@/lib/format/useFormatters';
@@ -58,20 +60,21 @@ export function CertificateRow({
 function EntryLink({ entry }: { entry: CreditEntry }): ReactElement {
   const { t } = useTranslation('readiness');
   const { formatFullDate } = useFormatters();
+  const date = formatFullDate(entry.completedOn);
 
   return (
-    <>
+    <View style={styles.nestedRow}>
       <Divider isInset />
       <ListRow
         title={entry.title}
-        subtitle={formatFullDate(entry.completedOn)}
+        subtitle={date}
+        aria-label={t('certificates.attach', { title: entry.title, date })}
+        trailing={<Icon icon={CirclePlus} color="primary" />}
         onPress={() => router.push(`/credit/${entry.id}`)}
-        trailing={
-          <Text variant="link" color="primary">
-            {t('certificates.attach')}
-          </Text>
-        }
       />
-    </>
+    </View>
   );
 }
+
+// The indent is the width of the parent row's icon and gap.
+const styles = StyleSheet.create({ nestedRow: { marginLeft: 52 } });

@@ -70,8 +70,8 @@ function PersonReadiness({ person }: { person: Person }): ReactElement {
       <SyncBanner />
       <CyclePhaseBanner personId={person.id} progress={readiness.progress} />
       <ReadinessSummary readiness={readiness} onAddEntry={openEntryForm} />
-      <Checklist readiness={readiness} onAddEntry={openEntryForm} />
       {phase !== 'ended' && <Schedule readiness={readiness} />}
+      <Checklist readiness={readiness} onAddEntry={openEntryForm} />
       {phase === 'active' && (
         <ListGroup>
           <ListRow

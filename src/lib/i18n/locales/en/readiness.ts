@@ -28,7 +28,7 @@ export const readiness = {
     complete: 'Attached to every entry',
     missing_one: '{{count}} entry has no certificate',
     missing_other: '{{count}} entries have no certificate',
-    attach: 'Attach',
+    attach: '{{title}}, {{date}}: attach a certificate',
     showMore: 'Show more',
   },
   schedule: {

@@ -36,7 +36,7 @@ export const readiness: Translation<typeof source> = {
     missing_few: '{{count}} записи без сертификата',
     missing_many: '{{count}} записей без сертификата',
     missing_other: '{{count}} записи без сертификата',
-    attach: 'Добавить',
+    attach: '{{title}}, {{date}}: прикрепить сертификат',
     showMore: 'Показать ещё',
   },
   schedule: {
