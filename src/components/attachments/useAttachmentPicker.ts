@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useAccountScope } from '@/data/account/AccountScopeContext';
+import { logError } from '@/lib/logError';
 import { useServices } from '@/platform/ServicesContext';
 
 export type AttachmentSource = 'camera' | 'photos' | 'pdf';
@@ -80,8 +81,6 @@ export function useAttachmentPicker<Values extends FieldValues>({
   }
 
   async function recoverFiles(): Promise<string[]> {
-    await draftStore.clearDraft();
-
     return importPhotos(await filePicker.recoverPhotos());
   }
 
@@ -108,7 +107,10 @@ export function useAttachmentPicker<Values extends FieldValues>({
 
     if (draft?.href === formHref) {
       form.reset({ ...form.getValues(), ...draft.values }, { keepDefaultValues: true });
-      void attachFiles(recoverFiles);
+      draftStore
+        .clearDraft()
+        .finally(() => attachFiles(recoverFiles))
+        .catch(logError);
     }
   });
 
