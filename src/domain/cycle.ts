@@ -60,6 +60,15 @@ export function listCycleYears(cycle: DateRange): CycleYear[] {
   return years.filter((year) => year.startDate <= cycle.endDate);
 }
 
+/** Counts the years of the cycle that starts on `cycleStart` that ended before `today`. */
+export function countCompletedYears(cycleStart: DateString, today: DateString): number {
+  const yearDifference = parseInt(today, 10) - parseInt(cycleStart, 10);
+  const anniversary = toDateString(addYears(parseISO(cycleStart), yearDifference));
+  const yearCount = anniversary <= today ? yearDifference : yearDifference - 1;
+
+  return Math.min(Math.max(yearCount, 0), CYCLE_YEAR_COUNT);
+}
+
 export function getCyclePhase(cycle: DateRange, today: DateString): CyclePhase {
   if (today < cycle.startDate) {
     return 'notStarted';

@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -23,7 +23,8 @@ export function addDaysToDate(date: DateString, dayCount: number): DateString {
 
 /** The result is negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: DateString, endDate: DateString): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  // `Date.parse` reads a date without a time as UTC, where every day has the same length.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 export function isDateInRange(date: DateString, range: DateRange): boolean {

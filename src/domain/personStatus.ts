@@ -1,6 +1,7 @@
+import { countCompletedYears } from './cycle';
 import { countDaysBetween, type DateString } from './dates';
 import type { Person } from './models';
-import type { CycleProgress } from './progress';
+import type { CycleTotals } from './progress';
 
 /** From the most urgent to the least. */
 export const PERSON_STATUSES = [
@@ -17,16 +18,14 @@ export type PersonStatus = (typeof PERSON_STATUSES)[number];
 export const AT_RISK_DAYS_LEFT = 180;
 
 /** Returns the yearly target times the number of cycle years that ended before `today`. */
-export function calculateExpectedPoints(progress: CycleProgress, today: DateString): number {
-  const completedYearCount = progress.years.filter((year) => year.endDate < today).length;
-
-  return progress.yearlyTarget * completedYearCount;
+export function calculateExpectedPoints(progress: CycleTotals, today: DateString): number {
+  return progress.yearlyTarget * countCompletedYears(progress.startDate, today);
 }
 
 /** `progress` is that of the person's current cycle. The first rule that matches decides. */
 export function calculatePersonStatus(
   person: Person,
-  progress: CycleProgress,
+  progress: CycleTotals,
   today: DateString,
 ): PersonStatus {
   if (progress.phase === 'ended') {

@@ -19,9 +19,12 @@ export interface YearProgress extends CycleYear, PointTotals {
   shortfall: number;
 }
 
-export interface CycleProgress extends Cycle, PointTotals {
+export interface CycleTotals extends Cycle, PointTotals {
   phase: CyclePhase;
   shortfall: number;
+}
+
+export interface CycleProgress extends CycleTotals {
   years: YearProgress[];
   /** Undefined unless `phase` is `active`. */
   currentYear: YearProgress | undefined;
@@ -49,6 +52,22 @@ export function sumPoints(entries: readonly CreditEntry[]): PointTotals {
   };
 }
 
+/** `entries` are one person's. */
+export function calculateCycleTotals(
+  cycle: Cycle,
+  entries: readonly CreditEntry[],
+  today: DateString,
+): CycleTotals {
+  const totals = sumPointsInRange(entries, cycle);
+
+  return {
+    ...cycle,
+    ...totals,
+    phase: getCyclePhase(cycle, today),
+    shortfall: calculateShortfall(cycle.cycleTarget, totals.earnedPoints),
+  };
+}
+
 /** `entries` are one person's. A year's surplus counts toward the cycle, not the next year. */
 export function calculateCycleProgress(
   cycle: Cycle,
@@ -61,13 +80,9 @@ export function calculateCycleProgress(
 
     return { ...year, ...yearTotals, shortfall };
   });
-  const totals = sumPointsInRange(entries, cycle);
 
   return {
-    ...cycle,
-    ...totals,
-    phase: getCyclePhase(cycle, today),
-    shortfall: calculateShortfall(cycle.cycleTarget, totals.earnedPoints),
+    ...calculateCycleTotals(cycle, entries, today),
     years,
     currentYear: years.find((year) => isDateInRange(today, year)),
   };
