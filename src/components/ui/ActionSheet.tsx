@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/lib/theme/palettes';
@@ -21,12 +21,15 @@ interface ActionSheetProps extends SheetVisibility {
   title: string;
   subtitle?: string;
   actions: SheetAction[];
+  /** Content above the actions. */
+  children?: ReactNode;
 }
 
 /** A menu of actions. Choosing one closes the sheet. */
-export function ActionSheet({ actions, ...sheet }: ActionSheetProps): ReactElement {
+export function ActionSheet({ actions, children, ...sheet }: ActionSheetProps): ReactElement {
   return (
     <Sheet {...sheet}>
+      {children}
       <View style={styles.list}>
         {actions.map(({ label, description, onPress, ...row }) => (
           <ListRow

@@ -1,1 +1,107 @@
-export const staff = {} as const;
+export const staff = {
+  title: 'Staff',
+  profileCount: '{{used}} of {{limit}} profiles',
+  hrOnly: 'Staff lists are for HR accounts',
+  search: 'Name, specialty or department',
+  order: 'Most urgent first',
+  until: 'until {{date}}',
+  noRecordsHint_one: '{{count}} person has no training recorded, so their risk is unknown.',
+  noRecordsHint_other: '{{count}} people have no training recorded, so their risk is unknown.',
+  empty: {
+    title: 'No staff yet',
+    message: 'Bring in your spreadsheet to see who is at risk.',
+  },
+  noMatches: {
+    title: 'Nobody matches',
+    message: 'Check the spelling or choose another status.',
+    reset: 'Show everyone',
+  },
+  add: {
+    title: 'Add or import',
+    person: 'Add one person',
+    personHint: 'Name, specialty and cycle start',
+    people: 'Import staff',
+    peopleHint: 'Add or update people from XLSX or CSV',
+    credits: 'Import past credits',
+    creditsHint: 'Training that your staff have completed',
+  },
+  rules: {
+    title: 'What the statuses mean',
+    expected:
+      'Expected points are the yearly target times the cycle years completed: at 50 a year, 100 during year 3.',
+    expired: 'The cycle has ended, and no new one has been started.',
+    atRisk:
+      'A target is not met with {{dayCount}} days or fewer left, or points are a whole yearly target under expected.',
+    behind: 'Points are under expected, by less than one yearly target.',
+    noRecords: 'Year 1 is over, and nothing is recorded in this cycle.',
+    onTrack: 'Points are at or above expected.',
+    complete: 'The cycle target and the course target are both met.',
+  },
+  member: {
+    earned: 'Earned',
+    expected: 'Expected',
+    shortfall: 'Shortfall',
+    programShortfall: 'Points still needed from courses: {{points}}.',
+    addCredit: 'Add earlier training',
+    readiness: 'Readiness',
+  },
+  selection: {
+    start: 'Select',
+    selectAll: 'Select all',
+    clear: 'Deselect all',
+    empty: 'Select people in the list',
+    count_one: '{{count}} person selected',
+    count_other: '{{count}} people selected',
+  },
+  bulk: {
+    plan: {
+      action: 'Add to plans',
+      title: 'Add a course to plans',
+      done_one: 'Added to {{count}} plan',
+      done_other: 'Added to {{count}} plans',
+      duplicate: 'Already planned or completed',
+    },
+    record: {
+      action: 'Record course',
+      title: 'Record a course',
+      confirm: 'Record',
+      done_one: 'Recorded for {{count}} person',
+      done_other: 'Recorded for {{count}} people',
+      duplicate: 'Already recorded',
+    },
+    completedOn: 'Completed on',
+    futureDate: "The date can't be in the future",
+    split: 'recorded as {{parts}}',
+    notStarted: "This course hasn't started. Check that it is the one they took.",
+    uncounted_one:
+      "For {{count}} person, this date is outside every cycle, so the points won't count.",
+    uncounted_other:
+      "For {{count}} people, this date is outside every cycle, so the points won't count.",
+    skipNote: 'Anyone who has this course already is skipped.',
+    noChange: 'Nothing was added',
+    overLimit: 'At the limit of {{limit}} entries',
+  },
+  report: {
+    action: 'Staff report',
+    title: 'Staff accreditation readiness',
+    scope_one: '{{count}} person, as of {{date}}',
+    scope_other: '{{count}} people, as of {{date}}',
+    description:
+      "Everyone's status, shortfall and cycle end, most urgent first. The PDF is ready to print, and the CSV opens in Excel.",
+    share: { pdf: 'Share PDF', csv: 'Share CSV' },
+    failed: "Couldn't make the report. Check the phone's free space and try again.",
+    employeeNumber: 'No.\u00a0{{number}}',
+    disclaimer:
+      'The report is based on the records in Pentad. It is not an extract from the official portal.',
+    columns: {
+      rowNumber: '#',
+      status: 'Status',
+      earned: 'Earned',
+      expected: 'Expected',
+      shortfall: 'Shortfall',
+      programShortfall: 'Course shortfall',
+      cycleEnd: 'Cycle end',
+      reportDate: 'As of',
+    },
+  },
+} as const;

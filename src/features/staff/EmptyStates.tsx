@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+
+export function NoStaff(): ReactElement {
+  const { t } = useTranslation('staff');
+
+  return (
+    <EmptyState
+      icon={Users}
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={{ label: t('add.people'), onPress: () => router.push('/staff/import') }}
+      secondaryAction={{ label: t('add.person'), onPress: () => router.push('/person/new') }}
+    />
+  );
+}
+
+export function NoMatches({ onReset }: { onReset: () => void }): ReactElement {
+  const { t } = useTranslation('staff');
+
+  return (
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title={t('noMatches.title')}
+      message={t('noMatches.message')}
+      action={{ label: t('noMatches.reset'), onPress: onReset }}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Column';
+import { FormDateField } from '@/components/ui/form/FormDateField';
+import { useFieldSchemas } from '@/components/ui/form/useFieldSchemas';
+import { Text } from '@/components/ui/Text';
+import { useErrorMessage } from '@/components/useErrorMessage';
+import { useCollection } from '@/data/records/useCollection';
+import { useCreditEntryBuilder } from '@/data/records/useCreditEntryBuilder';
+import { useRecordWriter } from '@/data/records/useRecordWriter';
+import { useToday } from '@/data/useToday';
+import { type BulkRecipients, classifyCreditRecipients } from '@/domain/bulkCredits';
+import type { CourseSummary } from '@/domain/courses';
+import { buildCourseCredit, splitPoints } from '@/domain/credits';
+import { findCycle } from '@/domain/cycle';
+import type { Person } from '@/domain/models';
+import { playSuccessHaptic } from '@/lib/haptics';
+
+interface RecordCourseFormProps {
+  course: CourseSummary;
+  people: readonly Person[];
+  onRecorded: (recipients: BulkRecipients) => void;
+}
+
+export function RecordCourseForm({
+  course,
+  people,
+  onRecorded,
+}: RecordCourseFormProps): ReactElement {
+  const { t } = useTranslation(['staff', 'common', 'credits']);
+  const { createDateSchema } = useFieldSchemas();
+  const { createRecords } = useRecordWriter();
+  const entries = useCollection('credits').records;
+  const buildEntries = useCreditEntryBuilder();
+  const getErrorMessage = useErrorMessage();
+  const today = useToday();
+
+  const dateSchema = createDateSchema().refine((date) => date <= today, t('bulk.futureDate'));
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(z.object({ completedOn: dateSchema })),
+    defaultValues: { completedOn: course.endDate < today ? course.endDate : today },
+  });
+
+  const validDate = dateSchema.safeParse(useWatch({ control, name: 'completedOn' })).data;
+  const uncountedPeople = validDate ? people.filter((person) => !findCycle(person, validDate)) : [];
+  const parts = splitPoints(course.points);
+
+  const submitForm = handleSubmit(async ({ completedOn }) => {
+    const recipients = classifyCreditRecipients(people, entries, course, completedOn);
+    const newEntries = recipients.eligible.flatMap(({ id }) =>
+      buildEntries({ ...buildCourseCredit(course, id, today), completedOn }),
+    );
+
+    try {
+      await createRecords('credits', newEntries);
+      playSuccessHaptic();
+      onRecorded(recipients);
+    } catch (error) {
+      setError('root', { message: getErrorMessage(error) });
+    }
+  });
+
+  return (
+    <Column gap="lg">
+      <Column gap="xs">
+        <Text variant="rowTitle" numberOfLines={4}>
+          {course.title}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {t('common:points', { count: course.points })}
+          {parts.length > 1 && ` · ${t('bulk.split', { parts: parts.join(' + ') })}`}
+        </Text>
+      </Column>
+      <FormDateField
+        control={control}
+        name="completedOn"
+        label={t('bulk.completedOn')}
+        maxDate={today}
+      />
+      {course.startDate > today && <Banner message={t('bulk.notStarted')} />}
+      {uncountedPeople.length > 0 && (
+        <Banner message={t('bulk.uncounted', { count: uncountedPeople.length })} />
+      )}
+      <Text variant="caption" color="secondary">
+        {`${t('bulk.skipNote')} ${t('credits:portalNote')}`}
+      </Text>
+      {formState.errors.root && <Banner tone="danger" message={formState.errors.root.message} />}
+      <Button
+        label={t('bulk.record.confirm')}
+        isLoading={formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </Column>
+  );
+}

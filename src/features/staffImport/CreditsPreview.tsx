@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { saveChangeSet } from '@/data/records/saveChangeSet';
+import { useCollection } from '@/data/records/useCollection';
+import { useCreditEntryBuilder } from '@/data/records/useCreditEntryBuilder';
+import { useRecordWriter } from '@/data/records/useRecordWriter';
+import { useToday } from '@/data/useToday';
+import { type CreditDraft, splitPoints } from '@/domain/credits';
+import { planCreditsImport } from '@/domain/creditsImport';
+import type { RowResult } from '@/domain/importPlan';
+import type { Person } from '@/domain/models';
+import { MAX_PERSON_ENTRY_COUNT } from '@/domain/people';
+import { useFormatters } from '@/lib/format/useFormatters';
+
+import { ImportPreview } from './ImportPreview';
+import { describeChanges, type PreviewProps, type RowDescription } from './previewItems';
+
+export function CreditsPreview(props: PreviewProps<'credits'>): ReactElement {
+  const { t } = useTranslation('staffImport');
+  const recordWriter = useRecordWriter();
+  const people = useCollection('people').records;
+  const entries = useCollection('credits').records;
+  const buildEntries = useCreditEntryBuilder();
+  const today = useToday();
+  const describeResult = useCreditDescription(people);
+
+  // Planned once, so that what is saved is what the preview showed.
+  const [plan] = useState(() =>
+    planCreditsImport(props.parsedFile.rows, { people, entries, today, buildEntries }),
+  );
+
+  const { overLimitPeople, uncountedCreditCount } = plan;
+  const names = overLimitPeople.map(({ displayLabel }) => displayLabel).join(', ');
+
+  return (
+    <ImportPreview
+      {...props}
+      plan={plan}
+      describeResult={describeResult}
+      limitMessage={
+        names ? t('credits.limit', { limit: MAX_PERSON_ENTRY_COUNT, names }) : undefined
+      }
+      notices={
+        uncountedCreditCount > 0 && (
+          <Banner message={t('credits.uncounted', { count: uncountedCreditCount })} />
+        )
+      }
+      onSave={() => saveChangeSet(recordWriter, 'credits', plan)}
+    />
+  );
+}
+
+function useCreditDescription(
+  people: readonly Person[],
+): (result: RowResult<CreditDraft>) => RowDescription {
+  const { t } = useTranslation(['staffImport', 'staff', 'common']);
+  const { formatFullDate } = useFormatters();
+
+  function formatFields(credit: CreditDraft): Record<string, string | undefined> {
+    return {
+      [t('columns.points')]: String(credit.points),
+      [t('columns.kind')]: t(`common:kind.${credit.kind}`),
+      [t('columns.provider')]: credit.provider,
+      [t('columns.documentNumber')]: credit.documentNumber,
+    };
+  }
+
+  return (result) => {
+    const { personId, title, points, completedOn } = result.next;
+    const parts = splitPoints(points);
+    const details = [
+      people.find(({ id }) => id === personId)?.displayLabel,
+      formatFullDate(completedOn),
+      t('common:points', { count: points }),
+      parts.length > 1 && t('staff:bulk.split', { parts: parts.join(' + ') }),
+    ];
+
+    return {
+      title,
+      details: details.filter(Boolean).join(' · '),
+      changes: describeChanges(result, formatFields),
+    };
+  };
+}
