@@ -5,6 +5,7 @@ import { Image } from 'expo-image';
 
 import { fileStore } from './fileStore';
 
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-image', () => ({
   Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
 }));
