@@ -9,11 +9,11 @@ export interface ArticleGroup {
   articles: Article[];
 }
 
-/** Groups the articles whose title or text matches `query` by topic, leaving out empty topics. */
+/** Groups the articles whose title or text matches `query` by topic, newest first. */
 export function groupArticles(articles: readonly Article[], query: string): ArticleGroup[] {
-  const matches = filterByText(articles, query, ({ title, body }) => `${title} ${body}`).sort(
-    (first, second) => getPublicationTime(second) - getPublicationTime(first),
-  );
+  const matches = filterByText(articles, query, ({ title, body }) => `${title} ${body}`)
+    .sort((first, second) => getPublicationTime(first) - getPublicationTime(second))
+    .reverse();
 
   return ARTICLE_TOPICS.map((topic) => ({
     topic,

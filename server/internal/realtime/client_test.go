@@ -30,7 +30,8 @@ type client struct {
 func dialSocket(t *testing.T, server *servertest.Server) client {
 	t.Helper()
 
-	connection, response, err := websocket.DefaultDialer.Dial(strings.Replace(server.URL, "http", "ws", 1)+socketQuery, nil)
+	socketURL := strings.Replace(server.URL, "http", "ws", 1) + socketQuery
+	connection, response, err := websocket.DefaultDialer.Dial(socketURL, nil)
 	require.NoError(t, err)
 	require.NoError(t, response.Body.Close())
 	t.Cleanup(func() { _ = connection.Close() })

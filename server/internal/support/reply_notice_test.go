@@ -46,7 +46,9 @@ func TestWorkerEmailsUserWithoutMessageText(t *testing.T) {
 
 	c.consultant.AddMessage(c.threadID, "A confidential reply")
 
-	servertest.WaitUntil(t, "the notice is sent", func() bool { return len(c.server.Mailbox.ListMessages(c.user.Email)) > 0 })
+	servertest.WaitUntil(t, "the notice is sent", func() bool {
+		return len(c.server.Mailbox.ListMessages(c.user.Email)) > 0
+	})
 
 	notice := c.server.Mailbox.ListMessages(c.user.Email)[0]
 	assert.Equal(t, "A reply is waiting in Pentad", notice.Subject)

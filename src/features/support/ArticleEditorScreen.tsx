@@ -107,14 +107,6 @@ function ArticleFields({ control }: { control: Control<ArticleValues> }): ReactE
 
   return (
     <>
-      <FormTextField control={control} name="title" label={t('editor.titleLabel')} />
-      <Controller
-        control={control}
-        name="body"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <MarkdownField value={value} error={error?.message} onChange={onChange} />
-        )}
-      />
       <Controller
         control={control}
         name="topic"
@@ -125,6 +117,20 @@ function ArticleFields({ control }: { control: Control<ArticleValues> }): ReactE
             error={error?.message}
             onChange={onChange}
           />
+        )}
+      />
+      <FormTextField
+        multiline
+        submitBehavior="blurAndSubmit"
+        control={control}
+        name="title"
+        label={t('editor.titleLabel')}
+      />
+      <Controller
+        control={control}
+        name="body"
+        render={({ field: { value, onChange }, fieldState: { error } }) => (
+          <MarkdownField value={value} error={error?.message} onChange={onChange} />
         )}
       />
     </>

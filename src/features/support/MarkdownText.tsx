@@ -13,7 +13,7 @@ import { InlineLink } from './InlineLink';
 import { RemoteImage } from './RemoteImage';
 import { useMarkdownStyles } from './useMarkdownStyles';
 
-const MIN_COLUMN_WIDTH = 132;
+const MIN_COLUMN_WIDTH = 140;
 
 // HTML, and any link or image that `validateLink` refuses, stays as the text that was typed.
 const markdownParser = new MarkdownIt({ html: false, linkify: true });

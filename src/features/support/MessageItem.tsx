@@ -21,6 +21,7 @@ import { useDayLabel } from './useDayLabel';
 
 interface MessageItemProps extends MessageLayout {
   onEdit: (messageId: string) => void;
+  onDiscarded: (() => void) | undefined;
 }
 
 export const MessageItem = memo(function MessageItem({
@@ -29,6 +30,7 @@ export const MessageItem = memo(function MessageItem({
   startsGroup,
   endsGroup,
   onEdit,
+  onDiscarded,
 }: MessageItemProps): ReactElement {
   const { t } = useTranslation('support');
   const styles = useStyles();
@@ -60,7 +62,11 @@ export const MessageItem = memo(function MessageItem({
         {endsGroup && <DeliveryLabel message={message} />}
       </Column>
       {syncState?.status === 'failed' && (
-        <FailedWriteNotice write={syncState.write} onEdit={() => onEdit(message.id)} />
+        <FailedWriteNotice
+          write={syncState.write}
+          onEdit={() => onEdit(message.id)}
+          onDiscarded={onDiscarded}
+        />
       )}
     </Column>
   );

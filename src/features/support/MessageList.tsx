@@ -5,12 +5,14 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Column } from '@/components/ui/Column';
 import { IconButton } from '@/components/ui/IconButton';
+import { useGoBack } from '@/components/ui/useGoBack';
 import type { ListedThread } from '@/data/support/queuedMessages';
 import type { ThreadMessages } from '@/data/support/useThreadMessages';
 import { spacing } from '@/lib/theme/tokens';
 
 import { MessageItem } from './MessageItem';
 import { buildMessageLayouts, type MessageLayout } from './messageLayout';
+import { THREADS_HREF } from './supportHrefs';
 import { HistoryPlaceholder, StatusNotice } from './ThreadNotices';
 
 /** Within this distance of the newest message, the list follows incoming ones. */
@@ -29,6 +31,10 @@ export function MessageList({ thread, history, onEdit }: MessageListProps): Reac
   const listRef = useRef<FlatList<MessageLayout>>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const layouts = useMemo(() => buildMessageLayouts(messages).reverse(), [messages]);
+
+  // Discarding the only message of an unsent question also removes its thread.
+  const goBack = useGoBack(THREADS_HREF);
+  const onDiscarded = thread.isLocal && messages.length === 1 ? goBack : undefined;
 
   const newestMessage = messages.at(-1);
   const queuedMessageId = newestMessage?.syncState && newestMessage.id;
@@ -53,7 +59,9 @@ export function MessageList({ thread, history, onEdit }: MessageListProps): Reac
         aria-label={t('chat.messages')}
         data={layouts}
         keyExtractor={({ message }) => message.id}
-        renderItem={({ item }) => <MessageItem {...item} onEdit={onEdit} />}
+        renderItem={({ item }) => (
+          <MessageItem {...item} onEdit={onEdit} onDiscarded={onDiscarded} />
+        )}
         ListHeaderComponent={<StatusNotice thread={thread} />}
         ListFooterComponent={isLoaded ? null : <HistoryPlaceholder history={history} />}
         initialNumToRender={20}

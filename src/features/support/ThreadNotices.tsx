@@ -1,13 +1,11 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Column } from '@/components/ui/Column';
-import type { IconComponent } from '@/components/ui/Icon';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
 import { useErrorMessage } from '@/components/useErrorMessage';
 import type { ListedThread } from '@/data/support/queuedMessages';
 import type { ThreadMessages } from '@/data/support/useThreadMessages';
@@ -19,24 +17,21 @@ import { useIsConsultant } from './useIsConsultant';
 export function StatusNotice({ thread }: { thread: ListedThread }): ReactElement | null {
   const { t } = useTranslation('support');
   const isConsultant = useIsConsultant();
+  const styles = useStyles();
+  const isResolved = thread.status === 'resolved';
+  const isAwaitingReply = thread.status === 'open' && !thread.syncState && !isConsultant;
 
-  if (thread.status === 'resolved') {
-    const message = t(isConsultant ? 'inbox.resolved' : 'chat.resolvedNotice');
-
-    return <Notice icon={CircleCheck} message={message} />;
+  if (!isResolved && !isAwaitingReply) {
+    return null;
   }
 
-  const isAwaitingReply = thread.status === 'open' && !thread.isLocal && !isConsultant;
-
-  return isAwaitingReply ? <Notice icon={Mail} message={t('chat.waitingNotice')} /> : null;
-}
-
-function Notice(props: { icon: IconComponent; message: string }): ReactElement {
-  const styles = useStyles();
+  const resolvedText = t(isConsultant ? 'inbox.resolved' : 'chat.resolvedNotice');
 
   return (
     <View style={styles.notice}>
-      <Banner tone="neutral" {...props} />
+      <Text variant="caption" color="secondary" align="center">
+        {isResolved ? resolvedText : t('chat.waitingNotice')}
+      </Text>
     </View>
   );
 }
@@ -66,4 +61,13 @@ export function HistoryPlaceholder({ history }: { history: ThreadMessages }): Re
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({ notice: { paddingTop: spacing.md } }));
+const useStyles = createThemedStyles(({ tones, radii, spacing }) => ({
+  notice: {
+    alignSelf: 'center',
+    marginTop: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: tones.neutral.tint,
+  },
+}));

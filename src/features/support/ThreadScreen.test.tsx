@@ -11,6 +11,8 @@ import {
 import { startFakeServer } from '@test/startFakeServer';
 import { createTestDevice } from '@test/testDevice';
 
+const REJECTED_TEXT = 'The server rejects \u0000';
+
 async function startConversation() {
   const conversation = await createConversation(await startFakeServer());
 
@@ -60,6 +62,17 @@ describe('a new question', () => {
     expect(screen.getByText('Write your question')).toBeOnTheScreen();
   });
 
+  it('returns to the list when it Failed and is discarded', async () => {
+    await renderApp((await startConversation()).device, '/thread/new?topic=types');
+    fireEvent.changeText(await screen.findByLabelText('Your question'), REJECTED_TEXT);
+    await userEvent.press(screen.getByRole('button', { name: 'Send question' }));
+    await userEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+    await screen.findByRole('button', { name: 'Cancel' });
+    await userEvent.press(screen.getByRole('button', { name: 'Discard' }));
+
+    expect(await screen.findByRole('radio', { name: 'My questions' })).toBeChecked();
+  });
+
   it('is kept as a draft across a restart', async () => {
     const { device } = await startConversation();
 
@@ -106,7 +119,7 @@ describe('a thread', () => {
   it('sends a Failed message after it is edited', async () => {
     const { device, user, threadId } = await openThread();
 
-    await sendMessage('The server rejects \u0000');
+    await sendMessage(REJECTED_TEXT);
     await screen.findByText('Failed');
     await userEvent.press(screen.getByRole('button', { name: 'Edit' }));
     await sendMessage('Corrected');

@@ -24,7 +24,7 @@ export const support = {
   ask: {
     action: 'Ask a question',
     title: 'Ask a consultant',
-    message: "It's free, and we'll email you when there is a reply.",
+    message: "It's free. We'll email you about the reply.",
   },
   articles: {
     search: 'Search articles',

@@ -69,7 +69,7 @@ export const support: Translation<typeof source> = {
     replyPlaceholder: 'Ваш ответ',
     send: 'Отправить',
     scrollToLatest: 'К последнему сообщению',
-    editing: 'Правка неотправленного сообщения',
+    editing: 'Правка сообщения',
     waitingNotice: 'Консультант ответит здесь. Мы также сообщим вам по почте.',
     resolvedNotice: 'Вопрос решён. Напишите снова, чтобы открыть его.',
     historyFailed: 'Не удалось загрузить переписку',
