@@ -36,16 +36,24 @@ type Page[T Row] struct {
 // ReadPage reads one page of the rows that scope selects. Live and deleted rows come from one SELECT,
 // so that they share a snapshot.
 func ReadPage[T Row](scope *gorm.DB, query Query) (Page[T], error) {
-	limit := cmp.Or(query.Limit, MaxPageSize)
-	page := Page[T]{DeletedIDs: []string{}, NextUpdatedSince: query.UpdatedSince.UTC()}
+	return ReadPageWith(scope, query, func(page *gorm.DB) (rows []T, err error) {
+		err = page.Find(&rows).Error
 
-	err := scope.Where("updated_at > ?", page.NextUpdatedSince).
-		Order("updated_at").
-		Limit(limit + 1).
-		Find(&page.Items).Error
+		return rows, err
+	})
+}
+
+// ReadPageWith is ReadPage with the caller's function for running the page's SELECT.
+func ReadPageWith[T Row](scope *gorm.DB, query Query, findRows func(page *gorm.DB) ([]T, error)) (Page[T], error) {
+	limit := cmp.Or(query.Limit, MaxPageSize)
+	updatedSince := query.UpdatedSince.UTC()
+
+	rows, err := findRows(scope.Where("updated_at > ?", updatedSince).Order("updated_at").Limit(limit + 1))
 	if err != nil {
 		return Page[T]{}, fmt.Errorf("read feed page: %w", err)
 	}
+
+	page := Page[T]{Items: rows, DeletedIDs: []string{}, NextUpdatedSince: updatedSince}
 
 	if len(page.Items) > limit {
 		page.Items = page.Items[:limit]

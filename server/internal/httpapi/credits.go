@@ -13,7 +13,7 @@ func (h *handler) ListCredits(
 ) (api.ListCreditsResponseObject, error) {
 	query := newFeedQuery(request.Params.UpdatedSince, request.Params.Limit)
 
-	page, err := records.ReadPage[model.CreditEntry](ctx, h.Records, getSession(ctx).UserID, query)
+	page, err := h.Records.ReadCreditPage(ctx, getSession(ctx).UserID, query)
 	if err != nil {
 		return nil, err
 	}
@@ -46,7 +46,7 @@ func (h *handler) DeleteCreditEntry(
 	return api.DeleteCreditEntry204Response{}, h.Records.DeleteCreditEntry(ctx, write, request.ID)
 }
 
-func encodeCreditEntry(entry model.CreditEntry) api.CreditEntry {
+func encodeCreditEntry(entry *model.CreditEntry) api.CreditEntry {
 	return api.CreditEntry{
 		ID:             entry.ID,
 		PersonID:       entry.PersonID,
@@ -59,8 +59,8 @@ func encodeCreditEntry(entry model.CreditEntry) api.CreditEntry {
 		Provider:       entry.Provider,
 		DocumentNumber: entry.DocumentNumber,
 		SplitGroupID:   entry.SplitGroupID,
-		CreatedAt:      new(entry.CreatedAt),
-		UpdatedAt:      new(entry.UpdatedAt),
+		CreatedAt:      &entry.CreatedAt,
+		UpdatedAt:      &entry.UpdatedAt,
 	}
 }
 
