@@ -39,6 +39,7 @@ paths:
   /auth/code:
     post:
       operationId: requestCode
+      x-max-body-bytes: 4096
       summary: Email a six-digit sign-in code.
       security: []
       requestBody:
@@ -53,6 +54,7 @@ paths:
   /auth/verify:
     post:
       operationId: verifyCode
+      x-max-body-bytes: 4096
       summary: Exchange a sign-in code for a token.
       security: []
       requestBody:

@@ -100,8 +100,8 @@ func (s App) validate() error {
 		return fmt.Errorf("SIGN_IN_RATE_LIMIT must be at least 1, got %d", s.SignInRateLimit)
 	}
 
-	if s.MaintenanceInterval < time.Second || s.MaintenanceInterval > 24*time.Hour {
-		return fmt.Errorf("MAINTENANCE_INTERVAL must be from 1s to 24h, got %s", s.MaintenanceInterval)
+	if s.MaintenanceInterval < time.Second || s.MaintenanceInterval > time.Hour {
+		return fmt.Errorf("MAINTENANCE_INTERVAL must be from 1s to 1h, got %s", s.MaintenanceInterval)
 	}
 
 	if s.SocketPingInterval < 10*time.Millisecond || s.SocketPingInterval > 5*time.Minute {

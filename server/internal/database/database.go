@@ -76,7 +76,7 @@ func openPool(ctx context.Context, url string) (*sql.DB, error) {
 		connectionConfig.ConnectTimeout = connectTimeout
 	}
 
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimesAsUTC))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(configureConnection))
 
 	// With fewer idle connections than open ones, a busy server reconnects on most requests.
 	pool.SetMaxOpenConns(maxConnections)
@@ -91,12 +91,15 @@ func openPool(ctx context.Context, url string) (*sql.DB, error) {
 	return pool, nil
 }
 
-func scanTimesAsUTC(_ context.Context, connection *pgx.Conn) error {
+func configureConnection(ctx context.Context, connection *pgx.Conn) error {
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
 
-	return nil
+	// If this host vanishes in a transaction, PostgreSQL would keep its locks until TCP notices, hours later.
+	_, err := connection.Exec(ctx, "SET idle_in_transaction_session_timeout = '2min'")
+
+	return err
 }

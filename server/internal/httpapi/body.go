@@ -19,7 +19,7 @@ import (
 // It also replaces the error of a request whose body did not arrive in full. A decoder reports such a body as
 // malformed, and the app would mark the write as failed; after 408 it sends the write again.
 func limitBody(maxBytes int64) echo.MiddlewareFunc {
-	errTooLarge := apperror.New(apperror.PayloadTooLarge, "the request body must be at most %d MB", maxBytes>>20)
+	errTooLarge := apperror.New(apperror.PayloadTooLarge, "the request body must be at most %s", formatSize(maxBytes))
 
 	return func(next echo.HandlerFunc) echo.HandlerFunc {
 		return func(c *echo.Context) error {
@@ -43,6 +43,14 @@ func limitBody(maxBytes int64) echo.MiddlewareFunc {
 			return echo.ErrRequestTimeout
 		}
 	}
+}
+
+func formatSize(byteCount int64) string {
+	if byteCount < 1<<20 {
+		return fmt.Sprintf("%d KB", byteCount>>10)
+	}
+
+	return fmt.Sprintf("%d MB", byteCount>>20)
 }
 
 // trackedBody remembers why reading a request body failed.

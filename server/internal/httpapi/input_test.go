@@ -171,6 +171,14 @@ func TestJSONBodyOver1MBIsRejected(t *testing.T) {
 	}
 }
 
+func TestSignInBodyOver4KBIsRejected(t *testing.T) {
+	t.Parallel()
+
+	response := requestCode(servertest.Start(t), strings.Repeat("a", 4096))
+
+	assert.Contains(t, response.RequireError(http.StatusRequestEntityTooLarge, apperror.PayloadTooLarge).Message, "4 KB")
+}
+
 func TestTruncatedBodyGetsRetryableStatus(t *testing.T) {
 	t.Parallel()
 
