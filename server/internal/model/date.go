@@ -16,19 +16,22 @@ func NewDate(instant time.Time) Date {
 
 // Scan implements sql.Scanner.
 func (d *Date) Scan(source any) error {
-	switch value := source.(type) {
-	case time.Time:
-		*d = NewDate(value)
-	case string:
-		*d = Date(value)
-	default:
+	midnight, ok := source.(time.Time)
+	if !ok {
 		return fmt.Errorf("cannot scan %T into Date", source)
 	}
+
+	*d = NewDate(midnight)
 
 	return nil
 }
 
-// Value implements driver.Valuer.
+// Value implements driver.Valuer. It returns a time, since pgx encodes a date from text only after a failed attempt.
 func (d Date) Value() (driver.Value, error) {
-	return string(d), nil
+	return time.Parse(time.DateOnly, string(d))
+}
+
+// GormDataType names the column type.
+func (Date) GormDataType() string {
+	return "date"
 }
