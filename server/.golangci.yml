@@ -54,7 +54,11 @@ linters:
             - pkg: pentad/server/internal/app$
               desc: app wires the transports
         rules:
-          files: ['**/internal/{account,catalog,catalogimport,files,records,staffimport,support}/**', '!$test']
+          files:
+            [
+              '**/internal/{account,catalog,catalogimport,files,records,staffimport,support}/**',
+              '!$test',
+            ]
           deny:
             - pkg: github.com/labstack/echo
               desc: rules know no transport

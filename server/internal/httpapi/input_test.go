@@ -81,7 +81,9 @@ func TestNoFieldValueCausesServerError(t *testing.T) {
 func TestMalformedBodyCausesNoServerError(t *testing.T) {
 	t.Parallel()
 
-	contentTypes := []string{"application/json", "", "text/plain", "multipart/form-data", "multipart/form-data; boundary=x"}
+	contentTypes := []string{
+		"application/json", "", "text/plain", "multipart/form-data", "multipart/form-data; boundary=x",
+	}
 
 	runForOperations(t, func(request exampleRequest, client servertest.Client) {
 		if request.body == nil {
