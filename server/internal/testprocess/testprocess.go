@@ -8,6 +8,7 @@ import (
 	"os/exec"
 	"path/filepath"
 	"regexp"
+	"strings"
 	"syscall"
 	"time"
 )
@@ -21,10 +22,17 @@ type Binary string
 
 // Build compiles the pentad command into outputDirectory, which also receives the logs of its processes.
 func Build(ctx context.Context, outputDirectory string) (Binary, error) {
-	path := filepath.Join(outputDirectory, "pentad")
-
-	output, err := exec.CommandContext(ctx, "go", "build", "-o", path, "pentad/server/cmd/pentad").CombinedOutput()
+	// The caller may be in dev/server, but the command must be built with its own module's dependencies.
+	moduleDirectory, err := exec.CommandContext(ctx, "go", "list", "-m", "-f", "{{.Dir}}", "pentad/server").Output()
 	if err != nil {
+		return "", fmt.Errorf("locate module pentad/server: %w", err)
+	}
+
+	path := filepath.Join(outputDirectory, "pentad")
+	command := exec.CommandContext(ctx, "go", "build", "-o", path, "./cmd/pentad")
+	command.Dir = strings.TrimSpace(string(moduleDirectory))
+
+	if output, err := command.CombinedOutput(); err != nil {
 		return "", fmt.Errorf("build pentad: %w\n%s", err, output)
 	}
 
