@@ -57,7 +57,7 @@ export function filterCourses(
   filters: CourseFilters,
   specialties: readonly IndexedSpecialty[],
 ): readonly IndexedCourse[] {
-  // Each pass reads only the previous pass's matches, so the cheap and selective ones go first.
+  // The first predicate that fails rejects a course, so the cheap and selective ones go first.
   const words = splitSearchWords(filters.query).sort(
     (first, second) => second.length - first.length,
   );
@@ -66,7 +66,11 @@ export function filterCourses(
     ...words.map((word) => createWordPredicate(word, specialties)),
   ];
 
-  return predicates.reduce((matches, predicate) => matches.filter(predicate), courses);
+  return predicates.length === 0 ? courses : courses.filter(predicates.reduce(combinePredicates));
+}
+
+function combinePredicates(first: CoursePredicate, second: CoursePredicate): CoursePredicate {
+  return (course) => first(course) && second(course);
 }
 
 function listFieldPredicates(filters: CourseFilters): CoursePredicate[] {
@@ -79,7 +83,9 @@ function listFieldPredicates(filters: CourseFilters): CoursePredicate[] {
     predicates.push((course) => course.specialtyIds.includes(requiredSpecialtyId));
   }
   if (filters.specialtyIds.length > 0) {
-    predicates.push(createSpecialtyPredicate(filters.specialtyIds));
+    const isChosen = createMembershipTest(filters.specialtyIds);
+
+    predicates.push((course) => course.specialtyIds.some(isChosen));
   }
   if (formats.length > 0) {
     predicates.push((course) => formats.includes(course.format));
@@ -102,11 +108,11 @@ function listFieldPredicates(filters: CourseFilters): CoursePredicate[] {
   return predicates;
 }
 
-function createSpecialtyPredicate(specialtyIds: readonly string[]): CoursePredicate {
-  const idSet = new Set(specialtyIds);
-  const isListed = (id: string): boolean => idSet.has(id);
+function createMembershipTest(ids: readonly string[]): (id: string) => boolean {
+  const idSet = new Set(ids);
 
-  return (course) => course.specialtyIds.some(isListed);
+  // Without a JIT, a bound built-in costs less per call than a closure around it.
+  return idSet.has.bind(idSet);
 }
 
 function createWordPredicate(
@@ -114,12 +120,11 @@ function createWordPredicate(
   specialties: readonly IndexedSpecialty[],
 ): CoursePredicate {
   const namedSpecialties = specialties.filter(({ searchText }) => searchText.includes(word));
+  const isNamed = createMembershipTest(namedSpecialties.map(({ id }) => id));
 
   if (namedSpecialties.length === 0) {
     return (course) => course.searchText.includes(word);
   }
 
-  const hasNamedSpecialty = createSpecialtyPredicate(namedSpecialties.map(({ id }) => id));
-
-  return (course) => course.searchText.includes(word) || hasNamedSpecialty(course);
+  return (course) => course.searchText.includes(word) || course.specialtyIds.some(isNamed);
 }

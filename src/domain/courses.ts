@@ -18,6 +18,31 @@ export function getCoursePhase(course: DateRange, today: DateString): CoursePhas
   return course.endDate >= today ? 'running' : 'ended';
 }
 
+/** Lists upcoming courses from the nearest, then running and ended ones from the latest start. */
+export function orderCourses(
+  courses: readonly CourseSummary[],
+  today: DateString,
+): CourseSummary[] {
+  // Sorting a few hundred dates is several times faster than sorting the courses.
+  const coursesByStartDate: Record<DateString, CourseSummary[]> = {};
+
+  courses.forEach((course) => (coursesByStartDate[course.startDate] ??= []).push(course));
+
+  function listCourses(startDates: DateString[]): CourseSummary[] {
+    return ([] as CourseSummary[]).concat(
+      ...startDates.map((date) => coursesByStartDate[date] ?? []),
+    );
+  }
+
+  const dates = Object.keys(coursesByStartDate).sort();
+  const startedCourses = listCourses(dates.filter((date) => date < today).reverse());
+
+  return listCourses(dates.filter((date) => date >= today)).concat(
+    startedCourses.filter((course) => course.endDate >= today),
+    startedCourses.filter((course) => course.endDate < today),
+  );
+}
+
 /** Returns the link only if it is a web address, since other schemes can start other apps. */
 export function getRegistrationUrl({ registrationUrl = '' }: CourseSummary): string | undefined {
   return /^https?:\/\//i.test(registrationUrl) ? registrationUrl : undefined;

@@ -1,4 +1,4 @@
-import { type CourseIndex, listStartDateGroups } from './courseIndex';
+import { type CourseIndex, listActiveCourses } from './courseIndex';
 import type { CourseSummary } from './courses';
 import type { DateString } from './dates';
 import type { PlanItemStatus } from './models';
@@ -49,7 +49,7 @@ export function recommendCourses(input: RecommendationInput): Recommendations {
   const courses: CourseSummary[] = [];
   let uncoveredPoints = target.shortfall - sumPlannedPoints(index, statuses);
 
-  for (const course of iterateUpcomingCourses(input)) {
+  for (const course of listUpcomingCourses(input)) {
     if (uncoveredPoints <= 0) {
       break;
     }
@@ -68,15 +68,18 @@ export function recommendCourses(input: RecommendationInput): Recommendations {
   };
 }
 
-// Only the dates that the caller reaches are filtered and sorted.
-function* iterateUpcomingCourses(input: RecommendationInput): Generator<CourseSummary> {
-  for (const [startDate, courses] of listStartDateGroups(input.index)) {
-    if (startDate >= input.today) {
-      yield* [...courses]
-        .filter((course) => course.specialtyIds.includes(input.specialtyId))
-        .sort((first, second) => second.points - first.points || (first.id < second.id ? -1 : 1));
-    }
+function listUpcomingCourses({ index, specialtyId, today }: RecommendationInput): CourseSummary[] {
+  return listActiveCourses(index)
+    .filter((course) => course.startDate >= today && course.specialtyIds.includes(specialtyId))
+    .sort(compareCourses);
+}
+
+function compareCourses(first: CourseSummary, second: CourseSummary): number {
+  if (first.startDate !== second.startDate) {
+    return first.startDate < second.startDate ? -1 : 1;
   }
+
+  return second.points - first.points || (first.id < second.id ? -1 : 1);
 }
 
 function findEmptyReason(input: RecommendationInput): EmptyReason {

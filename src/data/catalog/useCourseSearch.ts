@@ -2,8 +2,8 @@ import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useSpecialties } from '@/data/specialties/useSpecialties';
 import { useToday } from '@/data/useToday';
-import { listOrderedCourses } from '@/domain/courseIndex';
-import type { CourseSummary } from '@/domain/courses';
+import { listActiveCourses } from '@/domain/courseIndex';
+import { type CourseSummary, orderCourses } from '@/domain/courses';
 import { type CourseFilters, filterCourses, toIndexedSpecialty } from '@/domain/courseSearch';
 
 import { useCatalog } from './useCatalog';
@@ -29,11 +29,11 @@ export function useCourseSearch(latestFilters: CourseFilters): CourseSearch {
   const [paging, setPaging] = useState({ filters, limit: RESULT_PAGE_SIZE });
   const limit = paging.filters === filters ? paging.limit : RESULT_PAGE_SIZE;
 
-  const orderedCourses = useMemo(() => listOrderedCourses(index, today), [index, today]);
+  const activeCourses = useMemo(() => listActiveCourses(index), [index]);
   const indexedSpecialties = useMemo(() => specialties.map(toIndexedSpecialty), [specialties]);
   const matches = useMemo(
-    () => filterCourses(orderedCourses, filters, indexedSpecialties),
-    [orderedCourses, filters, indexedSpecialties],
+    () => orderCourses(filterCourses(activeCourses, filters, indexedSpecialties), today),
+    [activeCourses, filters, indexedSpecialties, today],
   );
 
   return {
