@@ -92,7 +92,7 @@ func reserveSend(attempt *model.SignInAttempt, now time.Time) error {
 			WithRetryAfter(delay)
 	}
 
-	attempt.SendTimes = append(sendTimes, now)
+	attempt.SendTimes = slices.Concat(sendTimes, []time.Time{now})
 
 	return nil
 }

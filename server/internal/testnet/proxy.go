@@ -1,6 +1,7 @@
 package testnet
 
 import (
+	"cmp"
 	"io"
 	"net"
 	"net/url"
@@ -9,6 +10,8 @@ import (
 
 	"github.com/stretchr/testify/require"
 )
+
+var defaultPorts = map[string]string{"postgres": "5432", "redis": "6379"}
 
 // Proxy forwards TCP connections, so that a test can simulate an outage without stopping a shared service.
 type Proxy struct {
@@ -36,9 +39,9 @@ func StartURLProxy(t testing.TB, serviceURL string) (*Proxy, string) {
 
 	address, err := url.Parse(serviceURL)
 	require.NoError(t, err)
-	require.NotEmpty(t, address.Port(), "the URL %s must name its port", address.Redacted())
 
-	proxy := StartProxy(t, address.Host)
+	port := cmp.Or(address.Port(), defaultPorts[address.Scheme])
+	proxy := StartProxy(t, net.JoinHostPort(address.Hostname(), port))
 	address.Host = proxy.Address
 
 	return proxy, address.String()
