@@ -26,6 +26,17 @@ it('rejects when the camera permission is denied', async () => {
   await expect(filePicker.takePhoto()).rejects.toBeInstanceOf(CameraPermissionError);
 });
 
+it("rejects when Android 9's storage permission is denied", async () => {
+  setCameraPermission(true);
+  imagePicker.launchCameraAsync.mockRejectedValue(
+    Object.assign(new Error('User rejected permissions'), {
+      code: 'ERR_USER_REJECTED_PERMISSIONS',
+    }),
+  );
+
+  await expect(filePicker.takePhoto()).rejects.toBeInstanceOf(CameraPermissionError);
+});
+
 it('returns no photo when the camera is cancelled', async () => {
   setCameraPermission(true);
   imagePicker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });

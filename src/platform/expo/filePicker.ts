@@ -12,7 +12,11 @@ export const filePicker: FilePicker = {
       throw new CameraPermissionError();
     }
 
-    return listAssetUris(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+    try {
+      return listAssetUris(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+    } catch (error) {
+      throw isPermissionRejection(error) ? new CameraPermissionError() : error;
+    }
   },
 
   // The system's photo picker runs outside the app and needs no permission.
@@ -51,6 +55,13 @@ export const filePicker: FilePicker = {
     );
   },
 };
+
+// Up to Android 9, `launchCameraAsync` also asks for the storage permission.
+function isPermissionRejection(error: unknown): boolean {
+  return (
+    error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS'
+  );
+}
 
 function listAssetUris(result: ImagePicker.ImagePickerResult | null): string[] {
   return result?.assets?.map((asset) => asset.uri) ?? [];
