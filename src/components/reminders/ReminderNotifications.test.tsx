@@ -100,3 +100,14 @@ it("ignores a tap on a deleted person's notification", async () => {
 
   expect(screen.getByText('No reminders yet')).toBeOnTheScreen();
 });
+
+it('closes an open sheet when a notification is tapped', async () => {
+  const { user, device, notifier } = await createReminderFixture();
+  await renderApp(device, '/profile');
+  await userEvent.press(await screen.findByRole('button', { name: /^Language/ }));
+  await screen.findByRole('radio', { name: 'Русский' });
+
+  act(() => notifier.tapNotification({ personId: user.person.id, href: '/plan' }));
+
+  expect(screen.queryByRole('radio', { name: 'Русский' })).not.toBeOnTheScreen();
+});

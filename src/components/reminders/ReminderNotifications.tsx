@@ -1,6 +1,7 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
+import { useOverlays } from '@/components/ui/OverlayContext';
 import { useAccountScope } from '@/data/account/AccountScopeContext';
 import { useSelectPerson } from '@/data/account/useActivePerson';
 import { useReminderReconciliation } from '@/data/reminders/useReminderReconciliation';
@@ -18,6 +19,7 @@ function useNotificationTaps(): void {
   const { notifier } = useServices();
   const { recordReader } = useAccountScope();
   const selectPerson = useSelectPerson();
+  const { closeModals } = useOverlays();
 
   // The index route redirects to the home tab, which would replace a screen opened before that.
   const isRedirecting = usePathname() === '/';
@@ -30,11 +32,12 @@ function useNotificationTaps(): void {
     return notifier.watchTaps(({ personId, href }) => {
       // A delivered notification can outlive its person.
       if (recordReader.getCollection('people').records.some(({ id }) => id === personId)) {
+        closeModals();
         selectPerson(personId);
         openScreen(href);
       }
     });
-  }, [isRedirecting, notifier, recordReader, selectPerson]);
+  }, [closeModals, isRedirecting, notifier, recordReader, selectPerson]);
 }
 
 function openScreen(href: string): void {

@@ -2,6 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ComponentProps, ReactElement } from 'react';
+import { type TextStyle, useWindowDimensions } from 'react-native';
 import DateTimePicker from 'react-native-ui-datepicker';
 
 import { useLanguage } from '@/lib/i18n/useLanguage';
@@ -11,23 +12,33 @@ import { useTheme } from '@/lib/theme/useTheme';
 import { Icon } from './Icon';
 
 const MONDAY = 1;
+const MAX_CALENDAR_FONT_SCALE = 1.3;
 const ARROW_ICONS = {
   IconPrev: <Icon icon={ChevronLeft} color="primary" />,
   IconNext: <Icon icon={ChevronRight} color="primary" />,
 };
 
-function buildCalendarStyles({
-  colors,
-  tones,
-  radii,
-  sizes,
-  spacing,
-  typography,
-}: Theme): ComponentProps<typeof DateTimePicker>['styles'] {
+/** The library's rows have fixed heights, and its labels take no `maxFontSizeMultiplier`. */
+function limitFontScale(
+  style: { fontSize: number; lineHeight: number },
+  fontScale: number,
+): TextStyle {
+  const ratio = Math.min(1, MAX_CALENDAR_FONT_SCALE / fontScale);
+
+  return { ...style, fontSize: style.fontSize * ratio, lineHeight: style.lineHeight * ratio };
+}
+
+function buildCalendarStyles(
+  { colors, tones, radii, sizes, spacing, typography }: Theme,
+  fontScale: number,
+): ComponentProps<typeof DateTimePicker>['styles'] {
+  const bodyText = limitFontScale(typography.body, fontScale);
+  const buttonText = limitFontScale(typography.button, fontScale);
+  const overlineText = limitFontScale(typography.overline, fontScale);
   const cell = { borderRadius: radii.control };
-  const label = { ...typography.body, color: colors.text, textTransform: 'capitalize' } as const;
+  const label = { ...bodyText, color: colors.text, textTransform: 'capitalize' } as const;
   const selected = { backgroundColor: colors.primary };
-  const selectedLabel = { ...typography.button, color: colors.onPrimary };
+  const selectedLabel = { ...buttonText, color: colors.onPrimary };
   const button = {
     ...cell,
     minWidth: sizes.touchTarget,
@@ -40,7 +51,7 @@ function buildCalendarStyles({
     paddingHorizontal: spacing.md,
     backgroundColor: tones.primary.tint,
   };
-  const selectorLabel = { ...label, ...typography.button, color: colors.primary };
+  const selectorLabel = { ...label, ...buttonText, color: colors.primary };
 
   return {
     header: { marginBottom: spacing.sm },
@@ -50,7 +61,7 @@ function buildCalendarStyles({
     month_selector_label: selectorLabel,
     year_selector: selector,
     year_selector_label: selectorLabel,
-    weekday_label: { ...typography.overline, color: colors.textSecondary },
+    weekday_label: { ...overlineText, color: colors.textSecondary },
     day: cell,
     day_label: label,
     month: cell,
@@ -79,6 +90,7 @@ interface CalendarProps {
 export function Calendar({ value, onChange, minDate, maxDate }: CalendarProps): ReactElement {
   const theme = useTheme();
   const language = useLanguage();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <DateTimePicker
@@ -89,7 +101,7 @@ export function Calendar({ value, onChange, minDate, maxDate }: CalendarProps): 
       minDate={minDate}
       maxDate={maxDate}
       components={ARROW_ICONS}
-      styles={buildCalendarStyles(theme)}
+      styles={buildCalendarStyles(theme, fontScale)}
       onChange={({ date }) => {
         if (date instanceof Date) {
           onChange(lightFormat(date, 'yyyy-MM-dd'));

@@ -12,6 +12,8 @@ import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { IconTile } from './IconTile';
 import type { ConfirmationOptions } from './OverlayContext';
+import { MAX_FONT_SCALE } from './Text';
+import { useModalRegistration } from './useModalRegistration';
 
 export const CONFIRMATION_PORTAL_HOST = 'confirmation';
 
@@ -32,6 +34,8 @@ export function ConfirmationDialog({
   const styles = useStyles();
   const tone = isDestructive ? 'danger' : 'primary';
 
+  useModalRegistration(true, () => onResolve(false));
+
   return (
     <AlertDialog.Root open onOpenChange={() => onResolve(false)}>
       <AlertDialog.Portal hostName={CONFIRMATION_PORTAL_HOST}>
@@ -43,10 +47,19 @@ export function ConfirmationDialog({
                 tone={tone}
                 size={52}
               />
-              <AlertDialog.Title role="heading" style={styles.title}>
+              <AlertDialog.Title
+                role="heading"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.title}
+              >
                 {title}
               </AlertDialog.Title>
-              <AlertDialog.Description style={styles.message}>{message}</AlertDialog.Description>
+              <AlertDialog.Description
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.message}
+              >
+                {message}
+              </AlertDialog.Description>
             </ScrollView>
             <ButtonRow>
               <Button

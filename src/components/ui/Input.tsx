@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { useTheme } from '@/lib/theme/useTheme';
@@ -41,6 +41,9 @@ export function Input({
       <TextInput
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
+        selectionHandleColor={colors.primary}
+        // iOS derives its cursor and a translucent highlight from this colour. Android fills the highlight with it.
+        selectionColor={Platform.OS === 'ios' ? colors.primary : colors.planned}
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         textAlignVertical={props.multiline ? 'top' : 'center'}

@@ -1,11 +1,12 @@
 import { PortalHost } from '@rn-primitives/portal';
-import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Column } from './Column';
 import { CONFIRMATION_PORTAL_HOST, ConfirmationDialog } from './ConfirmationDialog';
 import {
   type ConfirmationOptions,
+  OpenModalIdsContext,
   OverlayContext,
   type Overlays,
   type ToastOptions,
@@ -21,7 +22,9 @@ interface PendingConfirmation {
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions>();
   const [confirmation, setConfirmation] = useState<PendingConfirmation>();
-  const [modalCount, setModalCount] = useState(0);
+  const [openModalIds, setOpenModalIds] = useState<string[]>([]);
+  const [hostNames, setHostNames] = useState<string[]>([]);
+  const closeHandlersRef = useRef(new Set<() => void>());
   const dismissToast = useCallback(() => setToast(undefined), []);
 
   const overlays = useMemo<Overlays>(
@@ -32,11 +35,21 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
 
         return new Promise((resolve) => setConfirmation({ options, resolve }));
       },
-      registerModal: () => {
-        setModalCount((count) => count + 1);
+      registerModal: (modalId, closeModal) => {
+        closeHandlersRef.current.add(closeModal);
+        setOpenModalIds((ids) => [...ids, modalId]);
 
-        return () => setModalCount((count) => count - 1);
+        return () => {
+          closeHandlersRef.current.delete(closeModal);
+          setOpenModalIds((ids) => ids.filter((id) => id !== modalId));
+        };
       },
+      addPortalHost: (hostName) => {
+        setHostNames((names) => [...names, hostName]);
+
+        return () => setHostNames((names) => names.filter((name) => name !== hostName));
+      },
+      closeModals: () => closeHandlersRef.current.forEach((closeModal) => closeModal()),
     }),
     [],
   );
@@ -49,10 +62,14 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   return (
     <OverlayContext value={overlays}>
       <Column flex={1} collapsable={false} aria-hidden={confirmation !== undefined}>
-        <Column flex={1} collapsable={false} aria-hidden={modalCount > 0}>
+        <Column flex={1} collapsable={false} aria-hidden={openModalIds.length > 0}>
           {children}
         </Column>
-        <PortalHost />
+        <OpenModalIdsContext value={openModalIds}>
+          {hostNames.map((name) => (
+            <PortalHost key={name} name={name} />
+          ))}
+        </OpenModalIdsContext>
       </Column>
       <PortalHost name={CONFIRMATION_PORTAL_HOST} />
       {confirmation && (

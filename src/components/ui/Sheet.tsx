@@ -7,6 +7,7 @@ import { motion } from '@/lib/theme/tokens';
 
 import { useOverlays } from './OverlayContext';
 import { SheetPanel, type SheetProps } from './SheetPanel';
+import { useModalRegistration } from './useModalRegistration';
 
 /**
  * A bottom sheet. Its content mounts on opening and renders in OverlayProvider's portal, so it cannot read a screen's
@@ -14,13 +15,20 @@ import { SheetPanel, type SheetProps } from './SheetPanel';
  */
 export function Sheet(props: SheetProps): ReactElement | null {
   const { isOpen, onClose } = props;
-  const { registerModal } = useOverlays();
+  const { addPortalHost } = useOverlays();
+  const modalId = useModalRegistration(isOpen, onClose);
   const exitDurationMs = useReducedMotion() ? 0 : motion.sheetMs;
   const [isMounted, setIsMounted] = useState(isOpen);
 
   if (isOpen && !isMounted) {
     setIsMounted(true);
   }
+
+  // A shared host matches its portals by index, so a sheet would inherit a closed one's state and back handler.
+  useEffect(
+    () => (isMounted ? addPortalHost(modalId) : undefined),
+    [addPortalHost, isMounted, modalId],
+  );
 
   useEffect(() => {
     if (!isMounted) {
@@ -30,13 +38,13 @@ export function Sheet(props: SheetProps): ReactElement | null {
     Keyboard.dismiss();
 
     if (isOpen) {
-      return registerModal();
+      return undefined;
     }
 
     const timer = setTimeout(() => setIsMounted(false), exitDurationMs);
 
     return () => clearTimeout(timer);
-  }, [exitDurationMs, isMounted, isOpen, registerModal]);
+  }, [exitDurationMs, isMounted, isOpen]);
 
   if (!isMounted) {
     return null;
@@ -44,8 +52,8 @@ export function Sheet(props: SheetProps): ReactElement | null {
 
   return (
     <Dialog.Root open onOpenChange={() => onClose()} style={styles.root}>
-      <Dialog.Portal>
-        <SheetPanel {...props} />
+      <Dialog.Portal hostName={modalId}>
+        <SheetPanel modalId={modalId} {...props} />
       </Dialog.Portal>
     </Dialog.Root>
   );

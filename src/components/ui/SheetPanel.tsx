@@ -14,8 +14,9 @@ import { spacing } from '@/lib/theme/tokens';
 import type { ButtonAction } from './Button';
 import { Column } from './Column';
 import { IconButton } from './IconButton';
+import { useIsModalCovered } from './OverlayContext';
 import { Row } from './Row';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 import { TextButton } from './TextButton';
 import { useBottomInsets } from './useBottomInsets';
 import type { SheetVisibility } from './useSheet';
@@ -32,6 +33,7 @@ export interface SheetProps extends SheetVisibility {
 }
 
 export function SheetPanel({
+  modalId,
   isOpen,
   onClose,
   title,
@@ -40,9 +42,10 @@ export function SheetPanel({
   footer,
   hasList,
   children,
-}: SheetProps): ReactElement {
+}: SheetProps & { modalId: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isInFront = !useIsModalCovered(modalId) && isOpen;
   const { systemInset } = useBottomInsets();
   const topInset = useSafeAreaInsets().top + spacing.xxl;
   const maxHeight = useWindowDimensions().height - topInset;
@@ -60,8 +63,8 @@ export function SheetPanel({
   return (
     <Dialog.Overlay asChild closeOnPress={false}>
       <View
-        aria-hidden={!isOpen}
-        accessibilityViewIsModal={isOpen}
+        aria-hidden={!isInFront}
+        accessibilityViewIsModal={isInFront}
         style={isOpen ? styles.overlay : styles.closingOverlay}
       >
         <Animated.View style={[styles.scrim, scrimStyle]}>
@@ -83,7 +86,12 @@ export function SheetPanel({
                   <View style={styles.handle} />
                   <Row>
                     <Column flex={1}>
-                      <Dialog.Title role="heading" numberOfLines={3} style={styles.title}>
+                      <Dialog.Title
+                        role="heading"
+                        numberOfLines={3}
+                        maxFontSizeMultiplier={MAX_FONT_SCALE}
+                        style={styles.title}
+                      >
                         {title}
                       </Dialog.Title>
                       {subtitle ? (

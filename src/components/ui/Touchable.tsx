@@ -10,6 +10,9 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_OPACITY = 0.8;
 const DISABLED_OPACITY = 0.5;
 
+// A touch that becomes a scroll within this time shows no feedback. It does not delay `onPress`.
+const FEEDBACK_DELAY_MS = 60;
+
 interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'children' | 'onPress' | 'onPressIn' | 'onPressOut'
@@ -47,6 +50,7 @@ export function Touchable({
     <AnimatedPressable
       role="button"
       disabled={disabled}
+      unstable_pressDelay={FEEDBACK_DELAY_MS}
       onPress={handlePress}
       onPressIn={() => pressProgress.set(withTiming(1, { duration: motion.pressMs }))}
       onPressOut={() => pressProgress.set(withTiming(0, { duration: motion.pressMs }))}

@@ -57,7 +57,8 @@ export function CodeInput({
         autoComplete="one-time-code"
         keyboardAppearance={colorScheme}
         autoFocus
-        caretHidden
+        // `caretHidden` would also disable the Paste menu on Android.
+        selectionColor="transparent"
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>
