@@ -36,7 +36,7 @@ export function ExportOffer(): ReactElement | null {
         variant="tinted"
         size="compact"
         label={t('deletion.export.action')}
-        onPress={() => router.push('/portfolio')}
+        onPress={() => router.navigate('/portfolio')}
       />
     </Card>
   );

@@ -34,7 +34,7 @@ export function AccreditationLinks({ personId }: { personId: string }): ReactEle
           tone={tone}
           title={t(`accreditation.${key}`)}
           subtitle={t(`accreditation.${key}Description`)}
-          onPress={() => router.push(href)}
+          onPress={() => router.navigate(href)}
         />
       ))}
     </ListGroup>

@@ -23,7 +23,7 @@ export function ActivePersonSection({ person }: { person: Person | undefined }):
           icon={UserPlus}
           title={t('noPerson.title')}
           message={t('noPerson.message')}
-          action={{ label: t('noPerson.action'), onPress: () => router.push('/person/new') }}
+          action={{ label: t('noPerson.action'), onPress: () => router.navigate('/person/new') }}
         />
       </Card>
     );

@@ -30,7 +30,7 @@ export function AppLinks(): ReactElement {
           icon={Settings}
           title={t('settings')}
           subtitle={hasReminders ? t('settingsDescription') : undefined}
-          onPress={() => router.push('/settings')}
+          onPress={() => router.navigate('/settings')}
         />
         <SyncRow />
         <ListRow
@@ -44,7 +44,7 @@ export function AppLinks(): ReactElement {
           icon={ShieldCheck}
           title={t('privacy.title')}
           subtitle={t('privacy.subtitle')}
-          onPress={() => router.push('/privacy')}
+          onPress={() => router.navigate('/privacy')}
         />
       </ListGroup>
       <LanguageSheet {...languageSheet.props} />

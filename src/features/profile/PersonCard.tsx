@@ -65,7 +65,7 @@ export function PersonCard({ person }: { person: Person }): ReactElement {
       {syncState?.status === 'failed' && (
         <FailedWriteNotice
           write={syncState.write}
-          onEdit={() => router.push(`/person/${person.id}`)}
+          onEdit={() => router.navigate(`/person/${person.id}`)}
         />
       )}
     </Card>

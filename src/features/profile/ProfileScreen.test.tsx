@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { darkPalette } from '@/lib/theme/palettes';
 import { buildPerson } from '@test/builders';
@@ -100,4 +100,17 @@ it('shows a consultant no accreditation links', async () => {
   await screen.findByText('Accreditation consultant');
 
   expect(screen.queryByText('Readiness')).not.toBeOnTheScreen();
+});
+
+it('opens one screen for a double tap on a row', async () => {
+  await openSpecialistProfile();
+  const row = screen.getByRole('button', { name: /privacy/i });
+
+  act(() => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
+  await pressButton('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
 });

@@ -43,7 +43,7 @@ export function ProfileScreen(): ReactElement {
           <IconButton
             icon={Pencil}
             label={t('person:edit.title')}
-            onPress={() => router.push(`/person/${person.id}`)}
+            onPress={() => router.navigate(`/person/${person.id}`)}
           />
         )
       }
@@ -70,7 +70,7 @@ export function ProfileScreen(): ReactElement {
               used: personCount,
               limit: PERSON_LIMITS.hr,
             })}
-            onPress={() => router.push('/staff')}
+            onPress={() => router.navigate('/staff')}
           />
         </ListGroup>
       )}

@@ -20,7 +20,7 @@ export function SyncRow(): ReactElement {
       icon={RefreshCw}
       title={t('sync.title')}
       subtitle={syncedAt && t('sync.syncedAt', { time: formatDateTime(syncedAt) })}
-      onPress={() => router.push('/sync')}
+      onPress={() => router.navigate('/sync')}
     >
       {pendingCount + failedCount > 0 && (
         <Row wrap>

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/ui/useToast';
@@ -33,6 +34,7 @@ export function useReminderSubmit({
   const reminders = usePersonCollection('reminders', personId).listedRecords;
   const getErrorMessage = useErrorMessage();
   const showToast = useToast();
+  const hasSubmittedRef = useRef(false);
 
   function saveReminder(settings: ReminderSettings): Promise<void> {
     // A person has one reminder for a course, so choosing that course again updates it.
@@ -43,10 +45,18 @@ export function useReminderSubmit({
       : createRecords('reminders', [{ id: createId(), personId, ...settings }]);
   }
 
-  return form.handleSubmit(async (values) => {
+  async function submitSettings(settings: ReminderSettings): Promise<void> {
+    // The button is enabled again while the screen slides away.
+    if (hasSubmittedRef.current) {
+      return;
+    }
+
+    hasSubmittedRef.current = true;
+
     try {
-      await saveReminder(buildSettings(values, new Date()));
+      await saveReminder(settings);
     } catch (error) {
+      hasSubmittedRef.current = false;
       form.setError('root', { message: getErrorMessage(error) });
 
       return;
@@ -59,5 +69,7 @@ export function useReminderSubmit({
     }
 
     onSaved();
-  });
+  }
+
+  return () => form.handleSubmit((values) => submitSettings(buildSettings(values, new Date())))();
 }

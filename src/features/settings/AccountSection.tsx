@@ -26,7 +26,7 @@ export function AccountSection(): ReactElement {
           tone="event"
           title={t('staffProfiles')}
           subtitle={t('person:create.profileCount', { used: personCount, limit: PERSON_LIMITS.hr })}
-          onPress={() => router.push('/staff')}
+          onPress={() => router.navigate('/staff')}
         />
       )}
       {role === 'specialist' && <RoleChangeRow newRole="hr" />}
@@ -36,7 +36,7 @@ export function AccountSection(): ReactElement {
         hasChevron
         icon={Trash}
         title={t('deletion.title')}
-        onPress={() => router.push('/delete-account')}
+        onPress={() => router.navigate('/delete-account')}
       />
     </ListGroup>
   );

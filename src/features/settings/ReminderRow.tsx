@@ -47,7 +47,7 @@ export function ReminderRow({ reminder, person, syncState }: ReminderRowProps): 
   const willFire = isActive && !isBlocked;
 
   function openForm(): void {
-    router.push(`/reminder/${reminder.id}`);
+    router.navigate(`/reminder/${reminder.id}`);
   }
 
   return (

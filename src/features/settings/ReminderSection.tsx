@@ -51,7 +51,7 @@ function ReminderList({ person }: { person: Person }): ReactElement {
   const { listedRecords, syncStates } = usePersonCollection('reminders', person.id);
 
   function openNewReminder(): void {
-    router.push(`/reminder/new?personId=${person.id}`);
+    router.navigate(`/reminder/new?personId=${person.id}`);
   }
 
   if (listedRecords.length === 0) {

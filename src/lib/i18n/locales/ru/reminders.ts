@@ -12,7 +12,7 @@ export const reminders: Translation<typeof source> = {
     upcomingCourse: 'Начало курса',
   },
   typeHints: {
-    points: 'Сообщает, сколько баллов не хватает, и молчит, когда норма выполнена.',
+    points: 'Сообщает, сколько баллов не хватает. Не приходит, когда норма выполнена.',
     periodicStudy: 'Помогает учиться регулярно.',
     break: 'Напоминает отдохнуть: один раз или регулярно.',
     upcomingCourse: 'Приходит один раз, за 3 дня до начала в 09:00, и учитывает перенос курса.',
@@ -60,7 +60,7 @@ export const reminders: Translation<typeof source> = {
   inactive: {
     disabled: 'Выключено',
     elapsed: 'Время прошло',
-    noShortfall: 'Молчит: добирать баллы не нужно',
+    noShortfall: 'Не сработает: добирать баллы не нужно',
     courseUnknown: 'Ждём загрузки каталога',
     courseArchived: 'Курс в архиве',
     courseDropped: 'Курс убран из плана',
@@ -131,7 +131,10 @@ export const reminders: Translation<typeof source> = {
     cycleNote_many: 'За цикл нужно набрать ещё {{count}} баллов до {{date}}.',
     cycleNote_other: 'За цикл нужно набрать ещё {{count}} балла до {{date}}.',
     periodicStudy: { title: 'Пора учиться', body: 'Откройте план и продолжите обучение.' },
-    break: { title: 'Пора сделать перерыв', body: 'Встаньте, разомнитесь и дайте глазам отдых.' },
+    break: {
+      title: 'Пора сделать перерыв',
+      body: 'Встаньте, разомнитесь и дайте глазам отдохнуть.',
+    },
     courseToday: 'Курс начнётся сегодня',
     courseTomorrow: 'Курс начнётся завтра',
     courseInDays_one: 'Курс начнётся через {{count}} день',
