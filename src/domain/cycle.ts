@@ -1,8 +1,13 @@
 import { addYears } from 'date-fns/addYears';
-import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 
-import { type DateRange, type DateString, isDateInRange, toDateString } from './dates';
+import {
+  type DateRange,
+  type DateString,
+  isDateInRange,
+  parseDateString,
+  toDateString,
+} from './dates';
 import type { Person } from './models';
 
 export const CYCLE_YEAR_COUNT = 5;
@@ -21,7 +26,7 @@ export type CyclePhase = 'notStarted' | 'active' | 'ended';
 
 /** Returns the last day of a full cycle that starts on `cycleStart`. */
 export function calculateCycleEnd(cycleStart: DateString): DateString {
-  return calculateYearEnd(parseISO(cycleStart), CYCLE_YEAR_COUNT);
+  return calculateYearEnd(parseDateString(cycleStart), CYCLE_YEAR_COUNT);
 }
 
 export function getCurrentCycle(person: Person): Cycle {
@@ -45,7 +50,7 @@ export function findCycle(person: Person, date: DateString): Cycle | undefined {
 /** A cycle that ended early has fewer than five years, and its last year may be short. */
 export function listCycleYears(cycle: DateRange): CycleYear[] {
   // Each bound is computed from the cycle start, so a 29 February start returns in a leap year.
-  const cycleStart = parseISO(cycle.startDate);
+  const cycleStart = parseDateString(cycle.startDate);
 
   const years = Array.from({ length: CYCLE_YEAR_COUNT }, (_, index): CycleYear => {
     const yearEnd = calculateYearEnd(cycleStart, index + 1);
@@ -63,7 +68,7 @@ export function listCycleYears(cycle: DateRange): CycleYear[] {
 /** Counts the years of the cycle that starts on `cycleStart` that ended before `today`. */
 export function countCompletedYears(cycleStart: DateString, today: DateString): number {
   const yearDifference = parseInt(today, 10) - parseInt(cycleStart, 10);
-  const anniversary = toDateString(addYears(parseISO(cycleStart), yearDifference));
+  const anniversary = toDateString(addYears(parseDateString(cycleStart), yearDifference));
   const yearCount = anniversary <= today ? yearDifference : yearDifference - 1;
 
   return Math.min(Math.max(yearCount, 0), CYCLE_YEAR_COUNT);

@@ -1,7 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar date as `YYYY-MM-DD`. Two such strings compare in date order. */
 export type DateString = string;
@@ -17,8 +16,13 @@ export function toDateString(date: Date): DateString {
   return formatISO(date, { representation: 'date' });
 }
 
+/** Returns noon of `date` in the device's time zone. `parseISO` is too slow for a staff list. */
+export function parseDateString(date: DateString): Date {
+  return new Date(`${date}T12:00:00`);
+}
+
 export function addDaysToDate(date: DateString, dayCount: number): DateString {
-  return toDateString(addDays(parseISO(date), dayCount));
+  return toDateString(addDays(parseDateString(date), dayCount));
 }
 
 /** The result is negative when `endDate` is before `startDate`. */

@@ -4,9 +4,9 @@ import type { CreditEntry, Person } from './models';
 
 export function listEntriesInRange(
   entries: readonly CreditEntry[],
-  range: DateRange,
+  { startDate, endDate }: DateRange,
 ): CreditEntry[] {
-  return entries.filter((entry) => isDateInRange(entry.completedOn, range));
+  return entries.filter(({ completedOn }) => startDate <= completedOn && completedOn <= endDate);
 }
 
 /** Lists the entries dated outside every cycle of `person`. They count toward no total. */

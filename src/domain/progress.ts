@@ -39,17 +39,15 @@ export function sumPointsInRange(entries: readonly CreditEntry[], range: DateRan
 }
 
 export function sumPoints(entries: readonly CreditEntry[]): PointTotals {
-  const pointsByKind = { program: 0, event: 0 };
+  let earnedPoints = 0;
+  let programPoints = 0;
 
-  for (const entry of entries) {
-    pointsByKind[entry.kind] += entry.points;
+  for (const { kind, points } of entries) {
+    earnedPoints += points;
+    programPoints += kind === 'program' ? points : 0;
   }
 
-  return {
-    earnedPoints: pointsByKind.program + pointsByKind.event,
-    programPoints: pointsByKind.program,
-    eventPoints: pointsByKind.event,
-  };
+  return { earnedPoints, programPoints, eventPoints: earnedPoints - programPoints };
 }
 
 /** `entries` are one person's. */

@@ -75,3 +75,17 @@ it('returns the cached array when no write affects the collection', () => {
     cachedRecords,
   );
 });
+
+it('applies an edit to a record whose create is pending', () => {
+  const edit = buildPutWrite('credits', { ...entry, title: 'Stale', points: 30 }, ['points']);
+
+  const { records } = buildCollection('credits', [], [buildPutWrite('credits', entry), edit]);
+
+  expect(records).toEqual([{ ...entry, points: 30 }]);
+});
+
+it('omits a record that is created and then deleted', () => {
+  const writes = [buildPutWrite('credits', entry), buildDeleteWrite('credits', entry.id)];
+
+  expect(buildCollection('credits', [], writes).records).toEqual([]);
+});

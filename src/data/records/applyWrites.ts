@@ -2,8 +2,16 @@ import type { CollectionName } from '@/api/feeds';
 import type { RecordIdentity } from '@/api/writes';
 import { listSendableWrites } from '@/data/queue/blockedWrites';
 import { getSyncState, type QueuedWrite, type SyncState } from '@/data/queue/queuedWrite';
+import { groupBy } from '@/domain/groupBy';
 
 import type { Collection } from './collections';
+
+/** What one write does to one record. A deletion has no `item`. */
+interface RecordChange<Item> {
+  id: string;
+  item?: Item;
+  updateMask?: readonly string[];
+}
 
 /** Combines a collection's cached records with the write queue into what screens show. */
 export function buildCollection<Item extends RecordIdentity>(
@@ -36,20 +44,28 @@ export function applyWrites<Item extends RecordIdentity>(
     return records;
   }
 
-  const recordsById = indexById(records);
-  const deletedPersonIds = new Set<string | undefined>();
+  // Only the changes are indexed, because they are far fewer than the records.
+  const changesById = groupBy(
+    writes.flatMap((write) => listChanges<Item>(write, name)),
+    (change) => change.id,
+  );
+  const deletedPersonIds = listDeletedPersonIds(writes);
+  const result: Item[] = [];
 
-  for (const { operation } of writes) {
-    if (operation.type === 'put' && operation.collection === name) {
-      putItems(recordsById, operation.items as readonly Item[], operation.updateMask);
-    } else if (operation.type === 'delete' && operation.collection === name) {
-      recordsById.delete(operation.recordId);
-    } else if (operation.type === 'delete' && operation.collection === 'people') {
-      deletedPersonIds.add(operation.recordId);
+  for (const record of records) {
+    const changes = changesById.get(record.id);
+
+    if (changes) {
+      changesById.delete(record.id);
+      result.push(...applyChanges(record, changes));
+    } else {
+      result.push(record);
     }
   }
 
-  const result = Array.from(recordsById.values());
+  for (const changes of changesById.values()) {
+    result.push(...applyChanges(undefined, changes));
+  }
 
   return deletedPersonIds.size === 0
     ? result
@@ -85,19 +101,39 @@ function affectsCollection({ operation }: QueuedWrite, name: CollectionName): bo
     : operation.type === 'put' && operation.collection === name;
 }
 
-function putItems<Item extends RecordIdentity>(
-  recordsById: Map<string, Item>,
-  items: readonly Item[],
-  updateMask: readonly string[] | undefined,
-): void {
-  for (const item of items) {
-    const existing = recordsById.get(item.id);
-
-    recordsById.set(
-      item.id,
-      existing && updateMask ? copyFields(existing, item, updateMask) : item,
-    );
+function listChanges<Item>({ operation }: QueuedWrite, name: CollectionName): RecordChange<Item>[] {
+  if (!('collection' in operation) || operation.collection !== name) {
+    return [];
   }
+  if (operation.type === 'delete') {
+    return [{ id: operation.recordId }];
+  }
+
+  const { items, updateMask } = operation;
+
+  return items.map((item) => ({ id: item.id, item: item as Item, updateMask }));
+}
+
+/** Returns the changed record, or no record if it ends up deleted. */
+function applyChanges<Item extends object>(
+  record: Item | undefined,
+  changes: readonly RecordChange<Item>[],
+): Item[] {
+  let result = record;
+
+  for (const { item, updateMask } of changes) {
+    result = result && item && updateMask ? copyFields(result, item, updateMask) : item;
+  }
+
+  return result ? [result] : [];
+}
+
+function listDeletedPersonIds(writes: readonly QueuedWrite[]): Set<string | undefined> {
+  return new Set(
+    writes.flatMap(({ operation }) =>
+      operation.type === 'delete' && operation.collection === 'people' ? [operation.recordId] : [],
+    ),
+  );
 }
 
 function collectSyncStates(
@@ -107,7 +143,7 @@ function collectSyncStates(
   const syncStates = new Map<string, SyncState>();
 
   for (const write of writes) {
-    for (const id of listChangedIds(write, name)) {
+    for (const { id } of listChanges(write, name)) {
       if (syncStates.get(id)?.status !== 'failed') {
         syncStates.set(id, getSyncState(write));
       }
@@ -115,12 +151,4 @@ function collectSyncStates(
   }
 
   return syncStates;
-}
-
-function listChangedIds({ operation }: QueuedWrite, name: CollectionName): string[] {
-  if (!('collection' in operation) || operation.collection !== name) {
-    return [];
-  }
-
-  return operation.type === 'put' ? operation.items.map((item) => item.id) : [operation.recordId];
 }
