@@ -101,3 +101,17 @@ test('staff: a specialist', async ({ server, device, page, captureScene }) => {
   await page.getByText('Open Settings').waitFor();
   await captureScene('staff-specialist');
 });
+
+test.describe('in Russian', () => {
+  test.use({ hasSampleData: true, locale: 'ru-RU' });
+
+  test('staff: the printed report', async ({ device, page }) => {
+    await device.openAs({ email: 'hr@pentad.example' }, '/staff');
+    await clickButton(page, 'Отчёт по персоналу');
+
+    const download = page.waitForEvent('download', { timeout: 90_000 });
+
+    await clickButton(page, 'Отправить PDF');
+    await (await download).saveAs('build/screenshots/staff-report-ru.pdf');
+  });
+});

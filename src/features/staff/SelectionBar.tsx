@@ -74,12 +74,15 @@ export function SelectionBar({ people, onDone }: SelectionBarProps): ReactElemen
         subtitle={summary}
         onSelect={(course) => addToPlans(course).catch(showErrorToast)}
       />
-      <CoursePickerSheet
-        {...recordPicker.props}
-        title={t('bulk.record.title')}
-        subtitle={summary}
-        onSelect={openRecordForm}
-      />
+      {/* The portal would remount the form if the picker unmounted later, after its exit animation. */}
+      {!recordSheet.props.isOpen && (
+        <CoursePickerSheet
+          {...recordPicker.props}
+          title={t('bulk.record.title')}
+          subtitle={summary}
+          onSelect={openRecordForm}
+        />
+      )}
       {courseToRecord && (
         <Sheet {...recordSheet.props} title={t('bulk.record.title')} subtitle={summary}>
           <RecordCourseForm

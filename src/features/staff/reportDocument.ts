@@ -69,12 +69,11 @@ function renderTable(context: ReportContext): SafeHtml {
     <table class="staff">
       <thead>
         <tr>
-          <th style="width: 22pt">${t('report.columns.rowNumber')}</th>
+          <th style="width: 20pt">${t('report.columns.rowNumber')}</th>
           <th>${t('staffImport:columns.displayLabel')}</th>
           <th style="width: 74pt">${t('report.columns.status')}</th>
           <th class="number" style="width: 56pt">${t('report.columns.earned')}</th>
-          <th class="number" style="width: 66pt">${t('report.columns.shortfall')}</th>
-          <th class="number" style="width: 66pt">${t('report.columns.programShortfall')}</th>
+          <th class="number" style="width: 78pt">${t('report.columns.shortfall')}</th>
           <th class="number" style="width: 72pt">${t('report.columns.cycleEnd')}</th>
         </tr>
       </thead>
@@ -88,6 +87,7 @@ function renderTable(context: ReportContext): SafeHtml {
 function renderRow(context: ReportContext, member: StaffMember, rowNumber: number): SafeHtml {
   const { t, language, getSpecialtyName } = context;
   const { person, status, totals, programShortfall } = member;
+  const programNote = t('report.programNote', { points: programShortfall });
   const details = [
     getSpecialtyName(person.specialtyId),
     person.department,
@@ -105,8 +105,10 @@ function renderRow(context: ReportContext, member: StaffMember, rowNumber: numbe
       <td class="number">
         ${totals.earnedPoints}<span class="secondary">/${totals.cycleTarget}</span>
       </td>
-      <td class="number strong">${totals.shortfall || '–'}</td>
-      <td class="number">${programShortfall || '–'}</td>
+      <td class="number">
+        <div class="strong">${totals.shortfall}</div>
+        ${programShortfall > 0 && html`<div class="secondary">${programNote}</div>`}
+      </td>
       <td class="number">${formatFullDate(totals.endDate, language)}</td>
     </tr>
   `;

@@ -74,7 +74,7 @@ function useCreditDescription(
       people.find(({ id }) => id === personId)?.displayLabel,
       formatFullDate(completedOn),
       t('common:points', { count: points }),
-      parts.length > 1 && t('staff:bulk.split', { parts: parts.join(' + ') }),
+      parts.length > 1 && t('staff:bulk.split', { parts: parts.join('\u00a0+\u00a0') }),
     ];
 
     return {

@@ -19,11 +19,17 @@ import type { ParseState } from './useImportFile';
 interface FileStatusProps {
   state: ParseState<{ errors: ImportError[] }>;
   onChooseFile: () => void;
+  onClearFile: () => void;
   onReread: (options?: ParseOptions) => void;
 }
 
 /** Shows why the chosen file has no preview yet. */
-export function FileStatus({ state, onChooseFile, onReread }: FileStatusProps): ReactElement {
+export function FileStatus({
+  state,
+  onChooseFile,
+  onClearFile,
+  onReread,
+}: FileStatusProps): ReactElement {
   const { t } = useTranslation('staffImport');
   const getErrorMessage = useErrorMessage();
   const getImportErrorMessage = useImportErrorMessage();
@@ -67,6 +73,7 @@ export function FileStatus({ state, onChooseFile, onReread }: FileStatusProps): 
           : t('tooLarge', { megabytes: MAX_IMPORT_FILE_MB })
       }
       action={chooseAction}
+      secondaryAction={{ label: t('showTemplate'), onPress: onClearFile }}
     />
   );
 }

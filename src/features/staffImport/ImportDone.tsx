@@ -35,7 +35,7 @@ export function ImportDone({ title, kind, counts }: ImportDoneProps): ReactEleme
         icon={CircleCheck}
         tone="success"
         title={t('done.title')}
-        message={[summary, skippedNote].filter(Boolean).join(' ')}
+        message={[summary, skippedNote].filter(Boolean).join('\n')}
         action={{ label: t('done.openStaff'), onPress: () => router.dismissTo('/staff') }}
         secondaryAction={kind === 'people' ? creditsAction : undefined}
       />

@@ -22,7 +22,7 @@ export function ImportFlow<Kind extends ImportKind>({
   Preview,
 }: ImportFlowProps<Kind>): ReactElement {
   const { t } = useTranslation('staffImport');
-  const { attempt, chooseFile, rereadFile } = useImportFile(kind);
+  const { attempt, chooseFile, clearFile, rereadFile } = useImportFile(kind);
   const [savedCounts, setSavedCounts] = useState<RowCounts>();
   const title = kind === 'people' ? t('people.title') : t('credits.title');
 
@@ -49,7 +49,12 @@ export function ImportFlow<Kind extends ImportKind>({
 
   return (
     <StackScreen title={title} subtitle={request.file.name} fallbackHref="/staff">
-      <FileStatus state={state} onChooseFile={chooseFile} onReread={rereadFile} />
+      <FileStatus
+        state={state}
+        onChooseFile={chooseFile}
+        onClearFile={clearFile}
+        onReread={rereadFile}
+      />
     </StackScreen>
   );
 }

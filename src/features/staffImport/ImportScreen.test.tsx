@@ -6,7 +6,7 @@ import { pressButton } from '@test/formScreen';
 import { createHrUser } from '@test/hrAccount';
 import { renderApp, setOnline, waitUntilSynced } from '@test/renderApp';
 import { startFakeServer } from '@test/startFakeServer';
-import { createTestDevice } from '@test/testDevice';
+import { createTestDevice, startDataLayer } from '@test/testDevice';
 
 const PEOPLE_HEADER = 'Name,Specialty,Cycle start\n';
 const NEW_PERSON_FILE = `${PEOPLE_HEADER}Igor Sokolov,Surgery,15.03.2024\n`;
@@ -189,6 +189,20 @@ it('can save again after the device was full', async () => {
   await pressButton('Import 1 row');
 
   expect(await listSavedRecords()).toHaveLength(2);
+});
+
+it('waits for a Failed change to be resolved', async () => {
+  const { user, device, openScreen } = await setUpImportTest();
+  const { recordWriter, syncScheduler, session } = await startDataLayer(device);
+  await user.deleteRecord('people', anna.id);
+  await recordWriter.updateRecord('people', anna, { department: 'Trauma' });
+  await syncScheduler.requestSync();
+  session.close();
+
+  await openScreen(NEW_PERSON_FILE);
+
+  expect(screen.getByText(/Correct or discard them/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Choose a file' })).toBeDisabled();
 });
 
 it('corrects a split credit on the server', async () => {

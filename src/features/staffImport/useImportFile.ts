@@ -37,6 +37,7 @@ export interface ImportFile<Kind extends ImportKind> {
   /** Undefined until a file is chosen. */
   attempt: { request: ParseRequest; state: ParseState<ParsedFiles[Kind]> } | undefined;
   chooseFile: () => Promise<void>;
+  clearFile: () => void;
   /** Reads the chosen file again, with `options` added to the earlier ones. */
   rereadFile: (options?: ParseOptions) => Promise<void>;
 }
@@ -102,6 +103,7 @@ export function useImportFile<Kind extends ImportKind>(kind: Kind): ImportFile<K
         await readFile({ file, options: {} });
       }
     },
+    clearFile: () => setAttempt(undefined),
     rereadFile: async (options) => {
       if (attempt) {
         await readFile({ ...attempt.request, options: { ...attempt.request.options, ...options } });

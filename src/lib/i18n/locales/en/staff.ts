@@ -42,6 +42,9 @@ export const staff = {
     expected: 'Expected',
     shortfall: 'Shortfall',
     programShortfall: 'Points still needed from courses: {{points}}.',
+    deadline: 'The cycle ends on {{date}}, and a target is not met yet.',
+    deficit_one: '{{count}} point under what is expected by now.',
+    deficit_other: '{{count}} points under what is expected by now.',
     addCredit: 'Add earlier training',
     readiness: 'Readiness',
   },
@@ -91,6 +94,7 @@ export const staff = {
     share: { pdf: 'Share PDF', csv: 'Share CSV' },
     failed: "Couldn't make the report. Check the phone's free space and try again.",
     employeeNumber: 'No.\u00a0{{number}}',
+    programNote: 'courses: {{points}}',
     disclaimer:
       'The report is based on the records in Pentad. It is not an extract from the official portal.',
     columns: {

@@ -64,6 +64,7 @@ export const staffImport = {
   },
   chooseFile: 'Choose a file',
   chooseAnother: 'Choose another file',
+  showTemplate: 'See the columns and template',
   changeFile: 'Change file',
   offline: 'The server reads the file, so importing needs a connection.',
   failedWrites: 'Some earlier changes failed. Correct or discard them before you import.',

@@ -5,9 +5,9 @@ import type { staffImport as source } from '../en/staffImport';
 export const staffImport: Translation<typeof source> = {
   people: {
     title: 'Загрузка списка',
-    heading: 'Строка на сотрудника',
+    heading: 'Одна строка — один сотрудник',
     required: 'ФИО, специальность, начало цикла или «действует до»',
-    optional: 'Уровень образования, отделение, табельный номер, цели',
+    optional: 'Уровень образования, отделение, табельный номер, нормы',
     matching:
       'Сотрудника ищем по табельному номеру, а без него по ФИО. Пустая ячейка ничего не стирает.',
     limit:
@@ -15,7 +15,7 @@ export const staffImport: Translation<typeof source> = {
   },
   credits: {
     title: 'Загрузка баллов',
-    heading: 'Строка на обучение',
+    heading: 'Одна строка — одно обучение',
     required: 'ФИО или табельный номер, название, тип (курс или мероприятие), баллы, дата',
     optional: 'Организатор, номер документа',
     matching: 'Запись ищем по сотруднику, названию и дате. Пустая ячейка ничего не стирает.',
@@ -51,9 +51,9 @@ export const staffImport: Translation<typeof source> = {
     validUntil: 'Действует до',
     department: 'Отделение',
     employeeNumber: 'Табельный номер',
-    yearlyTarget: 'Цель на год',
-    cycleTarget: 'Цель на цикл',
-    programTarget: 'Цель по курсам',
+    yearlyTarget: 'Норма на год',
+    cycleTarget: 'Норма на цикл',
+    programTarget: 'Норма по курсам',
     title: 'Название',
     kind: 'Тип',
     points: 'Баллы',
@@ -72,12 +72,13 @@ export const staffImport: Translation<typeof source> = {
   },
   chooseFile: 'Выбрать файл',
   chooseAnother: 'Выбрать другой файл',
+  showTemplate: 'Столбцы и шаблон',
   changeFile: 'Заменить файл',
   offline: 'Файл читает сервер, поэтому для загрузки нужна связь.',
   failedWrites: 'Часть прежних изменений не принята. Исправьте или отмените их перед загрузкой.',
   reading: 'Читаем файл',
   sendFailed: 'Не удалось отправить файл',
-  unusableFile: 'Этот файл не загрузить',
+  unusableFile: 'Этот файл нельзя загрузить',
   tooLarge:
     'Он больше допустимых {{megabytes}} МБ. Скопируйте таблицу в новую книгу или разделите её на две.',
   encoding: {
