@@ -7,10 +7,11 @@ import type { HttpClient } from './httpClient';
 
 type Schemas = components['schemas'];
 
-/** The fields that every collection's records share. */
+/** The fields by which the write queue relates the records of any collection. */
 export interface RecordIdentity {
   id: string;
   personId?: string;
+  splitGroupId?: string | null;
 }
 
 /** Without `updateMask` it creates its items; with it, it edits them. */

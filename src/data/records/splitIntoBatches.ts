@@ -1,27 +1,32 @@
+import type { RecordIdentity } from '@/api/writes';
 import { MAX_ITEM_COUNTS } from '@/domain/fieldLimits';
+import { groupBy } from '@/domain/groupBy';
 
 // A request body is limited to 1 MB, and a UTF-16 code unit takes up to 3 bytes.
 const MAX_BATCH_JSON_LENGTH = 320_000;
 
-/** Splits `items` into lists that each fit one PUT request. */
-export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
+/**
+ * Splits `items` into lists that each fit one PUT request. A split group stays in one list, so the
+ * server saves all of its parts or none.
+ */
+export function splitIntoBatches<Item extends RecordIdentity>(items: readonly Item[]): Item[][] {
   const batches: Item[][] = [];
   let batchJsonLength = 0;
 
-  for (const item of items) {
-    const itemJsonLength = JSON.stringify(item).length;
+  for (const group of groupBy(items, (item) => item.splitGroupId ?? item.id).values()) {
+    const groupJsonLength = JSON.stringify(group).length;
     const batch = batches.at(-1);
 
     if (
       batch &&
-      batch.length < MAX_ITEM_COUNTS.upsertItems &&
-      batchJsonLength + itemJsonLength <= MAX_BATCH_JSON_LENGTH
+      batch.length + group.length <= MAX_ITEM_COUNTS.upsertItems &&
+      batchJsonLength + groupJsonLength <= MAX_BATCH_JSON_LENGTH
     ) {
-      batch.push(item);
-      batchJsonLength += itemJsonLength;
+      batch.push(...group);
+      batchJsonLength += groupJsonLength;
     } else {
-      batches.push([item]);
-      batchJsonLength = itemJsonLength;
+      batches.push(group);
+      batchJsonLength = groupJsonLength;
     }
   }
 
