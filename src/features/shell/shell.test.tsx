@@ -2,7 +2,10 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { renderApp } from '@test/renderApp';
 import { startFakeServer } from '@test/startFakeServer';
+import { startSpecialistDevice } from '@test/startSpecialistDevice';
 import { createTestDevice } from '@test/testDevice';
+
+import { createDevClient } from '../../../dev/devClient';
 
 async function createSpecialistDevice() {
   const server = await startFakeServer();
@@ -28,4 +31,15 @@ it('recovers when the device storage is unreadable at first', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
 
   expect(await screen.findByText('Everything is saved')).toBeOnTheScreen();
+});
+
+it('offers a user who has become a consultant no action on their cached person', async () => {
+  const { app, server, user, device } = await startSpecialistDevice();
+  app.session.close();
+  await createDevClient(server.url).createSession(user.email, 'consultant');
+
+  await renderApp(device, '/profile');
+  await screen.findByText('Accreditation consultant');
+
+  expect(screen.queryByRole('button', { name: 'Edit profile' })).toBeNull();
 });
