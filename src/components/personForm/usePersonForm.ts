@@ -8,6 +8,7 @@ import { useCollection } from '@/data/records/useCollection';
 import { INTEGER_RANGES, MAX_LENGTHS } from '@/domain/fieldLimits';
 import type { Person } from '@/domain/models';
 import { getDefaultTargets, type Targets } from '@/domain/people';
+import { getNumberKey } from '@/domain/personMatching';
 import { useFormatters } from '@/lib/format/useFormatters';
 
 export type PersonValues = Required<
@@ -61,7 +62,8 @@ export function usePersonForm(person?: Person): PersonForm {
   // The staff import identifies a person by this number.
   function checkEmployeeNumber(employeeNumber: string, context: z.RefinementCtx): void {
     const duplicate = people.find(
-      (other) => other.id !== person?.id && other.employeeNumber === employeeNumber,
+      (other) =>
+        other.id !== person?.id && getNumberKey(other) === getNumberKey({ employeeNumber }),
     );
 
     if (employeeNumber !== '' && duplicate) {

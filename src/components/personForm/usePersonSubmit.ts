@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { useErrorMessage } from '@/components/useErrorMessage';
 
 import type { PersonForm, PersonValues } from './usePersonForm';
@@ -9,11 +11,23 @@ export function usePersonSubmit(
 ): () => Promise<void> {
   const getErrorMessage = useErrorMessage();
 
-  return form.handleSubmit(async (values) => {
+  // A second tap, during the save or while the screen closes, must not save the person again.
+  const hasSubmittedRef = useRef(false);
+
+  async function submitValues(values: PersonValues): Promise<void> {
+    if (hasSubmittedRef.current) {
+      return;
+    }
+
+    hasSubmittedRef.current = true;
+
     try {
       await savePerson(values);
     } catch (error) {
+      hasSubmittedRef.current = false;
       form.setError('root', { message: getErrorMessage(error) });
     }
-  });
+  }
+
+  return () => form.handleSubmit(submitValues)();
 }

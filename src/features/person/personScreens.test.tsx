@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import type { Person } from '@/domain/models';
 import { buildCreditEntry, buildPerson, buildReminder, getDateFromToday } from '@test/builders';
@@ -172,13 +172,29 @@ describe('adding a person', () => {
     );
   });
 
-  it("rejects another person's employee number", async () => {
+  it('adds one person after a double tap on Save', async () => {
+    const { user, device } = await createAccount('hr');
+    await renderApp(device, '/person/new');
+    await fillPersonForm('Igor Sokolov', 'Neurology');
+    const saveButton = await screen.findByRole('button', { name: 'Save' });
+
+    await act(async () => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+    await screen.findByRole('tab', { name: 'Profile' });
+    await waitUntilSynced(device);
+
+    expect(await user.listRecords('people')).toHaveLength(2);
+  });
+
+  it.each(['0042', '42'])("rejects %s when another person's number is 0042", async (number) => {
     const { device } = await createAccount('hr', {
       displayLabel: 'Anna Petrova',
       employeeNumber: '0042',
     });
     await renderApp(device, '/person/new');
-    await userEvent.paste(await screen.findByLabelText('Employee number'), '0042');
+    await userEvent.paste(await screen.findByLabelText('Employee number'), number);
 
     await pressButton('Save');
 
