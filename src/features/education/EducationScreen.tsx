@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoPersonState } from '@/components/NoPersonState';
+import { PersonSwitcher } from '@/components/PersonSwitcher';
 import { SyncBanner } from '@/components/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -40,6 +41,7 @@ export function EducationScreen(): ReactElement {
       footer={isEmpty ? undefined : <Button icon={Plus} {...addAction} />}
     >
       <SyncBanner />
+      <PersonSwitcher />
       {!person && <NoPersonState />}
       {person && isEmpty && (
         <EmptyState

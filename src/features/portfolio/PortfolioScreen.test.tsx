@@ -2,9 +2,10 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { openArchive } from '@test/archive';
 import { createEntryWithCertificate } from '@test/attachments';
-import { getDateFromToday } from '@test/builders';
+import { buildCreditEntry, buildPerson, getDateFromToday } from '@test/builders';
 import { JPEG_CONTENT } from '@test/fakes/files';
 import { pressButton } from '@test/formScreen';
+import { createHrUser } from '@test/hrAccount';
 import { renderApp, setOnline } from '@test/renderApp';
 import { renderAsSpecialist } from '@test/renderAsSpecialist';
 import { buildPreviousCycle } from '@test/specialistWithEntries';
@@ -117,4 +118,19 @@ it('offers no export for a period without records', async () => {
 
   expect(await screen.findByText('Nothing to export for this period')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Share ZIP' })).not.toBeOnTheScreen();
+});
+
+it('lets HR switch to the next person without leaving the screen', async () => {
+  const server = await startFakeServer();
+  const colleague = buildPerson({ displayLabel: 'Igor Sokolov' });
+  const entries = [buildCreditEntry({ personId: colleague.id, title: 'Suture Workshop' })];
+  const user = await createHrUser(server, [buildPerson(), colleague], entries);
+  const device = await createTestDevice(server, user);
+  await renderApp(device, '/portfolio');
+
+  await pressButton(/^Switch person/);
+  await userEvent.press(await screen.findByRole('radio', { name: /Igor Sokolov/ }));
+  await pressButton('Share ZIP');
+
+  expect((await waitForArchive(device)).readText('entries.csv')).toContain('Suture Workshop');
 });

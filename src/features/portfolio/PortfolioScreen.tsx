@@ -4,6 +4,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoPersonState } from '@/components/NoPersonState';
+import { PersonSwitcher } from '@/components/PersonSwitcher';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SelectField } from '@/components/ui/SelectField';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -65,6 +66,7 @@ function PersonPortfolio({ person }: { person: Person }): ReactElement {
       footer={!isEmpty && <ExportFooter portfolioExport={portfolioExport} />}
     >
       <ExportWarnings context={context} missingFiles={portfolioExport.missingFiles} />
+      <PersonSwitcher />
       <SelectField
         label={t('period')}
         options={periods.map((item) => ({ value: item.id, ...describePeriod(context, item) }))}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CyclePhaseBanner } from '@/components/CyclePhaseBanner';
 import { NoPersonState } from '@/components/NoPersonState';
+import { PersonSwitcher } from '@/components/PersonSwitcher';
 import { SyncBanner } from '@/components/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -68,6 +69,7 @@ function PersonReadiness({ person }: { person: Person }): ReactElement {
       }
     >
       <SyncBanner />
+      <PersonSwitcher />
       <CyclePhaseBanner personId={person.id} progress={readiness.progress} />
       <ReadinessSummary readiness={readiness} onAddEntry={openEntryForm} />
       {phase !== 'ended' && <Schedule readiness={readiness} />}
