@@ -150,6 +150,19 @@ describe('plan items', () => {
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('ECG Basics');
   });
 
+  it('warns when an entry without a course link already holds the course', async () => {
+    const { user, device } = await setUpPlan({ planned: [STARTED_COURSE] });
+    const { title, points, startDate: completedOn } = STARTED_COURSE;
+
+    await user.putRecords('credits', [
+      buildCreditEntry({ personId: user.person.id, title, points, completedOn }),
+    ]);
+    await renderApp(device, '/plan');
+    await pressButton('Mark done: ECG Basics');
+
+    expect(await screen.findByText(/^An entry with this title, date and points/)).toBeOnTheScreen();
+  });
+
   it('shows Failed when another device recorded the course first', async () => {
     const { user, device, courses } = await openPlan({ planned: [STARTED_COURSE] });
 

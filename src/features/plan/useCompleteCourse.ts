@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/ui/useToast';
 import { useErrorToast } from '@/components/useErrorToast';
+import { usePersonCollection } from '@/data/records/useCollection';
 import { useRecordWriter } from '@/data/records/useRecordWriter';
 import { useToday } from '@/data/useToday';
 import type { CourseSummary } from '@/domain/courses';
-import { buildCourseCredit } from '@/domain/credits';
+import { buildCourseCredit, createDuplicateCheck } from '@/domain/credits';
 import { canCompleteAtOnce } from '@/domain/planItems';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { useServices } from '@/platform/ServicesContext';
@@ -17,6 +18,7 @@ export function useCompleteCourse(personId: string): (course: CourseSummary) => 
   const { t } = useTranslation(['plan', 'common']);
   const { createId } = useServices();
   const { createRecords, deleteRecords } = useRecordWriter();
+  const entries = usePersonCollection('credits', personId).records;
   const today = useToday();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
@@ -41,7 +43,11 @@ export function useCompleteCourse(personId: string): (course: CourseSummary) => 
   }
 
   return async (course) => {
-    if (!canCompleteAtOnce(course, today)) {
+    // A typed or imported entry has no `courseId`. The form warns before it is recorded twice.
+    const checkDuplicate = createDuplicateCheck(entries.filter((entry) => !entry.courseId));
+    const isDuplicate = checkDuplicate(buildCourseCredit(course, personId, today));
+
+    if (isDuplicate || !canCompleteAtOnce(course, today)) {
       router.push({ pathname: '/credit/new', params: { personId, courseId: course.id } });
     } else if (!isSavingRef.current) {
       isSavingRef.current = true;
