@@ -95,6 +95,12 @@ describe('a thread', () => {
     expect(await screen.findByText('Answered')).toBeOnTheScreen();
   });
 
+  it('separates the messages of the current day with "Today"', async () => {
+    await openThread();
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
+
   it('keeps the draft across a restart', async () => {
     const { device, threadId } = await openThread();
 
