@@ -91,7 +91,7 @@ export const catalog: Translation<typeof source> = {
     addToPlan: 'В план',
     removeFromPlan: 'Убрать из плана',
     markCompleted: 'Уже пройден',
-    alreadyRecorded: 'Уже записано',
+    alreadyRecorded: 'Уже учтено',
     viewEntry: 'Открыть запись',
     completedOn: 'Пройден {{date}}',
     archivedMessage: 'Курса больше нет в перечне. Если вы его прошли, это можно отметить.',

@@ -4,13 +4,13 @@ import type { points as source } from '../en/points';
 
 export const points: Translation<typeof source> = {
   earnedInCycle: '{{name}} · {{points}} за этот цикл',
-  earnedInPreviousCycle: '{{name}} · {{points}} за тот цикл',
+  earnedInPreviousCycle: '{{name}} · {{points}} за прошлый цикл',
   addEntry: 'Добавить баллы',
   certificate: 'Сертификат',
   kinds: { program: 'Курсы', event: 'Мероприятия' },
   chart: {
     title: 'По годам цикла',
-    target: 'Цель {{target}}',
+    target: 'Норма {{target}}',
     yearDescription:
       'Год {{yearNumber}}, {{dates}}: набрано {{earnedPoints}} из {{target}}, за курсы {{programPoints}}, за мероприятия {{eventPoints}}',
   },

@@ -6,7 +6,7 @@ export const readiness: Translation<typeof source> = {
   title: 'Готовность',
   ringLabel: 'За цикл набрано {{earnedPoints}} из {{cycleTarget}}',
   ofTarget: 'из {{cycleTarget}}',
-  targetsMet: 'Цели достигнуты',
+  targetsMet: 'Нормы выполнены',
   pointsMissing_one: 'Не хватает {{count}} балла',
   pointsMissing_few: 'Не хватает {{count}} баллов',
   pointsMissing_many: 'Не хватает {{count}} баллов',
@@ -24,7 +24,7 @@ export const readiness: Translation<typeof source> = {
     title: 'Что нужно',
     cyclePoints: 'Баллы за цикл',
     programPoints: 'Баллы за курсы',
-    met: '{{earnedPoints}} из {{target}} · цель достигнута',
+    met: '{{earnedPoints}} из {{target}} · норма выполнена',
     short: '{{earnedPoints}} из {{target}} · ещё {{shortfall}}',
     findCourses: 'Подобрать обучение',
     findPrograms: 'Найти курс',
@@ -45,12 +45,12 @@ export const readiness: Translation<typeof source> = {
     finalPace: '{{points}} меньше чем за месяц',
     paceHint: 'Такой темп нужен, чтобы успеть к {{date}}.',
     fileBy: 'Подайте документы до {{date}}',
-    fileNow: 'Пора подавать: ориентир был {{date}}',
+    fileNow: 'Пора подавать: рекомендуемый срок истёк {{date}}',
     filingHint:
       'Это за {{dayCount}} дней до конца цикла ({{date}}). Рассмотрение занимает до 35 рабочих дней.',
   },
   newCycleHint: 'Если аккредитация уже пройдена',
   exportPortfolio: 'Выгрузить портфолио',
   disclaimer:
-    'Pentad сравнивает записи с целями из профиля. Решение принимает аккредитационная комиссия.',
+    'Pentad сравнивает записи с нормами из профиля. Решение принимает аккредитационная комиссия.',
 };
