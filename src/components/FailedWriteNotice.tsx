@@ -36,10 +36,16 @@ export function FailedWriteNotice({
   const reason = useFailureReason(write);
 
   async function confirmDiscard(): Promise<void> {
-    const count = listBlockedWrites(writes, [write]).length;
+    const otherRecordCount = countChangedRecords([write]) - 1;
+    const count = countChangedRecords(listBlockedWrites(writes, [write]));
+    const sentences = [
+      otherRecordCount > 0 && t('discard.otherRecords', { count: otherRecordCount }),
+      count > 0 ? t('discard.messageWithBlocked', { count }) : t('discard.message'),
+    ];
+
     const isConfirmed = await requestConfirmation({
       title: t('discard.title'),
-      message: count > 0 ? t('discard.messageWithBlocked', { count }) : t('discard.message'),
+      message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('common:actions.discard'),
       isDestructive: true,
     });
@@ -56,6 +62,14 @@ export function FailedWriteNotice({
   const actions = isEditable(write) && !isInForm ? [correctAction, discardAction] : [discardAction];
 
   return <Banner tone="danger" title={reason} actions={actions} />;
+}
+
+// One write of an import or a bulk action holds up to 500 records.
+function countChangedRecords(writes: readonly QueuedWrite[]): number {
+  return writes.reduce(
+    (count, { operation }) => count + (operation.type === 'put' ? operation.items.length : 1),
+    0,
+  );
 }
 
 function useFailureReason({ failure }: QueuedWrite): string {

@@ -24,3 +24,8 @@ export function getSyncState(write: QueuedWrite): SyncState {
 export function isEditable(write: QueuedWrite): boolean {
   return write.failure?.status !== 410;
 }
+
+/** Tells whether saving a form can succeed, given the state of its record. */
+export function canSaveRecord(syncState: SyncState | undefined): boolean {
+  return syncState?.status !== 'failed' || isEditable(syncState.write);
+}

@@ -9,6 +9,7 @@ import { AttachmentField } from '@/components/attachments/AttachmentField';
 import { FailedWriteNotice } from '@/components/FailedWriteNotice';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { IconLabel } from '@/components/ui/IconLabel';
+import { canSaveRecord } from '@/data/queue/queuedWrite';
 import { useCollection } from '@/data/records/useCollection';
 
 import { CreditCourseField } from './CreditCourseField';
@@ -68,6 +69,7 @@ export function CreditForm(subject: CreditFormSubject): ReactElement {
       footer={
         <CreditFormFooter
           model={model}
+          canSave={canSaveRecord(syncState)}
           isEditing={isEditing}
           isBatch={isBatch}
           hasNextPhoto={queuedFileUris.length > 0}

@@ -10,6 +10,7 @@ import type { CreditFormModel } from './useCreditForm';
 
 interface CreditFormFooterProps {
   model: CreditFormModel;
+  canSave: boolean;
   isEditing: boolean;
   isBatch: boolean;
   hasNextPhoto: boolean;
@@ -17,13 +18,14 @@ interface CreditFormFooterProps {
 
 export function CreditFormFooter({
   model,
+  canSave,
   isEditing,
   isBatch,
   hasNextPhoto,
 }: CreditFormFooterProps): ReactElement {
   const { t } = useTranslation(['credits', 'common']);
   const { form, picker, submitForm, finishEntry } = model;
-  const isDisabled = picker.isBusy || form.formState.isSubmitting;
+  const isDisabled = !canSave || picker.isBusy || form.formState.isSubmitting;
   const points = Number(useWatch({ control: form.control, name: 'points' }));
 
   const secondaryAction = isBatch

@@ -16,6 +16,7 @@ import { FormSelectField } from '@/components/ui/form/FormSelectField';
 import { FormTextField } from '@/components/ui/form/FormTextField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { IconButton } from '@/components/ui/IconButton';
+import { canSaveRecord } from '@/data/queue/queuedWrite';
 import { useCollection } from '@/data/records/useCollection';
 import { useToday } from '@/data/useToday';
 import type { EducationRecord, Person } from '@/domain/models';
@@ -75,7 +76,7 @@ export function EducationForm({ person, record }: EducationFormProps): ReactElem
       footer={
         <Button
           label={t('common:actions.save')}
-          isDisabled={picker.isBusy}
+          isDisabled={picker.isBusy || !canSaveRecord(syncState)}
           isLoading={form.formState.isSubmitting}
           onPress={actions.submitForm}
         />

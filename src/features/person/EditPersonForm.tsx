@@ -11,6 +11,7 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { useGoBack } from '@/components/ui/useGoBack';
 import { useToast } from '@/components/ui/useToast';
 import { useAccount } from '@/data/account/useAccount';
+import { canSaveRecord } from '@/data/queue/queuedWrite';
 import { useCollection } from '@/data/records/useCollection';
 import { useRecordWriter } from '@/data/records/useRecordWriter';
 import type { Person } from '@/domain/models';
@@ -48,10 +49,17 @@ export function EditPersonForm({ person }: { person: Person }): ReactElement {
       actions={isStaff && <DeletePersonButton person={person} onDeleted={closeForm} />}
       error={errors.root?.message}
       footer={
-        <Button label={t('common:actions.save')} isLoading={isSubmitting} onPress={submitForm} />
+        <Button
+          label={t('common:actions.save')}
+          isDisabled={!canSaveRecord(syncState)}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
       }
     >
-      {syncState?.status === 'failed' && <FailedWriteNotice write={syncState.write} />}
+      {syncState?.status === 'failed' && (
+        <FailedWriteNotice isInForm write={syncState.write} onDiscarded={closeForm} />
+      )}
       <PersonFields form={form} person={person} isStaff={isStaff} />
     </FormScreen>
   );

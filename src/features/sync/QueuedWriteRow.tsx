@@ -23,7 +23,7 @@ interface QueuedWriteRowProps {
 export function QueuedWriteRow({ write, isBlocked }: QueuedWriteRowProps): ReactElement {
   const { t } = useTranslation('sync');
   const { formatDateTime } = useFormatters();
-  const { icon, title, action, personName, editHref } = useWriteDescription(write.operation);
+  const { icon, title, action, personName, editHref } = useWriteDescription(write);
   const styles = useStyles();
   const subtitle = [action, personName, formatDateTime(write.createdAt)]
     .filter(Boolean)

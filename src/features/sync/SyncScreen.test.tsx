@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildCreditEntry, buildPerson } from '@test/builders';
+import { buildCreditEntry, buildPerson, getDateFromToday } from '@test/builders';
 import { renderApp, setOnline } from '@test/renderApp';
 import { startSpecialistDevice } from '@test/startSpecialistDevice';
 
@@ -28,6 +28,30 @@ async function renderWithFailedPerson() {
   await renderApp(device, '/sync');
 }
 
+async function renderWithFailedBatch() {
+  const { app, device, entry } = await startSpecialistDevice();
+  const { personId } = entry;
+
+  await app.recordWriter.createRecords('credits', [
+    entry,
+    buildCreditEntry({ personId, title: 'Future congress', completedOn: getDateFromToday(5) }),
+    buildCreditEntry({ personId }),
+  ]);
+  app.session.close();
+  await renderApp(device, '/sync');
+}
+
+async function createEditOfDeletedEntry() {
+  const { app, user, device, entry } = await startSpecialistDevice();
+
+  await user.putRecords('credits', [entry]);
+  await user.deleteRecord('credits', entry.id);
+  await app.recordWriter.updateRecord('credits', entry, { points: 3 });
+  app.session.close();
+
+  return { device, entry };
+}
+
 it('lists a change made offline as Pending', async () => {
   const { entry } = await renderWithOfflineEntry();
 
@@ -47,7 +71,7 @@ it('empties when the device comes back online', async () => {
 it('gives the reason for a Failed change', async () => {
   await renderWithFailedPerson();
 
-  expect(await screen.findByText('This account has no room for another profile')).toBeOnTheScreen();
+  expect(await screen.findByText(/^A specialist account holds one profile/)).toBeOnTheScreen();
 });
 
 it('gives the count of blocked changes before discarding', async () => {
@@ -59,14 +83,48 @@ it('gives the count of blocked changes before discarding', async () => {
 });
 
 it('offers only Discard for an edit of a deleted record', async () => {
-  const { app, user, device, entry } = await startSpecialistDevice();
-  await user.putRecords('credits', [entry]);
-  await user.deleteRecord('credits', entry.id);
-  await app.recordWriter.updateRecord('credits', entry, { points: 3 });
-  app.session.close();
+  const { device } = await createEditOfDeletedEntry();
 
   await renderApp(device, '/sync');
 
   expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+});
+
+it("disables Save in a deleted record's form", async () => {
+  const { device, entry } = await createEditOfDeletedEntry();
+
+  await renderApp(device, `/credit/${entry.id}`);
+  await screen.findByText('This was deleted on another device');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it('edits the record for which a batch was rejected', async () => {
+  await renderWithFailedBatch();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Edit' }));
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Future congress');
+});
+
+it("gives the count of a batch's other records before discarding", async () => {
+  await renderWithFailedBatch();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+
+  expect(await screen.findByText(/^This change also holds 2 other records/)).toBeOnTheScreen();
+});
+
+it('names the record of a pending deletion', async () => {
+  const { app, user, device, entry } = await startSpecialistDevice();
+  await user.putRecords('credits', [entry]);
+  await app.syncScheduler.requestSync();
+  device.setOnline(false);
+  await app.recordWriter.deleteRecords('credits', [entry.id]);
+  app.session.close();
+
+  await renderApp(device, '/sync');
+
+  expect(await screen.findByText(entry.title)).toBeOnTheScreen();
 });

@@ -8,9 +8,14 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 
 import type { CollectionName } from '@/api/feeds';
-import type { PutOperation, RecordIdentity, WriteOperation } from '@/api/writes';
+import type { PutOperation, RecordIdentity } from '@/api/writes';
 import type { IconComponent } from '@/components/ui/Icon';
+import { useAccountScope } from '@/data/account/AccountScopeContext';
+import { useCatalog } from '@/data/catalog/useCatalog';
+import type { QueuedWrite } from '@/data/queue/queuedWrite';
+import { findRejectedItem } from '@/data/queue/rejectedItem';
 import { useCollection } from '@/data/records/useCollection';
+import { getCachedFeed } from '@/data/sync/feedCache';
 
 const COLLECTION_ICONS: Record<CollectionName, IconComponent> = {
   people: CircleUser,
@@ -33,6 +38,7 @@ const FORM_PATH_PREFIXES: Partial<Record<CollectionName, string>> = {
 interface NamedRecord extends RecordIdentity {
   title?: string;
   displayLabel?: string;
+  courseId?: string | null;
 }
 
 interface WriteDescription {
@@ -43,33 +49,51 @@ interface WriteDescription {
   editHref?: string;
 }
 
-export function useWriteDescription(operation: WriteOperation): WriteDescription {
+export function useWriteDescription({ operation, failure }: QueuedWrite): WriteDescription {
   const { t } = useTranslation('sync');
+  const { queryClient } = useAccountScope();
+  const { coursesById } = useCatalog().index;
   const people = useCollection('people').listedRecords;
+  const entries = useCollection('credits').records;
 
-  function describePut({ collection, items, updateMask }: PutOperation): WriteDescription {
-    const item: NamedRecord | undefined = items[0];
-    const title = item?.title ?? item?.displayLabel ?? t(`subjects.${collection}`);
-    const pathPrefix = FORM_PATH_PREFIXES[collection];
+  function describeRecord(
+    collection: CollectionName,
+    record: NamedRecord | undefined,
+  ): Omit<WriteDescription, 'action'> {
+    const course = collection === 'plan' ? coursesById.get(record?.courseId ?? '') : undefined;
 
     return {
       icon: COLLECTION_ICONS[collection],
+      title: record?.title ?? record?.displayLabel ?? course?.title ?? t(`subjects.${collection}`),
+      personName: people.find(({ id }) => id === record?.personId)?.displayLabel,
+    };
+  }
+
+  function describePut({ collection, items, updateMask }: PutOperation): WriteDescription {
+    const item = (failure && findRejectedItem(items, failure, entries)) ?? items[0];
+    const { title, ...description } = describeRecord(collection, item);
+    const pathPrefix = FORM_PATH_PREFIXES[collection];
+
+    return {
+      ...description,
       title: items.length > 1 ? t('andMore', { title, moreCount: items.length - 1 }) : title,
       action: t(updateMask ? 'operations.edit' : 'operations.create'),
-      personName: people.find(({ id }) => id === item?.personId)?.displayLabel,
       editHref: pathPrefix && item && pathPrefix + item.id,
     };
+  }
+
+  // The cache holds a record until the server has deleted it.
+  function describeDeletion(collection: CollectionName, recordId: string): WriteDescription {
+    const record = getCachedFeed(queryClient, collection).records.find(({ id }) => id === recordId);
+
+    return { ...describeRecord(collection, record), action: t('operations.delete') };
   }
 
   switch (operation.type) {
     case 'put':
       return describePut(operation);
     case 'delete':
-      return {
-        icon: COLLECTION_ICONS[operation.collection],
-        title: t(`subjects.${operation.collection}`),
-        action: t('operations.delete'),
-      };
+      return describeDeletion(operation.collection, operation.recordId);
     case 'setRole':
       return { icon: CircleUser, title: t('subjects.role'), action: t('operations.edit') };
     case 'sendMessage':

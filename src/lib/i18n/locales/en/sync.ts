@@ -25,6 +25,8 @@ export const sync = {
   discard: {
     title: 'Discard this change?',
     message: "It never reached the server and can't be restored.",
+    otherRecords_one: 'This change also holds {{count}} other record.',
+    otherRecords_other: 'This change also holds {{count}} other records.',
     messageWithBlocked_one:
       "{{count}} later change depends on it and goes too. They can't be restored.",
     messageWithBlocked_other:

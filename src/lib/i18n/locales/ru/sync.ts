@@ -13,7 +13,7 @@ export const sync: Translation<typeof source> = {
   unsentChanges_few: '{{count}} изменения не отправлены',
   unsentChanges_many: '{{count}} изменений не отправлено',
   unsentChanges_other: '{{count}} изменения не отправлено',
-  waitsForFailed: 'Ждёт непринятое изменение выше',
+  waitsForFailed: 'Зависит от непринятого изменения выше',
   empty: {
     title: 'Всё сохранено',
     message: 'Все ваши изменения уже на сервере.',
@@ -32,6 +32,10 @@ export const sync: Translation<typeof source> = {
   discard: {
     title: 'Отказаться от изменения?',
     message: 'Оно не попало на сервер, восстановить его не получится.',
+    otherRecords_one: 'В это изменение входит ещё {{count}} запись.',
+    otherRecords_few: 'В это изменение входят ещё {{count}} записи.',
+    otherRecords_many: 'В это изменение входят ещё {{count}} записей.',
+    otherRecords_other: 'В это изменение входят ещё {{count}} записи.',
     messageWithBlocked_one:
       'Вместе с ним пропадёт {{count}} зависимое изменение. Их не восстановить.',
     messageWithBlocked_few:
