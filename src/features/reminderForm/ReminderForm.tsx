@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { useDiscardGuard } from '@/components/ui/form/useDiscardGuard';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { useGoBack } from '@/components/ui/useGoBack';
+import { canSaveRecord } from '@/data/queue/queuedWrite';
 import { useCollection } from '@/data/records/useCollection';
 import { useNotifierPermission } from '@/data/reminders/useNotifierPermission';
 import { useReminderContext } from '@/data/reminders/useReminderContext';
@@ -71,7 +72,7 @@ export function ReminderForm({ person, reminder, courseId }: ReminderFormProps):
           <NextTimeSummary forecast={forecast} />
           <Button
             label={reminder ? saveLabel : t('form.create')}
-            isDisabled={forecast && isStoppedByCourse(forecast)}
+            isDisabled={!canSaveRecord(syncState) || (forecast && isStoppedByCourse(forecast))}
             isLoading={isSubmitting}
             onPress={submitForm}
           />
