@@ -19,14 +19,14 @@ export function AddStaffButton({ hasStaff }: { hasStaff: boolean }): ReactElemen
       icon: UserPlus,
       label: t('add.person'),
       description: t('add.personHint'),
-      onPress: () => router.push('/person/new'),
+      onPress: () => router.navigate('/person/new'),
     },
     {
       icon: FileSpreadsheet,
       tone: 'success',
       label: t('add.people'),
       description: t('add.peopleHint'),
-      onPress: () => router.push('/staff/import'),
+      onPress: () => router.navigate('/staff/import'),
     },
   ];
 
@@ -36,7 +36,7 @@ export function AddStaffButton({ hasStaff }: { hasStaff: boolean }): ReactElemen
       tone: 'event',
       label: t('add.credits'),
       description: t('add.creditsHint'),
-      onPress: () => router.push('/staff/import?kind=credits'),
+      onPress: () => router.navigate('/staff/import?kind=credits'),
     });
   }
 

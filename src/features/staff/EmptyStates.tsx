@@ -14,8 +14,8 @@ export function NoStaff(): ReactElement {
       icon={Users}
       title={t('empty.title')}
       message={t('empty.message')}
-      action={{ label: t('add.people'), onPress: () => router.push('/staff/import') }}
-      secondaryAction={{ label: t('add.person'), onPress: () => router.push('/person/new') }}
+      action={{ label: t('add.people'), onPress: () => router.navigate('/staff/import') }}
+      secondaryAction={{ label: t('add.person'), onPress: () => router.navigate('/person/new') }}
     />
   );
 }

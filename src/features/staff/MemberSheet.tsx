@@ -34,12 +34,12 @@ export function MemberSheet({
 
   function openReadiness(): void {
     selectPerson(person.id);
-    router.push('/readiness');
+    router.navigate('/readiness');
   }
 
   function openCreditForm(): void {
     sheet.onClose();
-    router.push({ pathname: '/credit/new', params: { personId: person.id } });
+    router.navigate({ pathname: '/credit/new', params: { personId: person.id } });
   }
 
   const screenActions: SheetAction[] = [
@@ -52,7 +52,7 @@ export function MemberSheet({
       icon: Pencil,
       tone: 'neutral',
       label: t('person:edit.title'),
-      onPress: () => router.push(`/person/${person.id}`),
+      onPress: () => router.navigate(`/person/${person.id}`),
     },
     { icon: Trash, isDestructive: true, label: t('person:deletion.action'), onPress: deletePerson },
   ];

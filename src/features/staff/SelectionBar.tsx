@@ -74,15 +74,12 @@ export function SelectionBar({ people, onDone }: SelectionBarProps): ReactElemen
         subtitle={summary}
         onSelect={(course) => addToPlans(course).catch(showErrorToast)}
       />
-      {/* The portal would remount the form if the picker unmounted later, after its exit animation. */}
-      {!recordSheet.props.isOpen && (
-        <CoursePickerSheet
-          {...recordPicker.props}
-          title={t('bulk.record.title')}
-          subtitle={summary}
-          onSelect={openRecordForm}
-        />
-      )}
+      <CoursePickerSheet
+        {...recordPicker.props}
+        title={t('bulk.record.title')}
+        subtitle={summary}
+        onSelect={openRecordForm}
+      />
       {courseToRecord && (
         <Sheet {...recordSheet.props} title={t('bulk.record.title')} subtitle={summary}>
           <RecordCourseForm

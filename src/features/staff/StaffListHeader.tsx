@@ -48,7 +48,10 @@ export function StaffListHeader({ staff, filter, selection }: StaffListHeaderPro
           tone="primary"
           message={t('noRecordsHint', { count: counts.noRecords })}
           actions={[
-            { label: t('add.credits'), onPress: () => router.push('/staff/import?kind=credits') },
+            {
+              label: t('add.credits'),
+              onPress: () => router.navigate('/staff/import?kind=credits'),
+            },
           ]}
         />
       )}

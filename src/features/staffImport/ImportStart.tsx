@@ -55,7 +55,7 @@ export function ImportStart({ title, kind, onChooseFile }: ImportStartProps): Re
         <Banner
           tone="danger"
           message={t('failedWrites')}
-          actions={[{ label: t('sync:banner.review'), onPress: () => router.push('/sync') }]}
+          actions={[{ label: t('sync:banner.review'), onPress: () => router.navigate('/sync') }]}
         />
       )}
 
