@@ -23,7 +23,7 @@ export function CyclePhaseBanner({
   const { formatFullDate } = useFormatters();
 
   function openNewCycleForm(): void {
-    router.push({ pathname: '/cycle/new', params: { personId } });
+    router.navigate({ pathname: '/cycle/new', params: { personId } });
   }
 
   switch (progress.phase) {

@@ -14,7 +14,7 @@ export function NoPersonState(): ReactElement {
       icon={UserPlus}
       title={t('noPerson.title')}
       message={t('noPerson.message')}
-      action={{ label: t('noPerson.action'), onPress: () => router.push('/person/new') }}
+      action={{ label: t('noPerson.action'), onPress: () => router.navigate('/person/new') }}
     />
   );
 }

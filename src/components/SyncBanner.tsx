@@ -20,7 +20,7 @@ export function SyncBanner(): ReactElement {
     <Banner
       tone="danger"
       title={t('banner.failed', { count: failedCount })}
-      actions={[{ label: t('banner.review'), onPress: () => router.push('/sync') }]}
+      actions={[{ label: t('banner.review'), onPress: () => router.navigate('/sync') }]}
     />
   );
 }

@@ -33,7 +33,7 @@ export function UnsentUploadRow({ upload }: { upload: UnsentUpload }): ReactElem
         icon={Paperclip}
         title={record.title}
         subtitle={subtitle}
-        onPress={() => router.push(href)}
+        onPress={() => router.navigate(href)}
       >
         <UploadBadge upload={upload} />
       </ListRow>

@@ -72,7 +72,7 @@ export function CatalogScreen(): ReactElement {
         onEndReached={showMore}
         keyExtractor={(course) => course.id}
         renderItem={({ item: course }) => (
-          <CourseRow course={course} onPress={() => router.push(`/course/${course.id}`)}>
+          <CourseRow course={course} onPress={() => router.navigate(`/course/${course.id}`)}>
             <CoursePlanBadge status={statuses.get(course.id)} />
           </CourseRow>
         )}

@@ -31,7 +31,7 @@ export function CourseActions({ course, person }: CourseActionsProps): ReactElem
     setIsDuplicateRefused(entry !== undefined);
 
     if (!entry) {
-      router.push({
+      router.navigate({
         pathname: '/credit/new',
         params: { personId: person.id, courseId: course.id },
       });

@@ -38,7 +38,7 @@ export function CourseRelevance({ course, person }: CourseRelevanceProps): React
         tone="success"
         title={t('course.completedOn', { date: formatDate(entry.completedOn) })}
         actions={[
-          { label: t('course.viewEntry'), onPress: () => router.push(`/credit/${entry.id}`) },
+          { label: t('course.viewEntry'), onPress: () => router.navigate(`/credit/${entry.id}`) },
         ]}
       />
     );

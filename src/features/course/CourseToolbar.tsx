@@ -43,7 +43,7 @@ export function CourseToolbar({
     findCourseReminderTime(course.startDate, new Date()) !== undefined;
 
   function openReminderForm(): void {
-    router.push({ pathname: '/reminder/new', params: { personId, courseId: course.id } });
+    router.navigate({ pathname: '/reminder/new', params: { personId, courseId: course.id } });
   }
 
   return (

@@ -28,7 +28,7 @@ export function EducationRow({ record, syncState }: EducationRowProps): ReactEle
       {...EDUCATION_APPEARANCE[record.kind]}
       title={record.title}
       subtitle={record.institution}
-      onPress={() => router.push(`/education/${record.id}`)}
+      onPress={() => router.navigate(`/education/${record.id}`)}
     >
       <Row gap="md" wrap>
         <IconLabel icon={Calendar} label={formatFullDate(record.issuedOn)} />

@@ -29,7 +29,7 @@ export function EducationScreen(): ReactElement {
   const isEmpty = listedRecords.length === 0;
   const addAction = {
     label: t('newTitle'),
-    onPress: () => router.push(`/education/new?personId=${person?.id}`),
+    onPress: () => router.navigate(`/education/new?personId=${person?.id}`),
   };
 
   return (

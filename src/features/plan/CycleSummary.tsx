@@ -32,7 +32,7 @@ export function CycleSummary({ person, progress }: CycleSummaryProps): ReactElem
   const { earnedPoints, cycleTarget, yearlyTarget, shortfall, currentYear } = progress;
 
   function openCreditForm(): void {
-    router.push({ pathname: '/credit/new', params: { personId: person.id } });
+    router.navigate({ pathname: '/credit/new', params: { personId: person.id } });
   }
 
   return (
@@ -46,7 +46,7 @@ export function CycleSummary({ person, progress }: CycleSummaryProps): ReactElem
           isInline
           label={t('cycle.readiness')}
           trailingIcon={ChevronRight}
-          onPress={() => router.push('/readiness')}
+          onPress={() => router.navigate('/readiness')}
         />
       </Row>
 

@@ -47,7 +47,7 @@ export function PlanItemRow(props: PlanItemRowProps): ReactElement {
   function getEditAction({ operation }: QueuedWrite): (() => void) | undefined {
     const savesEntry = operation.type === 'put' && operation.collection === 'credits';
 
-    return entry && savesEntry ? () => router.push(`/credit/${entry.id}`) : undefined;
+    return entry && savesEntry ? () => router.navigate(`/credit/${entry.id}`) : undefined;
   }
 
   return (

@@ -40,12 +40,12 @@ export function PlanItemSheet({ row, rows, onMove, ...sheet }: PlanItemSheetProp
     course && {
       icon: BookOpen,
       label: t('actions.openCourse'),
-      onPress: () => router.push(`/course/${course.id}`),
+      onPress: () => router.navigate(`/course/${course.id}`),
     },
     entry && {
       icon: Award,
       label: t('actions.openEntry'),
-      onPress: () => router.push(`/credit/${entry.id}`),
+      onPress: () => router.navigate(`/credit/${entry.id}`),
     },
     status === 'planned' && {
       icon: Play,

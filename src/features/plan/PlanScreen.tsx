@@ -35,7 +35,7 @@ export function PlanScreen(): ReactElement {
         icon={Stethoscope}
         title={t('noPerson.title')}
         message={t('noPerson.message')}
-        action={{ label: t('noPerson.action'), onPress: () => router.push('/person/new') }}
+        action={{ label: t('noPerson.action'), onPress: () => router.navigate('/person/new') }}
       />
     </TabScreen>
   );
@@ -80,5 +80,7 @@ function PersonPlan({ person }: { person: Person }): ReactElement {
 function SettingsButton(): ReactElement {
   const { t } = useTranslation('plan');
 
-  return <IconButton icon={Bell} label={t('settings')} onPress={() => router.push('/settings')} />;
+  return (
+    <IconButton icon={Bell} label={t('settings')} onPress={() => router.navigate('/settings')} />
+  );
 }

@@ -81,7 +81,7 @@ export function RecommendationSection({
         <CourseRow
           key={course.id}
           course={course}
-          onPress={() => router.push(`/course/${course.id}`)}
+          onPress={() => router.navigate(`/course/${course.id}`)}
           control={
             <IconButton
               icon={Plus}

@@ -48,7 +48,7 @@ export function useCompleteCourse(personId: string): (course: CourseSummary) => 
     const isDuplicate = checkDuplicate(buildCourseCredit(course, personId, today));
 
     if (isDuplicate || !canCompleteAtOnce(course, today)) {
-      router.push({ pathname: '/credit/new', params: { personId, courseId: course.id } });
+      router.navigate({ pathname: '/credit/new', params: { personId, courseId: course.id } });
     } else if (!isSavingRef.current) {
       isSavingRef.current = true;
       await recordEntry(course).catch(showErrorToast);

@@ -53,7 +53,7 @@ export function PointsList({
           <EntryRow
             item={item}
             syncState={syncStates.get(item.entry.id)}
-            onPress={() => router.push(`/credit/${item.entry.id}`)}
+            onPress={() => router.navigate(`/credit/${item.entry.id}`)}
           />
         );
       case 'emptyYear':

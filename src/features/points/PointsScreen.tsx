@@ -57,7 +57,7 @@ function PersonPoints({ person }: { person: Person }): ReactElement {
   const subtitleValues = { name: person.displayLabel, points: progress.earnedPoints };
 
   function openEntryForm(): void {
-    router.push({ pathname: '/credit/new', params: { personId: person.id } });
+    router.navigate({ pathname: '/credit/new', params: { personId: person.id } });
   }
 
   return (

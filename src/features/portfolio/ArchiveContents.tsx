@@ -32,7 +32,7 @@ export function ArchiveContents({ portfolio }: { portfolio: Portfolio }): ReactE
         tone={nextEntry ? 'warning' : 'primary'}
         title={t('readiness:certificates.title')}
         subtitle={t('fileCount', { count: certificates.length })}
-        onPress={nextEntry && (() => router.push(`/credit/${nextEntry.id}`))}
+        onPress={nextEntry && (() => router.navigate(`/credit/${nextEntry.id}`))}
       >
         {nextEntry && (
           <Text variant="label" color="warning">
@@ -45,7 +45,7 @@ export function ArchiveContents({ portfolio }: { portfolio: Portfolio }): ReactE
         tone="event"
         title={t('document.education')}
         subtitle={t('documentCount', { count: portfolio.education.length })}
-        onPress={() => router.push('/education')}
+        onPress={() => router.navigate('/education')}
       />
     </ListGroup>
   );

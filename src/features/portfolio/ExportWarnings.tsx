@@ -29,7 +29,7 @@ export function ExportWarnings({ context, missingFiles }: ExportWarningsProps): 
         <Banner
           tone="danger"
           message={t('failedChanges.message')}
-          actions={[{ label: t('failedChanges.action'), onPress: () => router.push('/sync') }]}
+          actions={[{ label: t('failedChanges.action'), onPress: () => router.navigate('/sync') }]}
         />
       )}
       {!isOnline && portfolio.attachments.length > 0 && (

@@ -56,7 +56,7 @@ function PersonPortfolio({ person }: { person: Person }): ReactElement {
   }
 
   function openEntryForm(): void {
-    router.push({ pathname: '/credit/new', params: { personId: person.id } });
+    router.navigate({ pathname: '/credit/new', params: { personId: person.id } });
   }
 
   return (

@@ -70,7 +70,7 @@ function EntryLink({ entry }: { entry: CreditEntry }): ReactElement {
         subtitle={date}
         aria-label={t('certificates.attach', { title: entry.title, date })}
         trailing={<Icon icon={CirclePlus} color="primary" />}
-        onPress={() => router.push(`/credit/${entry.id}`)}
+        onPress={() => router.navigate(`/credit/${entry.id}`)}
       />
     </View>
   );

@@ -52,7 +52,7 @@ function PersonReadiness({ person }: { person: Person }): ReactElement {
   const params = { personId: person.id };
 
   function openEntryForm(): void {
-    router.push({ pathname: '/credit/new', params });
+    router.navigate({ pathname: '/credit/new', params });
   }
 
   return (
@@ -64,7 +64,7 @@ function PersonReadiness({ person }: { person: Person }): ReactElement {
         <Button
           icon={FileArchive}
           label={t('exportPortfolio')}
-          onPress={() => router.push('/portfolio')}
+          onPress={() => router.navigate('/portfolio')}
         />
       }
     >
@@ -81,7 +81,7 @@ function PersonReadiness({ person }: { person: Person }): ReactElement {
             tone="neutral"
             title={t('cycle:startNew')}
             subtitle={t('newCycleHint')}
-            onPress={() => router.push({ pathname: '/cycle/new', params })}
+            onPress={() => router.navigate({ pathname: '/cycle/new', params })}
           />
         </ListGroup>
       )}

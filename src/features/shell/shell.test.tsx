@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { renderApp } from '@test/renderApp';
 import { startFakeServer } from '@test/startFakeServer';
@@ -42,4 +42,16 @@ it('offers a user who has become a consultant no action on their cached person',
   await screen.findByText('Accreditation consultant');
 
   expect(screen.queryByRole('button', { name: 'Edit profile' })).toBeNull();
+});
+
+it('opens a screen once after a double tap', async () => {
+  await renderApp(await createSpecialistDevice(), '/points');
+  const addButton = await screen.findByRole('button', { name: 'Add credit' });
+
+  await act(async () => {
+    fireEvent.press(addButton);
+    fireEvent.press(addButton);
+  });
+
+  expect(await screen.findAllByLabelText('Title', { includeHiddenElements: true })).toHaveLength(1);
 });

@@ -73,7 +73,7 @@ export function ArticleList(): ReactElement {
         message={t('articles.emptyMessage')}
         action={
           isConsultant
-            ? { label: t('editor.writeFirst'), onPress: () => router.push('/article-editor') }
+            ? { label: t('editor.writeFirst'), onPress: () => router.navigate('/article-editor') }
             : undefined
         }
       />

@@ -37,7 +37,7 @@ export function ArticleRow({ article, syncState, isFirst, isLast }: ArticleRowPr
           {...TOPIC_APPEARANCES[article.topic]}
           title={article.title}
           subtitle={caption}
-          onPress={() => router.push(`/article/${article.id}`)}
+          onPress={() => router.navigate(`/article/${article.id}`)}
         >
           {(article.isDraft || syncState) && (
             <Row>

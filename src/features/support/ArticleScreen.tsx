@@ -25,7 +25,7 @@ export function ArticleScreen(): ReactElement {
   const syncState = syncStates.get(id);
 
   function openEditor(): void {
-    router.push(`/article-editor?id=${id}`);
+    router.navigate(`/article-editor?id=${id}`);
   }
 
   if (!article) {

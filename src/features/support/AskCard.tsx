@@ -17,7 +17,7 @@ export function AskCard({ topic }: { topic: ArticleTopic | undefined }): ReactEl
         icon={MessagesSquare}
         title={t('ask.title')}
         subtitle={t('ask.message')}
-        onPress={() => router.push({ pathname: '/thread/new', params: { topic } })}
+        onPress={() => router.navigate({ pathname: '/thread/new', params: { topic } })}
       />
     </Card>
   );

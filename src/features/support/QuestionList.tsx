@@ -29,7 +29,7 @@ export function QuestionList(): ReactElement {
           icon={MessagesSquare}
           title={t('questions.emptyTitle')}
           message={t('questions.emptyMessage')}
-          action={{ label: t('ask.title'), onPress: () => router.push('/thread/new') }}
+          action={{ label: t('ask.title'), onPress: () => router.navigate('/thread/new') }}
         />
       }
     />

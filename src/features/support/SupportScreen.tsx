@@ -31,8 +31,8 @@ export function SupportScreen(): ReactElement {
     : [articlesOption, { value: 'threads', label: questionsLabel }];
 
   const action = isConsultant
-    ? { icon: Plus, label: t('editor.newTitle'), onPress: () => router.push('/article-editor') }
-    : { icon: SquarePen, label: t('ask.action'), onPress: () => router.push('/thread/new') };
+    ? { icon: Plus, label: t('editor.newTitle'), onPress: () => router.navigate('/article-editor') }
+    : { icon: SquarePen, label: t('ask.action'), onPress: () => router.navigate('/thread/new') };
   const ThreadList = isConsultant ? Inbox : QuestionList;
 
   return (

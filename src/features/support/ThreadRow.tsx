@@ -29,7 +29,7 @@ export function ThreadRow({ thread }: { thread: ListedThread }): ReactElement {
   const dayLabel = useDayLabel(thread.lastMessage.sentAt);
 
   return (
-    <Card onPress={() => router.push(`/thread/${thread.id}`)}>
+    <Card onPress={() => router.navigate(`/thread/${thread.id}`)}>
       <Row gap="md" align="flex-start">
         <IconTile {...TOPIC_APPEARANCES[thread.topic]} size={40} />
         <Column flex={1} gap="xs">

@@ -45,7 +45,7 @@ export function QueuedWriteRow({ write, isBlocked }: QueuedWriteRowProps): React
         <View style={styles.notice}>
           <FailedWriteNotice
             write={write}
-            onEdit={editHref ? () => router.push(editHref) : undefined}
+            onEdit={editHref ? () => router.navigate(editHref) : undefined}
           />
         </View>
       )}
