@@ -38,26 +38,36 @@ export function sumPointsInRange(entries: readonly CreditEntry[], range: DateRan
   return sumPoints(listEntriesInRange(entries, range));
 }
 
-export function sumPoints(entries: readonly CreditEntry[]): PointTotals {
-  let earnedPoints = 0;
-  let programPoints = 0;
-
-  for (const { kind, points } of entries) {
-    earnedPoints += points;
-    programPoints += kind === 'program' ? points : 0;
-  }
-
-  return { earnedPoints, programPoints, eventPoints: earnedPoints - programPoints };
+export function createPointTotals(): PointTotals {
+  return { earnedPoints: 0, programPoints: 0, eventPoints: 0 };
 }
 
-/** `entries` are one person's. */
-export function calculateCycleTotals(
+export function addEntryPoints(totals: PointTotals, { kind, points }: CreditEntry): void {
+  totals.earnedPoints += points;
+
+  if (kind === 'program') {
+    totals.programPoints += points;
+  } else {
+    totals.eventPoints += points;
+  }
+}
+
+export function sumPoints(entries: readonly CreditEntry[]): PointTotals {
+  const totals = createPointTotals();
+
+  for (const entry of entries) {
+    addEntryPoints(totals, entry);
+  }
+
+  return totals;
+}
+
+/** `totals` are those of the entries dated within `cycle`. */
+export function buildCycleTotals(
   cycle: Cycle,
-  entries: readonly CreditEntry[],
+  totals: PointTotals,
   today: DateString,
 ): CycleTotals {
-  const totals = sumPointsInRange(entries, cycle);
-
   return {
     ...cycle,
     ...totals,
@@ -80,7 +90,7 @@ export function calculateCycleProgress(
   });
 
   return {
-    ...calculateCycleTotals(cycle, entries, today),
+    ...buildCycleTotals(cycle, sumPointsInRange(entries, cycle), today),
     years,
     currentYear: years.find((year) => isDateInRange(today, year)),
   };

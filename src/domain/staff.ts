@@ -1,10 +1,15 @@
 import { getCurrentCycle } from './cycle';
-import type { DateString } from './dates';
+import { type DateString, isDateInRange } from './dates';
 import { compareCodeUnits } from './entryGroups';
-import { groupByPerson } from './groupByPerson';
 import type { CreditEntry, Person } from './models';
 import { calculatePersonStatus, PERSON_STATUSES, type PersonStatus } from './personStatus';
-import { calculateCycleTotals, calculateShortfall, type CycleTotals } from './progress';
+import {
+  addEntryPoints,
+  buildCycleTotals,
+  calculateShortfall,
+  createPointTotals,
+  type CycleTotals,
+} from './progress';
 
 export interface StaffMember {
   person: Person;
@@ -22,10 +27,26 @@ export function listStaffByUrgency(
   entries: readonly CreditEntry[],
   today: DateString,
 ): StaffMember[] {
-  const entriesByPerson = groupByPerson(entries);
+  const accumulators = new Map(
+    people.map((person) => [
+      person.id,
+      { person, cycle: getCurrentCycle(person), points: createPointTotals() },
+    ]),
+  );
 
-  return people
-    .map((person) => buildStaffMember(person, entriesByPerson.get(person.id) ?? [], today))
+  // One pass is faster than grouping the entries by person and summing each group.
+  for (const entry of entries) {
+    const accumulator = accumulators.get(entry.personId);
+
+    if (accumulator && isDateInRange(entry.completedOn, accumulator.cycle)) {
+      addEntryPoints(accumulator.points, entry);
+    }
+  }
+
+  return Array.from(accumulators.values())
+    .map(({ person, cycle, points }) =>
+      buildStaffMember(person, buildCycleTotals(cycle, points, today), today),
+    )
     .sort(compareUrgency);
 }
 
@@ -39,13 +60,7 @@ export function countByStatus(staff: readonly StaffMember[]): StatusCounts {
   return counts;
 }
 
-function buildStaffMember(
-  person: Person,
-  entries: readonly CreditEntry[],
-  today: DateString,
-): StaffMember {
-  const totals = calculateCycleTotals(getCurrentCycle(person), entries, today);
-
+function buildStaffMember(person: Person, totals: CycleTotals, today: DateString): StaffMember {
   return {
     person,
     totals,
