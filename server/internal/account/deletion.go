@@ -31,6 +31,12 @@ var erasureStatements = []string{
 // DeleteAccount releases the user's email, ends their auth sessions and sockets, and requests erasure.
 func (s *Service) DeleteAccount(ctx context.Context, userID string) error {
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		// VerifyCode locks the sign-in attempt before the user. The opposite order here would deadlock with it.
+		err := tx.Where("email = (SELECT email FROM users WHERE id = ?)", userID).Delete(&model.SignInAttempt{}).Error
+		if err != nil {
+			return fmt.Errorf("delete sign-in attempt: %w", err)
+		}
+
 		return changefeed.WithAccountLock(tx, userID, func(user model.User, _ *changefeed.Clock) error {
 			return s.markDeleted(tx, user)
 		})
@@ -45,10 +51,6 @@ func (s *Service) DeleteAccount(ctx context.Context, userID string) error {
 }
 
 func (s *Service) markDeleted(tx *gorm.DB, user model.User) error {
-	if err := tx.Where("email = ?", user.Email).Delete(&model.SignInAttempt{}).Error; err != nil {
-		return fmt.Errorf("delete sign-in attempt: %w", err)
-	}
-
 	if err := tx.Where("user_id = ?", user.ID).Delete(&model.AuthSession{}).Error; err != nil {
 		return fmt.Errorf("delete auth sessions: %w", err)
 	}
