@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"io/fs"
 	"os"
 
 	"gorm.io/gorm"
@@ -21,6 +22,10 @@ func (s *Service) Open(ctx context.Context, userID, fileID string) (model.File, 
 	}
 
 	content, err := os.Open(s.getContentPath(userID, fileID))
+	if errors.Is(err, fs.ErrNotExist) {
+		return model.File{}, nil, newNotFoundError(fileID)
+	}
+
 	if err != nil {
 		return model.File{}, nil, fmt.Errorf("open file %s: %w", fileID, err)
 	}
@@ -33,8 +38,12 @@ func findFile(db *gorm.DB, userID, fileID string) (model.File, error) {
 
 	err := db.Where("owner_user_id = ? AND id = ?", userID, fileID).Take(&file).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return file, apperror.New(apperror.NotFound, "file %s does not exist", fileID)
+		return file, newNotFoundError(fileID)
 	}
 
 	return file, err
+}
+
+func newNotFoundError(fileID string) error {
+	return apperror.New(apperror.NotFound, "file %s does not exist", fileID)
 }

@@ -9,6 +9,8 @@ import (
 
 // Service keeps each file's metadata in the database and its content at Directory/<user id>/<file id>.
 // Both change only under the owner's account lock.
+//
+// A row may lack its content after an interrupted removal or a restore from backup. That file counts as absent.
 type Service struct {
 	DB        *gorm.DB
 	Directory string

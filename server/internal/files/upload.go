@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"io/fs"
 	"os"
 
 	"gorm.io/gorm"
@@ -59,7 +60,7 @@ func describeCopyError(err error) error {
 	return apperror.New(apperror.InvalidRequest, `the multipart field "file" is incomplete`)
 }
 
-// addFile moves the content into place before the row commits, so a row always has its content.
+// addFile moves the content into place before the row commits, so an acknowledged upload is on disk.
 func (s *Service) addFile(tx *gorm.DB, file model.File, temporaryPath string) error {
 	personID, err := findReferringPerson(tx, file)
 	if err != nil {
@@ -68,8 +69,12 @@ func (s *Service) addFile(tx *gorm.DB, file model.File, temporaryPath string) er
 
 	file.PersonID = personID
 
-	if _, err := findFile(tx, file.OwnerUserID, file.ID); apperror.GetCode(err) != apperror.NotFound {
+	if isStored, err := s.isStored(tx, file); err != nil || isStored {
 		return err
+	}
+
+	if err := s.removeFile(tx, file); err != nil {
+		return fmt.Errorf("remove incomplete file %s: %w", file.ID, err)
 	}
 
 	if err := checkQuota(tx, file); err != nil {
@@ -85,6 +90,20 @@ func (s *Service) addFile(tx *gorm.DB, file model.File, temporaryPath string) er
 	}
 
 	return nil
+}
+
+// isStored reports whether file has both its row and its content.
+func (s *Service) isStored(tx *gorm.DB, file model.File) (bool, error) {
+	_, err := findFile(tx, file.OwnerUserID, file.ID)
+	if err == nil {
+		_, err = os.Stat(s.getContentPath(file.OwnerUserID, file.ID))
+	}
+
+	if apperror.GetCode(err) == apperror.NotFound || errors.Is(err, fs.ErrNotExist) {
+		return false, nil
+	}
+
+	return err == nil, err
 }
 
 // findReferringPerson returns the person of a live record that refers to file.

@@ -156,6 +156,30 @@ func TestPutFileNeverChangesStoredFile(t *testing.T) {
 	assert.Equal(t, certificatePDF, user.Get(fileURI).Body)
 }
 
+func TestGetFileWithoutContentIsNotFound(t *testing.T) {
+	t.Parallel()
+
+	server := servertest.Start(t)
+	user := server.CreateSpecialist()
+	_, fileURI := createStoredFile(user)
+	require.NoError(t, os.Remove(listFilePaths(t, server)[0]))
+
+	user.Get(fileURI).RequireError(http.StatusNotFound, apperror.NotFound)
+}
+
+func TestPutFileRestoresMissingContent(t *testing.T) {
+	t.Parallel()
+
+	server := servertest.Start(t)
+	user := server.CreateSpecialist()
+	_, fileURI := createStoredFile(user)
+	require.NoError(t, os.Remove(listFilePaths(t, server)[0]))
+
+	putFile(user, fileURI, certificatePDF).RequireNoContent()
+
+	assert.Equal(t, certificatePDF, user.Get(fileURI).Body)
+}
+
 func TestPutFileInProgressBlocksNoWrite(t *testing.T) {
 	t.Parallel()
 
