@@ -108,16 +108,3 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 
 	return httpapi.Serve(ctx, listener, a.Router)
 }
-
-// RunWorker runs the background tasks until ctx ends.
-func (a *App) RunWorker(ctx context.Context) error {
-	maintenanceSchedule := "@every " + a.settings.MaintenanceInterval.String()
-
-	return a.queue.RunWorker(ctx, []jobs.Task{
-		jobs.NewReplyNoticeTask(a.Support, a.settings.MaintenanceInterval),
-		jobs.NewInboxDigestTask(a.Support),
-		jobs.NewPeriodicTask("account:erase", maintenanceSchedule, a.Accounts.EraseDeletedAccounts),
-		jobs.NewPeriodicTask("account:prune", maintenanceSchedule, a.Accounts.PruneExpired),
-		jobs.NewPeriodicTask("files:prune", maintenanceSchedule, a.Files.Prune),
-	})
-}

@@ -180,7 +180,20 @@ func TestErasureKeepsConsultantWorkWithoutLink(t *testing.T) {
 	assert.NotContains(t, fmt.Sprint(tables), consultant.Email)
 }
 
-func TestWorkerErasesAccountAfterRedisKeysAreLost(t *testing.T) {
+func TestErasureRequestOutlivesRedisKeys(t *testing.T) {
+	t.Parallel()
+
+	server := servertest.Start(t)
+	deleteAccount(createUserWithRowsInEveryTable(server, signInEmail))
+	redisClient := testredis.Connect(t, server.Settings.RedisURL)
+	require.NoError(t, testredis.DeleteNamespace(redisClient, server.Settings.RedisNamespace))
+
+	server.StartWorker()
+
+	servertest.WaitUntil(t, "the user is erased", func() bool { return server.CountRows(&model.User{}) == 0 })
+}
+
+func TestRunningWorkerErasesAccountAfterRedisKeysAreLost(t *testing.T) {
 	t.Parallel()
 
 	server := servertest.Start(t)
@@ -190,8 +203,8 @@ func TestWorkerErasesAccountAfterRedisKeysAreLost(t *testing.T) {
 		return redisClient.SIsMember(t.Context(), "asynq:queues", namespace).Val()
 	})
 
-	deleteAccount(createUserWithRowsInEveryTable(server, signInEmail))
 	require.NoError(t, testredis.DeleteNamespace(redisClient, namespace))
+	deleteAccount(createUserWithRowsInEveryTable(server, signInEmail))
 
 	servertest.WaitUntil(t, "the user is erased", func() bool { return server.CountRows(&model.User{}) == 0 })
 }

@@ -23,14 +23,10 @@ const (
 
 // Task is background work that runs on a schedule.
 type Task struct {
-	taskType string
-	schedule string
-	run      func(context.Context) error
-}
-
-// NewPeriodicTask returns a task. schedule is a cron expression in UTC, or "@every" and a duration.
-func NewPeriodicTask(taskType, schedule string, run func(context.Context) error) Task {
-	return Task{taskType: taskType, schedule: schedule, run: run}
+	Type string
+	// Schedule is a cron expression in UTC, or "@every" and a duration.
+	Schedule string
+	Run      func(context.Context) error
 }
 
 // Queue is the asynq queue of a Redis namespace.
@@ -50,12 +46,12 @@ func (q *Queue) RunWorker(ctx context.Context, tasks []Task) error {
 	})
 
 	for _, task := range tasks {
-		mux.HandleFunc(task.taskType, func(ctx context.Context, _ *asynq.Task) error { return task.run(ctx) })
+		mux.HandleFunc(task.Type, func(ctx context.Context, _ *asynq.Task) error { return task.Run(ctx) })
 
 		// The next scheduled run takes the place of a retry.
-		message := asynq.NewTask(task.taskType, nil, asynq.Queue(q.Name), asynq.MaxRetry(0))
-		if _, err := scheduler.Register(task.schedule, message); err != nil {
-			return fmt.Errorf("schedule %s: %w", task.taskType, err)
+		message := asynq.NewTask(task.Type, nil, asynq.Queue(q.Name), asynq.MaxRetry(0))
+		if _, err := scheduler.Register(task.Schedule, message); err != nil {
+			return fmt.Errorf("schedule %s: %w", task.Type, err)
 		}
 	}
 
