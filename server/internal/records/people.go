@@ -46,7 +46,7 @@ func (s *Service) PutPeople(ctx context.Context, request idempotency.Request, up
 		}
 
 		for index, change := range changes {
-			if err := validatePerson(index, change, specialties); err != nil {
+			if err := validatePerson(index, change.row, specialties); err != nil {
 				return err
 			}
 
@@ -106,19 +106,13 @@ func findSpecialties(w *accountWrite, changes []change[model.Person]) (map[strin
 	return specialtiesByID, nil
 }
 
-func validatePerson(index int, change change[model.Person], specialties map[string]model.Specialty) error {
-	person, stored := change.row, change.stored
-
+func validatePerson(index int, person *model.Person, specialties map[string]model.Specialty) error {
 	specialty, exists := specialties[person.SpecialtyID]
 	if !exists {
 		return apperror.NewInvalidItem(index, "specialtyId", "names no specialty")
 	}
 
-	// An import may move a specialty to the other level, which must not block edits of other fields.
-	isPairNew := stored == nil ||
-		stored.SpecialtyID != person.SpecialtyID ||
-		stored.EducationLevel != person.EducationLevel
-	if isPairNew && person.EducationLevel != specialty.EducationLevel {
+	if person.EducationLevel != specialty.EducationLevel {
 		return apperror.NewInvalidItem(index, "specialtyId", "belongs to the other educationLevel")
 	}
 
