@@ -3,6 +3,7 @@ package catalogimport
 import (
 	"maps"
 	"slices"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -75,6 +76,16 @@ func TestStartDateCellMayHoldRange(t *testing.T) {
 	course := parseRowsWith(t, fieldStartDate, "8–13 февраля 2031").courses[0]
 
 	assert.Equal(t, []model.Date{"2031-02-08", "2031-02-13"}, []model.Date{course.StartDate, course.EndDate})
+}
+
+func TestTextFieldsAcceptOnlyTheirMaximumLength(t *testing.T) {
+	t.Parallel()
+
+	for fieldName, maxLength := range map[string]int{"title": 500, fieldDescription: 20_000} {
+		list := parseRowsWith(t, fieldName, strings.Repeat("я", maxLength), strings.Repeat("я", maxLength+1))
+
+		assert.Equal(t, []string{"3 " + fieldName + " too_long"}, spreadsheettest.FormatErrors(list.rowErrors))
+	}
 }
 
 func TestRegistrationURLIsNormalized(t *testing.T) {

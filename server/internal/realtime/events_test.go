@@ -1,12 +1,15 @@
 package realtime_test
 
 import (
+	"log/slog"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"pentad/server/internal/events"
 	"pentad/server/internal/model"
 	"pentad/server/internal/servertest"
 	"pentad/server/internal/testnet"
@@ -71,6 +74,31 @@ func TestEventReachesSocketOfAnotherInstance(t *testing.T) {
 	threadID := user.CreateThread()
 
 	assert.Equal(t, formatEventFrame("message:new", threadID), socket.readFrame())
+}
+
+func TestClientThatStopsReadingIsDroppedWhileOthersGetEveryEvent(t *testing.T) {
+	t.Parallel()
+
+	// Together the events exceed the send buffer and the kernel's TCP buffers, so the server's write blocks.
+	const eventCount, eventBytes = 200, 128 << 10
+
+	server := startServer(t, nil)
+	user := server.CreateUser(model.RoleSpecialist)
+	stalledSocket, readingSocket := connectSocket(t, server, user), connectSocket(t, server, user)
+	bus := events.NewBus(testredis.Connect(t, server.Settings.RedisURL), server.Settings.RedisNamespace, slog.Default())
+	event := events.Event{Name: events.MessageAdded, UserID: user.ID, ThreadID: strings.Repeat("a", eventBytes)}
+
+	for range eventCount {
+		bus.Publish(t.Context(), event)
+		require.NotEqual(t, noFrame, readingSocket.readFrame())
+	}
+
+	stalledFrameCount := 0
+	for stalledSocket.readFrame() != noFrame {
+		stalledFrameCount++
+	}
+
+	assert.Less(t, stalledFrameCount, eventCount)
 }
 
 func TestRedisOutageClosesSocketsAndKeepsWritesWorking(t *testing.T) {

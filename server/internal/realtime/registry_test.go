@@ -11,7 +11,7 @@ import (
 	"pentad/server/internal/events"
 )
 
-func TestClientThatStopsReadingIsClosedAndDelaysNoOne(t *testing.T) {
+func TestDispatchClosesSocketWithFullBufferWithoutBlocking(t *testing.T) {
 	t.Parallel()
 
 	registry := newRegistry()

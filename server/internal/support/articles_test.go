@@ -2,6 +2,7 @@ package support_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -112,6 +113,18 @@ func TestBlankArticleRejectsWholeUpsert(t *testing.T) {
 	consultant.PutItems(articlesPath, servertest.BuildArticle(), blankArticle).RequireInvalidField("items.1.body")
 
 	assert.Len(t, listArticles(user), 1)
+}
+
+func TestArticleBodyHasAtMost20000CodePoints(t *testing.T) {
+	t.Parallel()
+
+	_, consultant, article := startWithArticle(t, false)
+
+	article.Body = strings.Repeat("я", 20_000)
+	consultant.PutItems(articlesPath, article).RequireNoContent()
+
+	article.Body += "я"
+	consultant.PutItems(articlesPath, article).RequireInvalidField("items.0.body")
 }
 
 func TestDeletedArticleCannotBeWrittenAgain(t *testing.T) {
