@@ -31,6 +31,7 @@ var courseSchema = spreadsheet.Schema{
 	MaxRows:          100_000,
 	MaxBytes:         300 << 20,
 	MaxUnzippedBytes: 1000 << 20,
+	IsTrusted:        true,
 	Fields: []spreadsheet.Field{
 		{
 			Name: fieldCode,

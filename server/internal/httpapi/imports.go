@@ -26,6 +26,11 @@ func (h *handler) ParsePeopleImport(
 		return nil, err
 	}
 
+	if err := h.importSemaphore.Acquire(ctx, 1); err != nil {
+		return nil, err
+	}
+	defer h.importSemaphore.Release(1)
+
 	options := newSpreadsheetOptions(request.Params.Encoding, request.Params.DateOrder)
 
 	result, err := includeFileError(staffimport.ParsePeople(file, options, specialties))
@@ -41,12 +46,17 @@ func (h *handler) ParsePeopleImport(
 }
 
 func (h *handler) ParseCreditsImport(
-	_ context.Context, request api.ParseCreditsImportRequestObject,
+	ctx context.Context, request api.ParseCreditsImportRequestObject,
 ) (api.ParseCreditsImportResponseObject, error) {
 	file, err := readSpreadsheetUpload(request.Body)
 	if err != nil {
 		return nil, err
 	}
+
+	if err := h.importSemaphore.Acquire(ctx, 1); err != nil {
+		return nil, err
+	}
+	defer h.importSemaphore.Release(1)
 
 	options := newSpreadsheetOptions(request.Params.Encoding, request.Params.DateOrder)
 

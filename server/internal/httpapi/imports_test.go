@@ -95,6 +95,18 @@ func TestCreditsImportAcceptsTodayInEarliestTimeZone(t *testing.T) {
 	}, servertest.Decode[api.CreditsImport](response).Rows)
 }
 
+func TestConcurrentImportsAllFinish(t *testing.T) {
+	t.Parallel()
+
+	user := servertest.Start(t).CreateHR()
+
+	statusCounts := servertest.SendConcurrently(8, func(index int) servertest.Response {
+		return uploadImportFile(user, importPaths[index%2], "Name\n")
+	})
+
+	assert.Equal(t, map[int]int{http.StatusOK: 8}, statusCounts)
+}
+
 func TestImportsRejectSpecialist(t *testing.T) {
 	t.Parallel()
 

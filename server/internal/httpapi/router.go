@@ -8,6 +8,7 @@ import (
 
 	"github.com/labstack/echo/v5"
 	"github.com/labstack/echo/v5/middleware"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"pentad/server/api"
@@ -35,6 +36,9 @@ type Dependencies struct {
 // handler implements api.StrictServerInterface, with one file for each resource.
 type handler struct {
 	Dependencies
+
+	// importSemaphore admits one spreadsheet parse at a time, since one can take hundreds of megabytes.
+	importSemaphore *semaphore.Weighted
 }
 
 // NewRouter returns a router with every operation of openapi.yaml.
@@ -54,7 +58,7 @@ func NewRouter(dependencies Dependencies) (*echo.Echo, error) {
 
 	api.RegisterHandlersWithOptions(
 		router,
-		api.NewStrictHandler(&handler{Dependencies: dependencies}, nil),
+		api.NewStrictHandler(&handler{Dependencies: dependencies, importSemaphore: semaphore.NewWeighted(1)}, nil),
 		api.RegisterHandlersOptions{OperationMiddlewares: operationMiddlewares},
 	)
 

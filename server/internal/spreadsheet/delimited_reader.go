@@ -10,8 +10,12 @@ import (
 	"unicode/utf8"
 )
 
-// maxLineBytes bounds one line, and one quoted cell that spans lines.
-const maxLineBytes = 4 << 20
+const (
+	// maxLineBytes bounds one line, and one quoted cell that spans lines.
+	maxLineBytes = 4 << 20
+	// maxColumns is the width of an Excel sheet.
+	maxColumns = 16_384
+)
 
 // delimitedReader reads RFC 4180 records, and treats a quote that does not enclose a whole cell as text.
 //
@@ -45,6 +49,10 @@ func (r *delimitedReader) readRecord() ([]string, error) {
 	record := make([]string, 0, r.cellCount)
 
 	for hasMore := true; hasMore; {
+		if len(record) == maxColumns {
+			return nil, newUnreadableError(fmt.Errorf("row %d has more than %d columns", r.rowNumber, maxColumns))
+		}
+
 		var cell string
 
 		cell, rest, err = r.cutCell(rest)
@@ -151,9 +159,9 @@ func findClosingQuote(text string) int {
 
 // splitLines is bufio.ScanLines that also ends a line at a lone CR, as "CSV (Macintosh)" does.
 func splitLines(data []byte, atEOF bool) (advance int, line []byte, err error) {
-	firstLine, _, _ := bytes.Cut(data, []byte("\n"))
-
-	if index := bytes.IndexByte(firstLine, '\r'); index >= 0 && index < len(firstLine)-1 {
+	// A search for only one of the two would rescan the whole buffer for each line of a file that has only the other.
+	index := bytes.IndexAny(data, "\r\n")
+	if index >= 0 && index+1 < len(data) && data[index] == '\r' && data[index+1] != '\n' {
 		return index + 1, data[:index], nil
 	}
 

@@ -14,11 +14,15 @@ import (
 
 func FuzzDelimitedReaderReadsWhatEncodingCSVWrites(f *testing.F) {
 	f.Add(`say "hi"`, "two\nlines", " a,b")
+	f.Add("a\rb", "\xff", "\uFFFD")
+
+	// The reader normalizes CR and rejects invalid text.
+	unsupportedRemover := strings.NewReplacer("\r", "", "\uFFFD", "")
 
 	f.Fuzz(func(t *testing.T, first, second, third string) {
 		expected := []string{first, second, third}
-		if strings.ContainsAny(strings.Join(expected, " "), "\r\uFFFD") {
-			t.Skip("the reader normalizes CR and rejects invalid text")
+		for index, cell := range expected {
+			expected[index] = unsupportedRemover.Replace(strings.ToValidUTF8(cell, ""))
 		}
 
 		var content strings.Builder

@@ -1,10 +1,7 @@
 package spreadsheet_test
 
 import (
-	"archive/zip"
 	"errors"
-	"io"
-	"strings"
 	"testing"
 	"unicode/utf8"
 
@@ -42,11 +39,7 @@ func FuzzReadText(f *testing.F) {
 
 // The input is the sheet's XML, because a mutated archive rarely passes its checksum.
 func FuzzReadWorksheet(f *testing.F) {
-	const sheetPath = "xl/worksheets/sheet1.xml"
-
 	template := spreadsheettest.EncodeWorkbook(f, spreadsheettest.NewWorkbook(f, []any{"code", "title"}))
-	source, err := zip.NewReader(strings.NewReader(template), int64(len(template)))
-	require.NoError(f, err)
 
 	f.Add(`<worksheet><sheetData><row r="1"><c r="A1" t="s"><v>0</v></c><c t="s"><v>1</v></c></row>` +
 		`<row r="3"><c s="0"><v>17</v></c><c t="inlineStr"><is><t>_x0000_ECG</t></is></c></row></sheetData>` +
@@ -54,22 +47,6 @@ func FuzzReadWorksheet(f *testing.F) {
 	f.Add(`<worksheet><sheetData><row r="-1"><c t="s" s="-9"><v>-1</v></c></row></sheetData></worksheet>`)
 
 	f.Fuzz(func(t *testing.T, sheetXML string) {
-		var content strings.Builder
-
-		archive := zip.NewWriter(&content)
-
-		for _, entry := range source.File {
-			if entry.Name != sheetPath {
-				require.NoError(t, archive.Copy(entry))
-			}
-		}
-
-		sheet, err := archive.CreateHeader(&zip.FileHeader{Name: sheetPath})
-		require.NoError(t, err)
-
-		_, err = io.WriteString(sheet, sheetXML)
-		require.NoError(t, errors.Join(err, archive.Close()))
-
-		requireStorableOrRejected(t, content.String())
+		requireStorableOrRejected(t, spreadsheettest.ReplacePart(t, template, spreadsheettest.FirstSheetPath, sheetXML))
 	})
 }

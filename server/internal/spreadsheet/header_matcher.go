@@ -2,6 +2,9 @@ package spreadsheet
 
 import "strings"
 
+// maxLabelBytes bounds the cells that can name a field. A label is compared and quoted again for each row.
+const maxLabelBytes = 1000
+
 // matchRank orders the ways in which a label can match a field. Only a field's best matches are kept.
 type matchRank int
 
@@ -81,7 +84,7 @@ func (m *headerMatcher) mergeHeaderRows(upper, lower []string) []string {
 
 	for index, label := range lower {
 		if !isBlank(labels[index]) {
-			group = labels[index]
+			group = truncateValue(labels[index])
 		}
 
 		if isBlank(label) {
@@ -131,6 +134,10 @@ func (m *headerMatcher) matchHeader(labels []string) header {
 // matchLabel also accepts a label that is qualified with a unit, a hint or a number:
 // "Стоимость, руб.", "Date (dd.mm.yyyy)", "Specialty 2".
 func (m *headerMatcher) matchLabel(label string) headerMatch {
+	if len(label) > maxLabelBytes {
+		return headerMatch{}
+	}
+
 	if match, isKnown := m.matchesByKey[buildHeaderKey(label)]; isKnown {
 		return match
 	}

@@ -35,6 +35,8 @@ type Schema struct {
 	MaxBytes int64
 	// MaxUnzippedBytes bounds what an XLSX file unpacks to.
 	MaxUnzippedBytes int64
+	// IsTrusted marks a file that an operator supplies. It is spared the two passes that find a crafted workbook.
+	IsTrusted bool
 }
 
 // Options hold what a file cannot say about itself. The zero value suits most files.

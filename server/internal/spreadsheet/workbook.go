@@ -12,6 +12,9 @@ import (
 	"github.com/xuri/excelize/v2"
 )
 
+// maxSheets bounds the search for the table, which opens every visible sheet.
+const maxSheets = 255
+
 // workbook is an open XLSX file.
 type workbook struct {
 	file    *excelize.File
@@ -48,26 +51,23 @@ func openWorkbook(content io.Reader, matcher *headerMatcher) (*workbook, error) 
 		return nil, newUnreadableError(err)
 	}
 
-	// excelize applies the same limit, but its error cannot be told from that of a damaged file.
-	remainingBytes := matcher.schema.MaxUnzippedBytes
-	for _, entry := range archive.File {
-		if remainingBytes -= entry.FileInfo().Size(); remainingBytes < 0 {
-			return nil, newUnzipLimitError(matcher.schema)
-		}
+	if err := checkArchive(archive, matcher.schema); err != nil {
+		return nil, err
 	}
 
 	options := excelize.Options{UnzipSizeLimit: matcher.schema.MaxUnzippedBytes}
 
 	file, err := excelize.OpenReader(bytes.NewReader(data), options)
 	if err != nil {
+		// For a damaged part, excelize also returns a file, whose large sheets it has unpacked to temporary files.
+		if file != nil {
+			err = errors.Join(err, file.Close())
+		}
+
 		return nil, newUnreadableError(err)
 	}
 
 	return &workbook{file: file, archive: archive, matcher: matcher}, nil
-}
-
-func newUnzipLimitError(schema Schema) error {
-	return fmt.Errorf("%w: it unpacks to more than the limit of %d MB", ErrFileTooLarge, schema.MaxUnzippedBytes>>20)
 }
 
 func (w *workbook) close() error {
@@ -92,6 +92,10 @@ func (w *workbook) selectSheet() (string, error) {
 		}
 
 		return name, nil
+	}
+
+	if len(sheetNames) > maxSheets {
+		return "", newUnreadableError(fmt.Errorf("it has more than %d sheets", maxSheets))
 	}
 
 	var tableSheets []string

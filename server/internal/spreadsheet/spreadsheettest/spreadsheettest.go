@@ -2,8 +2,10 @@
 package spreadsheettest
 
 import (
+	"archive/zip"
 	"encoding/csv"
 	"fmt"
+	"io"
 	"strings"
 	"testing"
 
@@ -15,6 +17,12 @@ import (
 
 // FirstSheet is the name of the sheet that NewWorkbook fills.
 const FirstSheet = "Sheet1"
+
+// The paths of parts in a file from EncodeWorkbook.
+const (
+	FirstSheetPath = "xl/worksheets/sheet1.xml"
+	StylesPath     = "xl/styles.xml"
+)
 
 // NewFile returns content as an open file.
 func NewFile(content string) spreadsheet.File {
@@ -59,6 +67,33 @@ func EncodeWorkbook(t testing.TB, workbook *excelize.File) string {
 
 	content, err := workbook.WriteToBuffer()
 	require.NoError(t, err)
+
+	return content.String()
+}
+
+// ReplacePart returns the XLSX file encodedWorkbook with partXML as its part at partPath.
+func ReplacePart(t testing.TB, encodedWorkbook, partPath, partXML string) string {
+	t.Helper()
+
+	source, err := zip.NewReader(strings.NewReader(encodedWorkbook), int64(len(encodedWorkbook)))
+	require.NoError(t, err)
+
+	var content strings.Builder
+
+	archive := zip.NewWriter(&content)
+
+	for _, entry := range source.File {
+		if entry.Name != partPath {
+			require.NoError(t, archive.Copy(entry))
+		}
+	}
+
+	part, err := archive.Create(partPath)
+	require.NoError(t, err)
+
+	_, err = io.WriteString(part, partXML)
+	require.NoError(t, err)
+	require.NoError(t, archive.Close())
 
 	return content.String()
 }
