@@ -81,7 +81,6 @@ func New(dependencies Dependencies) (*App, error) {
 		Settings: settings,
 		DB:       db,
 		Logger:   logger,
-		Now:      now,
 		Accounts: app.Accounts,
 		Catalog:  app.Catalog,
 		Files:    app.Files,

@@ -4,7 +4,6 @@ package httpapi
 
 import (
 	"log/slog"
-	"time"
 
 	"github.com/labstack/echo/v5"
 	"github.com/labstack/echo/v5/middleware"
@@ -25,7 +24,6 @@ type Dependencies struct {
 	Settings config.App
 	DB       *gorm.DB
 	Logger   *slog.Logger
-	Now      func() time.Time
 	Accounts *account.Service
 	Catalog  *catalog.Service
 	Files    *files.Service
