@@ -68,6 +68,9 @@ export async function startFaultProxy(serverUrl: string, model: ServerModel): Pr
     handleRequest(request, response).catch(() => response.destroy()),
   );
 
+  // Forwarding the support WebSocket would block the serial queue.
+  server.on('upgrade', (_request, socket) => socket.destroy());
+
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return {
