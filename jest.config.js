@@ -45,6 +45,8 @@ function buildPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each screen suite loads the whole app, and Jest does not free a finished suite's modules.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedConfig,

@@ -107,7 +107,7 @@ describe('recommendations', () => {
     expect(screen.getByText('No course is scheduled')).toBeVisible();
   });
 
-  it("offers the cycle's courses to someone who met the year but is behind", async () => {
+  it("offers the cycle's courses to a person who met the year but is behind", async () => {
     const { user, device } = await setUpPlan({ person: { cycleStart: getDateFromToday(-800) } });
 
     await user.putRecords('credits', [buildCreditEntry({ personId: user.person.id, points: 50 })]);
