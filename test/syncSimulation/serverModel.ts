@@ -5,7 +5,7 @@ type ModelRecord = { id: string; personId?: string } & Record<string, unknown>;
 /** What the server must hold if it applies each idempotency key exactly once. */
 export class ServerModel {
   readonly recordsById = new Map<string, ModelRecord>();
-  /** Every field value that a write stored and every id that one deleted, with repeats. */
+  /** Every field value that a write stored, with repeats, and every deleted id. */
   readonly appliedValues: unknown[] = [];
   /** Requests run one at a time, so the model sees them in the server's order. */
   readonly runSerially = createSerialExecutor();
@@ -40,7 +40,10 @@ export class ServerModel {
   }
 
   private deleteRecord(id: string): void {
-    this.appliedValues.push(`deleted ${id}`);
+    // The user can delete one record twice: on each device, or again after a crash.
+    if (!this.appliedValues.includes(`deleted ${id}`)) {
+      this.appliedValues.push(`deleted ${id}`);
+    }
 
     for (const record of this.recordsById.values()) {
       if (record.id === id || record.personId === id) {
