@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"slices"
 	"strings"
 	"unicode/utf8"
 )
@@ -15,6 +16,8 @@ const (
 	maxLineBytes = 4 << 20
 	// maxColumns is the width of an Excel sheet.
 	maxColumns = 16_384
+	// searchChunkBytes is how much text findLineBreak tests at a time.
+	searchChunkBytes = 128
 )
 
 // delimitedReader reads RFC 4180 records, and treats a quote that does not enclose a whole cell as text.
@@ -159,11 +162,28 @@ func findClosingQuote(text string) int {
 
 // splitLines is bufio.ScanLines that also ends a line at a lone CR, as "CSV (Macintosh)" does.
 func splitLines(data []byte, atEOF bool) (advance int, line []byte, err error) {
-	// A search for only one of the two would rescan the whole buffer for each line of a file that has only the other.
-	index := bytes.IndexAny(data, "\r\n")
+	index := findLineBreak(data)
 	if index >= 0 && index+1 < len(data) && data[index] == '\r' && data[index+1] != '\n' {
 		return index + 1, data[:index], nil
 	}
 
 	return bufio.ScanLines(data, atEOF)
+}
+
+// findLineBreak returns the index of the first CR or LF in data, or -1.
+//
+// bytes.IndexByte is vectorized and bytes.IndexAny is not. Without chunks, the search for
+// the line break that a file does not use would rescan the whole buffer for each line.
+func findLineBreak(data []byte) int {
+	offset := 0
+
+	for chunk := range slices.Chunk(data, searchChunkBytes) {
+		if bytes.IndexByte(chunk, '\n') >= 0 || bytes.IndexByte(chunk, '\r') >= 0 {
+			return offset + bytes.IndexAny(chunk, "\r\n")
+		}
+
+		offset += len(chunk)
+	}
+
+	return -1
 }

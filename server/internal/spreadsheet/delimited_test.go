@@ -154,3 +154,19 @@ func TestReadRejectsLargeFileWithoutReadingIt(t *testing.T) {
 	require.ErrorIs(t, err, spreadsheet.ErrFileTooLarge)
 	assert.ErrorContains(t, err, "limit of 1 MB")
 }
+
+func TestReadFindsLineBreakAtAnyOffset(t *testing.T) {
+	t.Parallel()
+
+	for _, lineBreak := range []string{"\n", "\r", "\r\n"} {
+		for titleLength := 1; titleLength <= 300; titleLength++ {
+			title := strings.Repeat("x", titleLength)
+			content := strings.Join([]string{"code,title", "A," + title, "B,EEG"}, lineBreak)
+
+			table := readTable(t, content, spreadsheet.Options{})
+
+			require.Equal(t, []string{"A|" + title, "B|EEG"}, listCells(table, "code", "title"))
+			require.Equal(t, 3, table.Rows[1].Number)
+		}
+	}
+}
