@@ -22,5 +22,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'scenes/*.ts', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmark', testDir: 'benchmarks/screens', testMatch: 'main.ts', timeout: 900_000 },
   ],
 });
