@@ -40,7 +40,7 @@ test('credit conflicts', async ({ server, device, page, captureScene }) => {
   const [course] = await server.importCourses([buildCourse()]);
   const entry = buildCreditEntry({ personId: user.person.id, courseId: course.id });
   await device.openAs(user, `/credit/new?courseId=${course.id}`);
-  await page.getByText(course.title).waitFor();
+  await page.getByRole('button', { name: `Course: ${course.title}` }).waitFor();
   await captureScene('credit-prefilled');
 
   await device.setOnline(false);

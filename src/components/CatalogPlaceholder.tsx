@@ -5,6 +5,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useCatalog, useCatalogSync } from '@/data/catalog/useCatalog';
 import { useIsOnline } from '@/data/sync/useIsOnline';
+import { usePullToRefresh } from '@/data/sync/usePullToRefresh';
 
 import { useErrorMessage } from './useErrorMessage';
 
@@ -12,9 +13,12 @@ import { useErrorMessage } from './useErrorMessage';
 export function CatalogPlaceholder({ rowCount }: { rowCount?: number }): ReactElement {
   const { t } = useTranslation('catalog');
   const { isLoaded } = useCatalog();
-  const { error, isSyncing, requestSync } = useCatalogSync();
+  const { error, requestSync } = useCatalogSync();
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
+
+  // Only the user's retry shows a spinner. Automatic retries would make the button flicker.
+  const { isRefreshing, onRefresh } = usePullToRefresh(requestSync);
 
   if (!error && (isOnline || !isLoaded)) {
     return <SkeletonList rowCount={rowCount} />;
@@ -25,8 +29,8 @@ export function CatalogPlaceholder({ rowCount }: { rowCount?: number }): ReactEl
       title={t(isOnline ? 'download.failedTitle' : 'download.offlineTitle')}
       message={isOnline ? getErrorMessage(error) : t('download.offlineMessage')}
       isOffline={!isOnline}
-      isRetrying={isSyncing}
-      onRetry={requestSync}
+      isRetrying={isRefreshing}
+      onRetry={onRefresh}
     />
   );
 }
