@@ -17,8 +17,8 @@ import { parseTypedDate } from '@/lib/format/parseTypedDate';
 import type { CreditFormControls } from './creditFormValues';
 
 // At a large text size the two fields no longer fit side by side, and wrap.
-const POINTS_MIN_WIDTH = 88;
-const DATE_MIN_WIDTH = 184;
+const POINTS_MIN_WIDTH = 100;
+const DATE_MIN_WIDTH = 172;
 
 /** Too many points and a future date show their error as they are typed; other errors on saving. */
 export function CreditMainFields({ form }: { form: CreditFormControls }): ReactElement {

@@ -28,6 +28,7 @@ export function EducationScreen(): ReactElement {
 
   const isEmpty = listedRecords.length === 0;
   const addAction = {
+    icon: Plus,
     label: t('newTitle'),
     onPress: () => router.navigate(`/education/new?personId=${person?.id}`),
   };
@@ -38,7 +39,7 @@ export function EducationScreen(): ReactElement {
       subtitle={person?.displayLabel}
       fallbackHref="/profile"
       refresh={refresh}
-      footer={isEmpty ? undefined : <Button icon={Plus} {...addAction} />}
+      footer={isEmpty ? undefined : <Button {...addAction} />}
     >
       <SyncBanner />
       <PersonSwitcher />

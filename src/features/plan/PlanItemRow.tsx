@@ -24,7 +24,7 @@ import type { Tone } from '@/lib/theme/palettes';
 
 import { CountedYearBadge } from './CountedYearBadge';
 import { useCompleteCourse } from './useCompleteCourse';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/components/useIsNarrowLayout';
 import type { PlanRow } from './usePlanRows';
 
 const STATUS_TONES: Record<PlanItemStatus, Tone> = {

@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 
-import { useIsNarrowLayout } from './useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/components/useIsNarrowLayout';
 
 const MAX_RING_FONT_SCALE = 1.15;
 // At a larger text size the figures no longer fit beside the ring, and move under it.

@@ -78,7 +78,7 @@ function PersonPoints({ person }: { person: Person }): ReactElement {
           onSelect={(startDate) => setSelectedStarts({ [selectionKey]: startDate })}
         />
         {!previousCycle && <CyclePhaseBanner personId={person.id} progress={progress} />}
-        <KindTotals totals={progress} />
+        {credits.listedRecords.length > 0 && <KindTotals totals={progress} />}
         {progress.earnedPoints > 0 && <YearChart progress={progress} />}
       </PointsList>
     </TabScreen>

@@ -21,10 +21,16 @@ interface YearBarProps {
   totals: PointTotals;
   target: number;
   heightPerPoint: number;
+  labelHeight: number;
 }
 
 /** Event points stacked on program points, over a track as tall as the target. */
-export function YearBar({ totals, target, heightPerPoint }: YearBarProps): ReactElement {
+export function YearBar({
+  totals,
+  target,
+  heightPerPoint,
+  labelHeight,
+}: YearBarProps): ReactElement {
   const { colors, tones } = useTheme();
   const { programPoints, eventPoints, earnedPoints } = totals;
   const gap = programPoints > 0 && eventPoints > 0 ? SEGMENT_GAP : 0;
@@ -35,13 +41,21 @@ export function YearBar({ totals, target, heightPerPoint }: YearBarProps): React
 
   const programHeight = calculateSegmentHeight(programPoints);
   const eventHeight = calculateSegmentHeight(eventPoints);
-  const barHeight = useTimingValue(programHeight + gap + eventHeight, motion.progressMs);
-  const labelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -barHeight.get() }] }));
+  const barHeight = programHeight + gap + eventHeight;
+  const targetHeight = target * heightPerPoint;
+
+  // A label that the target line would cross moves above the line.
+  const isLabelInsideTrack = barHeight + labelHeight <= targetHeight;
+  const labelOffset = useTimingValue(
+    isLabelInsideTrack ? barHeight : Math.max(barHeight, targetHeight),
+    motion.progressMs,
+  );
+  const labelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -labelOffset.get() }] }));
 
   return (
     <View style={styles.plot}>
       <Svg width={BAR_WIDTH} height={PLOT_HEIGHT}>
-        <Segment height={target * heightPerPoint} color={colors.track} />
+        <Segment height={targetHeight} color={colors.track} />
         <Segment height={programHeight} color={tones.primary.bar} />
         <Segment offset={programHeight + gap} height={eventHeight} color={tones.event.bar} />
       </Svg>

@@ -59,7 +59,12 @@ export function YearChart({ progress }: { progress: CycleProgress }): ReactEleme
             aria-label={describeYear(year)}
             style={styles.column}
           >
-            <YearBar totals={year} target={target} heightPerPoint={heightPerPoint} />
+            <YearBar
+              totals={year}
+              target={target}
+              heightPerPoint={heightPerPoint}
+              labelHeight={valueLabelHeight}
+            />
             <Text
               variant={year === currentYear ? 'label' : 'caption'}
               color={year === currentYear ? 'text' : 'secondary'}

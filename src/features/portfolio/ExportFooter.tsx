@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Column';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -27,10 +28,10 @@ export function ExportFooter({
 
   if (state.status === 'running') {
     return (
-      <>
+      <Column gap="lg">
         <ExportProgressBar {...state.progress} />
         <Button variant="secondary" label={t('common:actions.cancel')} onPress={resetExport} />
-      </>
+      </Column>
     );
   }
 
@@ -58,12 +59,12 @@ function ExportProgressBar({ stage, fraction }: ExportProgress): ReactElement {
   useAnnouncement(label);
 
   return (
-    <>
+    <Column gap="sm">
       <Row wrap justify="space-between">
         <Text variant="label">{label}</Text>
         <Text variant="label" color="secondary">{`${percent}%`}</Text>
       </Row>
       <ProgressBar value={percent} max={100} label={label} />
-    </>
+    </Column>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import FileArchive from 'lucide-react-native/icons/file-archive';
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -78,7 +79,7 @@ function PersonPortfolio({ person }: { person: Person }): ReactElement {
           icon={FileArchive}
           title={t('empty.title')}
           message={t('empty.message')}
-          action={{ label: t('points:emptyCycle.action'), onPress: openEntryForm }}
+          action={{ label: t('points:emptyCycle.action'), icon: Plus, onPress: openEntryForm }}
         />
       ) : (
         <>

@@ -10,6 +10,7 @@ import { Column } from '@/components/ui/Column';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowLayout } from '@/components/useIsNarrowLayout';
 import { AT_RISK_DAYS_LEFT } from '@/domain/personStatus';
 import type { Readiness } from '@/domain/readiness';
 import { useFormatters } from '@/lib/format/useFormatters';
@@ -27,8 +28,18 @@ interface ReadinessSummaryProps {
 export function ReadinessSummary({ readiness, onAddEntry }: ReadinessSummaryProps): ReactElement {
   const { t } = useTranslation('readiness');
   const { formatFullDate } = useFormatters();
+  const isNarrow = useIsNarrowLayout();
   const { status, missingPoints, expectedPoints } = readiness;
   const { earnedPoints, cycleTarget, endDate } = readiness.progress;
+
+  const reasonText = (
+    <Text variant="caption" color="secondary">
+      {t(`reasons.${getStatusReason(readiness)}`, {
+        expectedPoints,
+        date: formatFullDate(endDate),
+      })}
+    </Text>
+  );
 
   return (
     <Card variant="summary">
@@ -52,14 +63,10 @@ export function ReadinessSummary({ readiness, onAddEntry }: ReadinessSummaryProp
           <Text role="heading" variant="section">
             {missingPoints === 0 ? t('targetsMet') : t('pointsMissing', { count: missingPoints })}
           </Text>
-          <Text variant="caption" color="secondary">
-            {t(`reasons.${getStatusReason(readiness)}`, {
-              expectedPoints,
-              date: formatFullDate(endDate),
-            })}
-          </Text>
+          {!isNarrow && reasonText}
         </Column>
       </Row>
+      {isNarrow && reasonText}
       {status === 'noRecords' && (
         <Button variant="tinted" icon={Plus} label={t('recordTraining')} onPress={onAddEntry} />
       )}

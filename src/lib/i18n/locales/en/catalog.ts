@@ -83,8 +83,7 @@ export const catalog = {
     alreadyRecorded: 'Already recorded',
     viewEntry: 'View entry',
     completedOn: 'Completed on {{date}}',
-    archivedMessage:
-      'It is off the official list. If you took it, you can still mark it completed.',
+    archivedMessage: 'No longer on the official list. Points recorded for it still count.',
     coversShortfall: "Covers this year's shortfall",
     reducesShortfall: "Covers {{points}} of this year's {{shortfall}} missing points",
     countsForYear: 'Counts for year {{yearNumber}}',

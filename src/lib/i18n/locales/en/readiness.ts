@@ -8,10 +8,10 @@ export const readiness = {
   reasons: {
     expired: 'These are the final totals of the cycle.',
     complete: 'The recorded points cover this cycle.',
-    noRecords: 'Enter the training already completed to see what is really missing.',
-    endsSoon: 'Little time is left: the cycle ends on {{date}}.',
+    noRecords: 'Add completed training to see the real shortfall.',
+    endsSoon: 'Time is short: the cycle ends on {{date}}.',
     firstYear: 'The cycle runs until {{date}}.',
-    expected: 'Expected by now: {{expectedPoints}}. The cycle runs until {{date}}.',
+    expected: '{{expectedPoints}} expected by now. The cycle runs until {{date}}.',
   },
   recordTraining: 'Record past training',
   checklist: {
@@ -35,7 +35,7 @@ export const readiness = {
     title: 'Timing',
     monthlyPace: '{{points}} a month',
     finalPace: '{{points}} in under a month',
-    paceHint: 'The pace that meets the targets by {{date}}.',
+    paceHint: 'The pace needed to finish by {{date}}.',
     fileBy: 'File by {{date}}',
     fileNow: 'File now: {{date}} has passed',
     filingHint:

@@ -24,7 +24,7 @@ export const credits: Translation<typeof source> = {
   },
   errors: {
     titleRequired: 'Введите название',
-    pointsRange: 'Нужно от 1 до 50',
+    pointsRange: 'От 1 до 50',
     futureDate: 'Дата не может быть в будущем',
   },
   alreadyRecorded: {

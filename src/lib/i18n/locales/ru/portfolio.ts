@@ -35,7 +35,7 @@ export const portfolio: Translation<typeof source> = {
   documentCount_many: '{{count}} документов',
   documentCount_other: '{{count}} документа',
   contents: {
-    title: 'В архиве',
+    title: 'Состав архива',
     pdf: 'Сводка, PDF',
     pdfHint: 'Итоги, записи, образование и по странице на каждое фото',
     csv: 'Таблица записей, CSV',

@@ -17,7 +17,7 @@ export const readiness: Translation<typeof source> = {
     noRecords: 'Внесите пройденное обучение, чтобы увидеть остаток.',
     endsSoon: 'Времени мало: цикл завершится {{date}}.',
     firstYear: 'Цикл продлится до {{date}}.',
-    expected: 'Ожидается сейчас: {{expectedPoints}}. Цикл продлится до {{date}}.',
+    expected: 'Норма на сегодня: {{expectedPoints}}. Цикл продлится до {{date}}.',
   },
   recordTraining: 'Внести пройденное',
   checklist: {
