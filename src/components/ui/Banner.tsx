@@ -72,7 +72,14 @@ export function Banner({
           {actions.length > 0 && (
             <Row wrap gap="xl" style={styles.shrinkable}>
               {actions.map((action) => (
-                <TextButton key={action.label} isInline isUnderlined color={tone} {...action} />
+                <TextButton
+                  key={action.label}
+                  isInline
+                  isUnderlined
+                  justify="flex-start"
+                  color={tone}
+                  {...action}
+                />
               ))}
             </Row>
           )}

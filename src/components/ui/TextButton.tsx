@@ -14,6 +14,8 @@ interface TextButtonProps extends ButtonAction {
   trailingIcon?: IconComponent;
   /** Takes the height of its text in the layout, and keeps a full-size touch target. */
   isInline?: boolean;
+  /** The position of a label that is narrower than the touch target. */
+  justify?: 'center' | 'flex-start';
   isUnderlined?: boolean;
   isDisabled?: boolean;
   role?: 'button' | 'link';
@@ -26,6 +28,7 @@ export function TextButton({
   icon,
   trailingIcon,
   isInline,
+  justify = 'center',
   isUnderlined,
   isDisabled,
   ...props
@@ -33,7 +36,11 @@ export function TextButton({
   const styles = useStyles();
 
   return (
-    <Touchable disabled={isDisabled} style={[styles.button, isInline && styles.inline]} {...props}>
+    <Touchable
+      disabled={isDisabled}
+      style={[styles.button, isInline && styles.inline, { justifyContent: justify }]}
+      {...props}
+    >
       {icon && <Icon icon={icon} size={16} color={color} />}
       <Text variant="link" color={color} style={[styles.label, isUnderlined && styles.underlined]}>
         {label}
@@ -47,7 +54,6 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xs,
     minWidth: sizes.touchTarget,
     maxWidth: '100%',

@@ -13,7 +13,6 @@ export interface SyncStatus extends SyncSchedulerState {
   syncedAt: string | undefined;
   pendingCount: number;
   failedCount: number;
-  requestSync: () => Promise<void>;
 }
 
 export function useSyncStatus(): SyncStatus {
@@ -34,6 +33,5 @@ export function useSyncStatus(): SyncStatus {
     syncedAt,
     pendingCount: writes.length + uploads.length - failedCount,
     failedCount,
-    requestSync: syncScheduler.requestSync,
   };
 }

@@ -63,6 +63,6 @@ export function WelcomeIntro(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  benefits: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  benefits: { paddingLeft: spacing.lg, paddingVertical: spacing.xs },
   benefitText: { flex: 1 },
 });

@@ -29,7 +29,7 @@ export function AppLinks(): ReactElement {
         <ListRow
           icon={Settings}
           title={t('settings')}
-          subtitle={hasReminders ? t('settingsDescription') : undefined}
+          subtitle={t(hasReminders ? 'settingsDescription' : 'consultant.settingsDescription')}
           onPress={() => router.navigate('/settings')}
         />
         <SyncRow />

@@ -46,14 +46,18 @@ export function NotificationPreview({
             <PentadMark size={26} />
           </Tile>
           <Column flex={1}>
-            <Text variant="rowTitle">{title}</Text>
+            <Row align="flex-start">
+              <Column flex={1}>
+                <Text variant="rowTitle">{title}</Text>
+              </Column>
+              <Text variant="caption" color="secondary">
+                {formatTime(firesAt)}
+              </Text>
+            </Row>
             <Text variant="caption" color="secondary" numberOfLines={4}>
               {body}
             </Text>
           </Column>
-          <Text variant="caption" color="secondary">
-            {formatTime(firesAt)}
-          </Text>
         </Row>
       </Card>
     </Field>

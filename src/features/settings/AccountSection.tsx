@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Headset from 'lucide-react-native/icons/headset';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -13,13 +14,21 @@ import { PERSON_LIMITS } from '@/domain/people';
 import { RoleChangeRow } from './RoleChangeRow';
 
 export function AccountSection(): ReactElement {
-  const { t } = useTranslation(['settings', 'person']);
+  const { t } = useTranslation(['settings', 'person', 'profile']);
   const { role } = useAccount();
   const personCount = useCollection('people').records.length;
   const canBecomeSpecialist = role === 'hr' && personCount <= PERSON_LIMITS.specialist;
 
   return (
     <ListGroup title={t('account')}>
+      {role === 'consultant' && (
+        <ListRow
+          icon={Headset}
+          tone="success"
+          title={t('profile:consultant.title')}
+          subtitle={t('consultantAccess')}
+        />
+      )}
       {role === 'hr' && (
         <ListRow
           icon={Users}

@@ -7,11 +7,13 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useErrorMessage } from '@/components/useErrorMessage';
 import { useSession } from '@/data/session/useSession';
+import { usePullToRefresh } from '@/data/sync/usePullToRefresh';
 import { useSyncStatus } from '@/data/sync/useSyncStatus';
 
 export function FirstSyncScreen(): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
-  const { error, isSyncing, pendingCount, failedCount, requestSync } = useSyncStatus();
+  const { error, pendingCount, failedCount } = useSyncStatus();
+  const { isRefreshing, onRefresh } = usePullToRefresh();
   const { signOut } = useSession();
   const getErrorMessage = useErrorMessage();
 
@@ -25,8 +27,8 @@ export function FirstSyncScreen(): ReactElement {
           title={t('firstSyncFailed')}
           message={getErrorMessage(error)}
           isOffline={error instanceof ApiError && error.kind === 'network'}
-          isRetrying={isSyncing}
-          onRetry={requestSync}
+          isRetrying={isRefreshing}
+          onRetry={onRefresh}
           secondaryAction={canSignOut ? { label: t('signOut'), onPress: signOut } : undefined}
         />
       ) : (

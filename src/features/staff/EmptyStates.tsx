@@ -25,6 +25,7 @@ export function NoMatches({ onReset }: { onReset: () => void }): ReactElement {
 
   return (
     <EmptyState
+      isCompact
       icon={SearchX}
       tone="neutral"
       title={t('noMatches.title')}

@@ -56,12 +56,14 @@ export function StaffListHeader({ staff, filter, selection }: StaffListHeaderPro
         />
       )}
       <SearchField value={filter.query} onChangeText={filter.setQuery} placeholder={t('search')} />
-      <SectionHeader
-        variant="overline"
-        title={t('order')}
-        accessory={<StatusRulesButton />}
-        action={getSelectionAction()}
-      />
+      {filter.matches.length > 0 && (
+        <SectionHeader
+          variant="overline"
+          title={t('order')}
+          accessory={<StatusRulesButton />}
+          action={getSelectionAction()}
+        />
+      )}
     </>
   );
 }

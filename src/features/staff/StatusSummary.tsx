@@ -30,7 +30,7 @@ export function StatusSummary({
   const statistics = PERSON_STATUSES.map((status) => ({
     value: counts[status],
     label: t(`status.${status}`),
-    tone: PERSON_STATUS_TONES[status],
+    tone: counts[status] > 0 ? PERSON_STATUS_TONES[status] : 'neutral',
     isSelected: selectedStatuses.has(status),
     onPress: () => onToggle(status),
   }));

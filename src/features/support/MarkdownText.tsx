@@ -13,7 +13,8 @@ import { InlineLink } from './InlineLink';
 import { RemoteImage } from './RemoteImage';
 import { useMarkdownStyles } from './useMarkdownStyles';
 
-const MIN_COLUMN_WIDTH = 140;
+// At 320 dp, part of a third column stays visible, which shows that the table scrolls.
+const MIN_COLUMN_WIDTH = 128;
 
 // HTML, and any link or image that `validateLink` refuses, stays as the text that was typed.
 const markdownParser = new MarkdownIt({ html: false, linkify: true });

@@ -64,7 +64,9 @@ function Conversation({ thread }: { thread: ListedThread }): ReactElement {
       <StackScreen
         hasList
         title={t(`topics.${thread.topic}`)}
-        subtitle={isConsultant ? (waitingTime?.label ?? t('inbox.userQuestion')) : t('subtitle')}
+        subtitle={
+          isConsultant ? (waitingTime?.label ?? t('inbox.userQuestion')) : t('chat.subtitle')
+        }
         actions={!thread.isLocal && <ThreadStatusBadge status={thread.status} />}
         fallbackHref={THREADS_HREF}
         footer={

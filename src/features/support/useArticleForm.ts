@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -86,6 +87,7 @@ export function useArticleForm(article: Article | undefined): ArticleForm {
 
   async function confirmDeletion({ id, title }: Article): Promise<void> {
     const isConfirmed = await requestConfirmation({
+      icon: Trash,
       title: t('editor.deleteTitle'),
       message: t('editor.deleteMessage', { title }),
       confirmLabel: t('common:actions.delete'),

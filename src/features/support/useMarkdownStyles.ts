@@ -11,7 +11,12 @@ export const useMarkdownStyles = createThemedStyles(
     const readingText = { ...typography.input, lineHeight: READING_LINE_HEIGHT };
     const majorHeading = { ...typography.section, marginTop: spacing.md };
     const minorHeading = { ...typography.button, marginTop: spacing.sm };
-    const tableCell = { flex: 1, paddingHorizontal: spacing.md, paddingVertical: 10 };
+    const tableCell = {
+      flex: 1,
+      paddingLeft: spacing.md,
+      paddingRight: spacing.xs,
+      paddingVertical: 10,
+    };
     const codeBlock: TextStyle = {
       ...typography.caption,
       fontFamily: MONOSPACE_FONT,

@@ -25,14 +25,15 @@ export function QueuedWriteRow({ write, isBlocked }: QueuedWriteRowProps): React
   const { formatDateTime } = useFormatters();
   const { icon, title, action, personName, editHref } = useWriteDescription(write);
   const styles = useStyles();
-  const subtitle = [action, personName, formatDateTime(write.createdAt)]
-    .filter(Boolean)
-    .join(' · ');
+  const subtitle = [action, personName].filter(Boolean).join(' · ');
 
   return (
     <Card variant="flush">
       <ListRow icon={icon} title={title} subtitle={subtitle}>
         <Row wrap>
+          <Text variant="caption" color="secondary">
+            {formatDateTime(write.createdAt)}
+          </Text>
           <SyncBadge state={getSyncState(write)} />
           {isBlocked && (
             <Text variant="caption" color="secondary">

@@ -39,7 +39,7 @@ export const person = {
   },
   limit: {
     staffTitle: 'You have reached {{limit}} profiles',
-    staffMessage: 'Delete a profile you no longer need to add another.',
+    staffMessage: 'To add another, delete a profile you no longer need.',
     openStaff: 'Open staff list',
     ownTitle: 'You already have a profile',
     ownMessage: 'To keep profiles for other people, switch to an HR account in Settings.',
@@ -54,7 +54,7 @@ export const person = {
     title: 'Delete {{name}}?',
     message: "This can't be undone. The profile has no records yet.",
     messageWithRecords:
-      "This also deletes {{records}}, with any certificates and scans. It can't be undone.",
+      "This also deletes {{records}}, and any attached files. It can't be undone.",
     done: 'Profile deleted',
     credits_one: '{{count}} credit entry',
     credits_other: '{{count}} credit entries',

@@ -2,6 +2,7 @@ export const profile = {
   consultant: {
     title: 'Accreditation consultant',
     description: 'You answer questions and publish articles.',
+    settingsDescription: 'Your account',
   },
   noPerson: {
     title: 'No profile yet',

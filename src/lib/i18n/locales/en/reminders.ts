@@ -8,10 +8,11 @@ export const reminders = {
     upcomingCourse: 'Upcoming course',
   },
   typeHints: {
-    points: 'Tells you how many points are missing, and stays silent when none are.',
+    points: 'Tells you how many points you still need. Stays silent once you have enough.',
     periodicStudy: 'Keeps a regular time for learning.',
     break: 'Prompts you to rest, once or regularly.',
-    upcomingCourse: 'Comes once, 3 days before the start at 09:00, and follows a change of date.',
+    upcomingCourse:
+      'Arrives at 09:00, 3 days before the course starts. If the date moves, so does the reminder.',
   },
   presets: {
     afterDelay: 'In {{minutes}} minutes',
@@ -45,7 +46,7 @@ export const reminders = {
   },
   inactive: {
     disabled: 'Off',
-    elapsed: 'Its time has passed',
+    elapsed: 'Time has passed',
     noShortfall: 'Silent: no points left to collect',
     courseUnknown: 'Waiting for the catalog',
     courseArchived: 'The course is archived',
@@ -70,7 +71,7 @@ export const reminders = {
   form: {
     newTitle: 'New reminder',
     forPerson: 'For {{name}}',
-    type: 'Remind me about',
+    type: 'Reminder type',
     preset: 'When',
     weekday: 'Day',
     date: 'Date',

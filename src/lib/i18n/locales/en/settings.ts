@@ -1,6 +1,7 @@
 export const settings = {
   title: 'Settings',
   account: 'Account',
+  consultantAccess: 'An administrator manages your access',
   staffProfiles: 'Staff profiles',
   roleChange: {
     confirm: 'Switch',
@@ -9,7 +10,7 @@ export const settings = {
       description: 'Track points for up to {{limit}} people',
       title: 'Switch to an HR account?',
       message:
-        'Your profile and records stay, and you can add staff. You can switch back while there is one profile.',
+        'Your profile and records stay, and you can add staff. You can switch back as long as you have only one profile.',
       done: 'This is now an HR account',
     },
     specialist: {

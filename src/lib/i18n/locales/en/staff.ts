@@ -28,13 +28,13 @@ export const staff = {
   rules: {
     title: 'What the statuses mean',
     expected:
-      'Expected points are the yearly target times the cycle years completed: at 50 a year, 100 during year 3.',
+      'Each completed year adds one yearly target to the points expected. At 50 a year, someone in year 3 should have 100.',
     expired: 'The cycle has ended, and no new one has been started.',
     atRisk:
-      'A target is not met with {{dayCount}} days or fewer left, or points are a whole yearly target under expected.',
-    behind: 'Points are under expected, by less than one yearly target.',
+      'A target is not met with {{dayCount}} days or fewer left, or the person is behind by a full yearly target or more.',
+    behind: 'Fewer points than expected, by less than one yearly target.',
     noRecords: 'Year 1 is over, and nothing is recorded in this cycle.',
-    onTrack: 'Points are at or above expected.',
+    onTrack: 'At least as many points as expected.',
     complete: 'The cycle target and the course target are both met.',
   },
   member: {
@@ -80,7 +80,7 @@ export const staff = {
       "For {{count}} person, this date is outside every cycle, so the points won't count.",
     uncounted_other:
       "For {{count}} people, this date is outside every cycle, so the points won't count.",
-    skipNote: 'Anyone who has this course already is skipped.',
+    skipNote: 'Anyone who already has this course is skipped.',
     noChange: 'Nothing was added',
     overLimit: 'At the limit of {{limit}} entries',
   },

@@ -17,9 +17,9 @@ export const staffImport = {
     matching: 'Credits are matched by person, title and date. A blank cell erases nothing.',
     limit: 'A person can have {{limit}} entries. This file would give more to: {{names}}.',
     uncounted_one:
-      "{{count}} credit is dated outside its person's cycles. It is saved, but not counted.",
+      "{{count}} credit is dated outside its person's cycles. It will be saved, but not counted.",
     uncounted_other:
-      "{{count}} credits are dated outside their person's cycles. They are saved, but not counted.",
+      "{{count}} credits are dated outside their person's cycles. They will be saved, but not counted.",
   },
   formats: 'XLSX or CSV, up to {{megabytes}} MB',
   columnGroups: { required: 'Required columns', optional: 'Optional columns' },
@@ -66,7 +66,7 @@ export const staffImport = {
   chooseAnother: 'Choose another file',
   showTemplate: 'See the columns and template',
   changeFile: 'Change file',
-  offline: 'The server reads the file, so importing needs a connection.',
+  offline: 'Connect to the internet to import a file.',
   failedWrites: 'Some earlier changes failed. Correct or discard them before you import.',
   reading: 'Reading the file',
   sendFailed: "Couldn't send the file",
@@ -75,9 +75,8 @@ export const staffImport = {
     'It is over the limit of {{megabytes}} MB. Copy the table into a new workbook, or split it in two.',
   encoding: {
     title: 'What language is the file in?',
-    message:
-      "It doesn't say how its letters are stored. Check the names in the preview afterwards.",
-    'windows-1251': { label: 'Russian', hint: 'Windows-1251, as Russian Excel saves CSV' },
+    message: 'We need this to read the names correctly. Check them in the preview afterwards.',
+    'windows-1251': { label: 'Russian', hint: 'Windows-1251, from Russian Excel' },
     'windows-1252': { label: 'Western European', hint: 'Windows-1252' },
   },
   dateOrder: {
@@ -88,8 +87,8 @@ export const staffImport = {
   },
   level: {
     title: '{{specialty}}: which education level?',
-    message_one: 'This specialty exists at both levels, and {{count}} row gives none.',
-    message_other: 'This specialty exists at both levels, and {{count}} rows give none.',
+    message_one: "This specialty exists at both levels, and {{count}} row doesn't say which.",
+    message_other: "This specialty exists at both levels, and {{count}} rows don't say which.",
   },
   cycle: {
     message:

@@ -1,6 +1,6 @@
 export const support = {
   subtitle: 'Free accreditation support',
-  consultantSubtitle: 'Questions from users, and articles',
+  consultantSubtitle: 'Questions and articles',
   sections: {
     label: 'Section',
     articles: 'Articles',
@@ -59,6 +59,7 @@ export const support = {
   },
   authors: { self: 'You', user: 'User', consultant: 'Consultant' },
   chat: {
+    subtitle: 'Free consultation',
     messages: 'Messages',
     label: 'Message',
     placeholder: 'Write a message',

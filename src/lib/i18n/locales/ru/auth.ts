@@ -5,9 +5,9 @@ import type { auth as source } from '../en/auth';
 export const auth: Translation<typeof source> = {
   tagline: 'Пять лет баллов НМО под контролем',
   benefits: {
-    shortfall: 'Узнайте, сколько осталось набрать',
-    catalog: 'Найдите курсы по специальности',
-    support: 'Спросите консультанта бесплатно',
+    shortfall: 'Учёт баллов и сроков',
+    catalog: 'Курсы по специальности',
+    support: 'Бесплатные консультации',
   },
   email: {
     label: 'Электронная почта',

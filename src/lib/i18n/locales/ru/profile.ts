@@ -6,6 +6,7 @@ export const profile: Translation<typeof source> = {
   consultant: {
     title: 'Консультант по аккредитации',
     description: 'Вы отвечаете на вопросы и публикуете статьи.',
+    settingsDescription: 'Ваш аккаунт',
   },
   noPerson: {
     title: 'Профиля пока нет',
@@ -17,7 +18,7 @@ export const profile: Translation<typeof source> = {
     readiness: 'Готовность',
     readinessDescription: 'Что сделано и чего не хватает',
     education: 'Образование',
-    educationDescription: 'Дипломы, сертификаты, переподготовка',
+    educationDescription: 'Дипломы и сертификаты',
     portfolio: 'Экспорт портфолио',
     portfolioDescription: 'Сводка с сертификатами',
     newCycle: 'Начать новый цикл',
@@ -26,15 +27,15 @@ export const profile: Translation<typeof source> = {
   educationLevel: { higher: 'Высшее образование', secondary: 'Среднее образование' },
   targets: { yearly: 'Норма года', cycle: 'Норма цикла' },
   cycleStart: 'Начало цикла: {{date}}',
-  staff: 'Сотрудники',
+  staff: 'Персонал',
   appSection: 'Приложение',
   settings: 'Настройки',
   settingsDescription: 'Напоминания и аккаунт',
   sync: {
     title: 'Синхронизация',
     syncedAt: 'Последняя: {{time}}',
-    pending: 'Ожидает: {{count}}',
-    failed: 'С ошибкой: {{count}}',
+    pending: 'В очереди: {{count}}',
+    failed: 'Не принято: {{count}}',
   },
   language: 'Язык',
   systemDefault: 'Как в телефоне',
@@ -52,7 +53,7 @@ export const profile: Translation<typeof source> = {
       '{{count}} изменений не отправлены и будут потеряны. Чтобы этого избежать, дождитесь синхронизации.',
     unsent_other:
       '{{count}} изменения не отправлены и будут потеряны. Чтобы этого избежать, дождитесь синхронизации.',
-    discard: 'Удалить и выйти',
+    discard: 'Всё равно выйти',
   },
   version: 'Pentad {{version}}',
   privacy: {

@@ -137,9 +137,9 @@ export const reminders: Translation<typeof source> = {
     },
     courseToday: 'Курс начнётся сегодня',
     courseTomorrow: 'Курс начнётся завтра',
-    courseInDays_one: 'Курс начнётся через {{count}} день',
-    courseInDays_few: 'Курс начнётся через {{count}} дня',
-    courseInDays_many: 'Курс начнётся через {{count}} дней',
-    courseInDays_other: 'Курс начнётся через {{count}} дня',
+    courseInDays_one: 'Курс начнётся через\u00a0{{count}}\u00a0день',
+    courseInDays_few: 'Курс начнётся через\u00a0{{count}}\u00a0дня',
+    courseInDays_many: 'Курс начнётся через\u00a0{{count}}\u00a0дней',
+    courseInDays_other: 'Курс начнётся через\u00a0{{count}}\u00a0дня',
   },
 };

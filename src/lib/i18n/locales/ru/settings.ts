@@ -5,12 +5,13 @@ import type { settings as source } from '../en/settings';
 export const settings: Translation<typeof source> = {
   title: 'Настройки',
   account: 'Аккаунт',
+  consultantAccess: 'Доступом управляет администратор',
   staffProfiles: 'Профили сотрудников',
   roleChange: {
     confirm: 'Перейти',
     hr: {
       action: 'Режим отдела кадров',
-      description: 'Учёт баллов сотрудников, до {{limit}} человек',
+      description: 'До {{limit}} сотрудников',
       title: 'Перейти в режим отдела кадров?',
       message:
         'Ваш профиль и записи сохранятся, и вы сможете добавить сотрудников. Вернуться можно, пока профиль один.',
@@ -39,7 +40,7 @@ export const settings: Translation<typeof source> = {
       people: 'Профили',
       credits: 'Записи о баллах',
       files: 'Сертификаты и сканы',
-      education: 'Записи об образовании',
+      education: 'Документы об образовании',
       plan: 'Курсы в планах',
       reminders: 'Напоминания',
       threads: 'Вопросы консультантам',

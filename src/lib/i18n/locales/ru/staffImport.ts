@@ -5,7 +5,7 @@ import type { staffImport as source } from '../en/staffImport';
 export const staffImport: Translation<typeof source> = {
   people: {
     title: 'Загрузка списка',
-    heading: 'Одна строка — один сотрудник',
+    heading: 'Одна строка — один\u00a0сотрудник',
     required: 'ФИО, специальность, начало цикла или «действует до»',
     optional: 'Уровень образования, отделение, табельный номер, нормы',
     matching:
@@ -15,7 +15,7 @@ export const staffImport: Translation<typeof source> = {
   },
   credits: {
     title: 'Загрузка баллов',
-    heading: 'Одна строка — одно обучение',
+    heading: 'Одна строка — одна\u00a0запись',
     required: 'ФИО или табельный номер, название, тип (курс или мероприятие), баллы, дата',
     optional: 'Организатор, номер документа',
     matching: 'Запись ищем по сотруднику, названию и дате. Пустая ячейка ничего не стирает.',
@@ -74,7 +74,7 @@ export const staffImport: Translation<typeof source> = {
   chooseAnother: 'Выбрать другой файл',
   showTemplate: 'Столбцы и шаблон',
   changeFile: 'Заменить файл',
-  offline: 'Файл читает сервер, поэтому для загрузки нужна связь.',
+  offline: 'Чтобы загрузить файл, подключитесь к интернету.',
   failedWrites: 'Часть прежних изменений не принята. Исправьте или отмените их перед загрузкой.',
   reading: 'Читаем файл',
   sendFailed: 'Не удалось отправить файл',

@@ -4,7 +4,7 @@ import type { support as source } from '../en/support';
 
 export const support: Translation<typeof source> = {
   subtitle: 'Бесплатная помощь с аккредитацией',
-  consultantSubtitle: 'Вопросы пользователей и статьи',
+  consultantSubtitle: 'Вопросы и статьи',
   sections: {
     label: 'Раздел',
     articles: 'Статьи',
@@ -55,7 +55,7 @@ export const support: Translation<typeof source> = {
   newQuestion: {
     title: 'Новый вопрос',
     label: 'Ваш вопрос',
-    placeholder: 'Опишите ситуацию и что нужно узнать',
+    placeholder: 'Опишите ситуацию и задайте вопрос',
     required: 'Напишите вопрос',
     privacy:
       'Консультанты видят только то, что вы напишете здесь, поэтому укажите специальность и даты, если они важны. Не сообщайте данные пациентов.',
@@ -63,6 +63,7 @@ export const support: Translation<typeof source> = {
   },
   authors: { self: 'Вы', user: 'Пользователь', consultant: 'Консультант' },
   chat: {
+    subtitle: 'Консультация',
     messages: 'Сообщения',
     label: 'Сообщение',
     placeholder: 'Сообщение',
