@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ForegroundColor } from '@/lib/theme/foregroundColor';
 
@@ -16,8 +16,10 @@ interface IconLabelProps {
 /** A caption with a small icon, such as a row's date or format. */
 export function IconLabel({ icon, label, color = 'secondary' }: IconLabelProps): ReactElement {
   return (
-    <Row gap="xs" style={styles.shrinkable}>
-      <Icon icon={icon} size={14} color={color} />
+    <Row gap="xs" align="flex-start" style={styles.shrinkable}>
+      <View style={styles.icon}>
+        <Icon icon={icon} size={14} color={color} />
+      </View>
       <Text variant="caption" color={color} style={styles.shrinkable}>
         {label}
       </Text>
@@ -25,4 +27,4 @@ export function IconLabel({ icon, label, color = 'secondary' }: IconLabelProps):
   );
 }
 
-const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });
+const styles = StyleSheet.create({ icon: { paddingTop: 2 }, shrinkable: { flexShrink: 1 } });

@@ -17,7 +17,7 @@ export function Tile({
   size = 44,
   children,
 }: TileProps & { children: ReactNode }): ReactElement {
-  const { tones, radii } = useTheme();
+  const { colorScheme, colors, tones, radii } = useTheme();
 
   const style: ViewStyle = {
     minWidth: size,
@@ -26,6 +26,9 @@ export function Tile({
     justifyContent: 'center',
     borderRadius: size >= LARGE_TILE_SIZE ? radii.summary : radii.control,
     backgroundColor: tones[tone].tint,
+    // A dark tint is nearly the color of a sheet or dialog.
+    borderWidth: colorScheme === 'dark' ? 1 : 0,
+    borderColor: colors.divider,
   };
 
   return <View style={style}>{children}</View>;
