@@ -22,7 +22,7 @@ import { useSheet } from './ui/useSheet';
 
 /** Lets HR choose the person whom screens act on. Shows nothing for other roles. */
 export function PersonSwitcher(): ReactElement | null {
-  const { t } = useTranslation('sync');
+  const { t } = useTranslation('person');
   const { role } = useAccount();
   const person = useActivePerson();
   const selectPerson = useSelectPerson();
@@ -38,14 +38,14 @@ export function PersonSwitcher(): ReactElement | null {
       <ListRow
         title={person.displayLabel}
         subtitle={person.department}
-        aria-label={t('personSwitcher.label', { name: person.displayLabel })}
+        aria-label={t('switcher.label', { name: person.displayLabel })}
         leading={<Avatar name={person.displayLabel} size={36} />}
         trailing={<Icon icon={ChevronsUpDown} size={18} />}
         control={
           <IconButton
             icon={Users}
             variant="tinted"
-            label={t('personSwitcher.allStaff')}
+            label={t('switcher.allStaff')}
             onPress={() => router.navigate('/staff')}
           />
         }
@@ -53,12 +53,12 @@ export function PersonSwitcher(): ReactElement | null {
       />
       <OptionSheet
         {...sheet.props}
-        title={t('personSwitcher.title')}
+        title={t('switcher.title')}
         options={options}
         value={person.id}
         onChange={selectPerson}
         searchFilter={filterByText}
-        searchPlaceholder={t('personSwitcher.search')}
+        searchPlaceholder={t('switcher.search')}
       />
     </Card>
   );

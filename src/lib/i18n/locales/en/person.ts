@@ -49,6 +49,12 @@ export const person = {
     title: 'Edit profile',
     saved: 'Profile saved',
   },
+  switcher: {
+    label: 'Switch person: {{name}}',
+    title: 'Choose a person',
+    search: 'Name, specialty or department',
+    allStaff: 'Staff overview',
+  },
   deletion: {
     action: 'Delete profile',
     title: 'Delete {{name}}?',

@@ -49,10 +49,4 @@ export const sync = {
     role: 'Account type',
   },
   andMore: '{{title}} and {{moreCount}} more',
-  personSwitcher: {
-    label: 'Switch person: {{name}}',
-    title: 'Choose a person',
-    search: 'Name, specialty or department',
-    allStaff: 'Staff overview',
-  },
 } as const;

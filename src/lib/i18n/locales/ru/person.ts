@@ -57,6 +57,12 @@ export const person: Translation<typeof source> = {
     title: 'Изменить профиль',
     saved: 'Профиль сохранён',
   },
+  switcher: {
+    label: 'Сменить сотрудника: {{name}}',
+    title: 'Выберите сотрудника',
+    search: 'Имя, специальность или отделение',
+    allStaff: 'Все сотрудники',
+  },
   deletion: {
     action: 'Удалить профиль',
     title: 'Удалить профиль «{{name}}»?',

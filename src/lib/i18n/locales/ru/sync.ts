@@ -62,10 +62,4 @@ export const sync: Translation<typeof source> = {
     role: 'Тип аккаунта',
   },
   andMore: '{{title}} и ещё {{moreCount}}',
-  personSwitcher: {
-    label: 'Сменить сотрудника: {{name}}',
-    title: 'Выберите сотрудника',
-    search: 'Имя, специальность или отделение',
-    allStaff: 'Все сотрудники',
-  },
 };
