@@ -27,7 +27,7 @@ export function usePlanEditor(personId: string): PlanEditor {
   function showAddedToast(count: number): void {
     const message = count > 1 ? t('toast.addedMany', { count }) : t('toast.added');
 
-    showToast({ message, tone: 'success' });
+    showToast({ message });
   }
 
   function showRemovedToast(item: PlanItem): void {

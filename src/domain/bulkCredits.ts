@@ -1,9 +1,13 @@
-import { buildCourseCredit, createDuplicateCheck, findCourseEntry, splitPoints } from './credits';
 import type { CourseSummary } from './courses';
+import {
+  buildCourseCredit,
+  createDuplicateCheck,
+  exceedsEntryLimit,
+  findCourseEntry,
+} from './credits';
 import type { DateString } from './dates';
 import { groupByPerson } from './groupByPerson';
 import type { CreditEntry, Person } from './models';
-import { MAX_PERSON_ENTRY_COUNT } from './people';
 
 /** The selected people, divided by whether an action on one course applies to them. */
 export interface BulkRecipients {
@@ -22,7 +26,6 @@ export function classifyCreditRecipients(
 ): BulkRecipients {
   const recipients: BulkRecipients = { eligible: [], duplicate: [], overLimit: [] };
   const entriesByPerson = groupByPerson(entries);
-  const newEntryCount = splitPoints(course.points).length;
 
   // An imported credit has no `courseId`, so it is recognized by its title, date and points.
   const isDuplicate = createDuplicateCheck(
@@ -35,7 +38,7 @@ export function classifyCreditRecipients(
 
     if (findCourseEntry(personEntries, person.id, course.id) || isDuplicate(credit)) {
       recipients.duplicate.push(person);
-    } else if (personEntries.length + newEntryCount > MAX_PERSON_ENTRY_COUNT) {
+    } else if (exceedsEntryLimit(personEntries.length, course.points)) {
       recipients.overLimit.push(person);
     } else {
       recipients.eligible.push(person);

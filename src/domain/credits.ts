@@ -4,6 +4,7 @@ import { INTEGER_RANGES, MAX_LENGTHS } from './fieldLimits';
 import type { Course, CreditEntry } from './models';
 
 export const MAX_ENTRY_POINTS = INTEGER_RANGES.creditPoints.maximum;
+export const MAX_PERSON_ENTRY_COUNT = 2000;
 
 /** Completed training that is not recorded yet. Its points may exceed `MAX_ENTRY_POINTS`. */
 export type CreditDraft = Omit<CreditEntry, 'id' | 'splitGroupId' | 'createdAt' | 'updatedAt'>;
@@ -36,9 +37,14 @@ export function buildCourseCredit(
 
 /** Splits `points` into amounts that each fit one entry: 144 gives 50, 50 and 44. */
 export function splitPoints(points: number): number[] {
-  return Array.from({ length: Math.ceil(points / MAX_ENTRY_POINTS) }, (_, index) =>
+  return Array.from({ length: countParts(points) }, (_, index) =>
     Math.min(MAX_ENTRY_POINTS, points - index * MAX_ENTRY_POINTS),
   );
+}
+
+/** Tells whether recording `points` would take a person with `entryCount` entries past the limit. */
+export function exceedsEntryLimit(entryCount: number, points: number): boolean {
+  return entryCount + countParts(points) > MAX_PERSON_ENTRY_COUNT;
 }
 
 /** Returns one entry, or a split group if the draft has more points than an entry holds. */
@@ -92,6 +98,10 @@ export function createDuplicateCheck(
   const keys = new Set([...entries, ...mergeSplitGroups(entries)].map(getDuplicateKey));
 
   return (credit) => keys.has(getDuplicateKey(credit));
+}
+
+function countParts(points: number): number {
+  return Math.ceil(points / MAX_ENTRY_POINTS);
 }
 
 function getDuplicateKey({ personId, completedOn, points, title }: CreditSummary): string {

@@ -4,7 +4,7 @@ import {
   indexCredits,
   type StoredCredit,
 } from './creditMatching';
-import type { CreditDraft } from './credits';
+import { type CreditDraft, MAX_PERSON_ENTRY_COUNT } from './credits';
 import { listCycles } from './cycle';
 import { type DateString, isDateInRange } from './dates';
 import { groupBy } from './groupBy';
@@ -16,7 +16,6 @@ import {
   type ImportPlan,
 } from './importPlan';
 import type { CreditEntry, Person } from './models';
-import { MAX_PERSON_ENTRY_COUNT } from './people';
 import { buildAmbiguityError, createPersonMatcher, getNumberKey } from './personMatching';
 
 export interface CreditsImportContext {

@@ -4,8 +4,6 @@ export type Targets = Pick<Person, 'yearlyTarget' | 'cycleTarget' | 'programTarg
 
 export const PERSON_LIMITS: Record<Role, number> = { specialist: 1, hr: 200, consultant: 0 };
 
-export const MAX_PERSON_ENTRY_COUNT = 2000;
-
 export function getDefaultTargets(specialty: Specialty | undefined): Targets {
   return {
     yearlyTarget: specialty?.yearlyTarget ?? 50,

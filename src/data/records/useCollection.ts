@@ -2,6 +2,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 
 import type { CollectionName } from '@/api/feeds';
 import { useAccountScope } from '@/data/account/AccountScopeContext';
+import type { SyncState } from '@/data/queue/queuedWrite';
 
 import type { Collection, CollectionRecords, PersonCollectionName } from './collections';
 
@@ -25,6 +26,16 @@ export function usePersonCollection<Name extends PersonCollectionName>(
     listedRecords: usePersonRecords(collection.listedRecords, personId),
     syncStates: collection.syncStates,
   };
+}
+
+/** Returns undefined for a record that the server has, and for a new one without `recordId`. */
+export function useSyncState(
+  name: CollectionName,
+  recordId: string | undefined,
+): SyncState | undefined {
+  const { syncStates } = useCollection(name);
+
+  return recordId === undefined ? undefined : syncStates.get(recordId);
 }
 
 function usePersonRecords<Item extends { personId: string }>(

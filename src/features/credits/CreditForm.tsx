@@ -10,7 +10,7 @@ import { FailedWriteNotice } from '@/components/FailedWriteNotice';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { canSaveRecord } from '@/data/queue/queuedWrite';
-import { useCollection } from '@/data/records/useCollection';
+import { useSyncState } from '@/data/records/useCollection';
 
 import { CreditCourseField } from './CreditCourseField';
 import { CreditDetailFields } from './CreditDetailFields';
@@ -23,10 +23,10 @@ import { type CreditFormSubject, useCreditForm } from './useCreditForm';
 
 export function CreditForm(subject: CreditFormSubject): ReactElement {
   const { person, entry } = subject;
-  const { t } = useTranslation(['credits', 'errors']);
+  const { t } = useTranslation(['credits', 'common']);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const { syncStates } = useCollection('credits');
-  const syncState = entry && syncStates.get(entry.id);
+  const syncState = useSyncState('credits', entry?.id);
+
   const failedWrite = syncState?.status === 'failed' ? syncState.write : undefined;
   const isEditing = entry !== undefined;
 
@@ -61,11 +61,11 @@ export function CreditForm(subject: CreditFormSubject): ReactElement {
   return (
     <FormScreen
       title={isBatch ? t('batch.progress', { photoNumber, photoCount }) : title}
-      subtitle={t('forPerson', { name: person.displayLabel })}
-      actions={entry && <DeleteCreditButton entry={entry} onDelete={model.confirmDeletion} />}
+      subtitle={t('common:forPerson', { name: person.displayLabel })}
+      actions={entry && <DeleteCreditButton entry={entry} onDeleted={model.closeForm} />}
       fallbackHref="/points"
       scrollRef={scrollRef}
-      error={courseEntry && !failedWrite ? t('errors:codes.already_recorded') : model.errorMessage}
+      error={model.errorMessage ?? (failedWrite ? undefined : model.refusalMessage)}
       footer={
         <CreditFormFooter
           model={model}

@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { NotFoundScreen } from '@/components/NotFoundScreen';
-import { useFormPerson, useFormRecord } from '@/data/records/useFormSubject';
+import { useFormPerson } from '@/data/records/useFormPerson';
+import { useFormRecord } from '@/data/records/useFormRecord';
 
 import { CreditForm } from './CreditForm';
 

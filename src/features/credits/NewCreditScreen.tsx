@@ -6,7 +6,7 @@ import { CatalogPlaceholder } from '@/components/CatalogPlaceholder';
 import { NotFoundScreen } from '@/components/NotFoundScreen';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useCatalog, useCourse } from '@/data/catalog/useCatalog';
-import { useFormPerson } from '@/data/records/useFormSubject';
+import { useFormPerson } from '@/data/records/useFormPerson';
 
 import { CreditForm } from './CreditForm';
 

@@ -7,14 +7,20 @@ import {
   type AttachmentPicker,
   useAttachmentPicker,
 } from '@/components/attachments/useAttachmentPicker';
+import { useFormExit } from '@/components/ui/form/useFormExit';
 import { useToast } from '@/components/ui/useToast';
-import { type RecordFormActions, useRecordFormActions } from '@/components/useRecordFormActions';
+import { useFormSave } from '@/components/useFormSave';
 import { useAccountScope } from '@/data/account/AccountScopeContext';
 import { usePersonCollection } from '@/data/records/useCollection';
 import { useCreditEntryBuilder } from '@/data/records/useCreditEntryBuilder';
 import { useToday } from '@/data/useToday';
 import type { CourseSummary } from '@/domain/courses';
-import { buildCourseCredit, findCourseEntry, MAX_ENTRY_POINTS } from '@/domain/credits';
+import {
+  buildCourseCredit,
+  exceedsEntryLimit,
+  findCourseEntry,
+  MAX_ENTRY_POINTS,
+} from '@/domain/credits';
 import type { CreditEntry, Person } from '@/domain/models';
 import { playSuccessHaptic } from '@/lib/haptics';
 
@@ -42,23 +48,28 @@ export interface SubmitOptions {
   shouldAddAnother?: boolean;
 }
 
-export interface CreditFormModel extends RecordFormActions {
+export interface CreditFormModel {
   form: CreditFormControls;
   picker: AttachmentPicker;
   /** The person's entries, without those of this form. */
   otherEntries: readonly CreditEntry[];
-  /** Another entry for the linked course. It blocks saving. */
+  /** Another entry for the linked course. */
   courseEntry: CreditEntry | undefined;
+  /** The rule that saving would break. It blocks saving. */
+  refusalMessage: string | undefined;
+  /** Why the last save failed. */
+  errorMessage: string | undefined;
   submitForm: (options?: SubmitOptions) => void;
   /** Moves to the next picked photo, or closes the form after the last. */
   finishEntry: () => void;
+  closeForm: () => void;
 }
 
 export function useCreditForm(
   { person, entry, course }: CreditFormSubject,
   onNextEntry: () => void,
 ): CreditFormModel {
-  const { t } = useTranslation(['credits', 'common']);
+  const { t } = useTranslation(['credits', 'common', 'errors']);
   const scope = useAccountScope();
   const today = useToday();
   const buildEntries = useCreditEntryBuilder();
@@ -88,11 +99,12 @@ export function useCreditForm(
     },
   });
 
-  const [courseId, photoNumber] = useWatch({
+  const [courseId, photoNumber, typedPoints] = useWatch({
     control: form.control,
-    name: ['courseId', 'photoNumber'],
+    name: ['courseId', 'photoNumber', 'points'],
   });
-  const actions = useRecordFormActions(isDirty || picker.isBusy || photoNumber > 1, '/points');
+  const { closeForm } = useFormExit(isDirty || picker.isBusy || photoNumber > 1, '/points');
+  const { errorMessage, attemptSave, allowNextSave } = useFormSave();
 
   // A closing form must not report the entries that it has just saved as duplicates.
   const [ownEntries, setOwnEntries] = useState(entry ? [entry] : []);
@@ -102,13 +114,24 @@ export function useCreditForm(
     [records, ownEntries],
   );
   const courseEntry = courseId ? findCourseEntry(otherEntries, person.id, courseId) : undefined;
+  const refusalMessage = getRefusalMessage();
+
+  function getRefusalMessage(): string | undefined {
+    if (courseEntry) {
+      return t('errors:codes.already_recorded');
+    }
+
+    return !entry && exceedsEntryLimit(otherEntries.length, Number(typedPoints))
+      ? t('errors:codes.record_limit_reached')
+      : undefined;
+  }
 
   async function saveValues(values: ValidCreditFormValues): Promise<void> {
     const { queuedFileUris, photoNumber, ...credit } = values;
 
     if (entry) {
       await updateCredit(scope, entry, credit);
-      showToast({ message: t('saved'), tone: 'success' });
+      showToast({ message: t('saved') });
 
       return;
     }
@@ -119,12 +142,13 @@ export function useCreditForm(
     setOwnEntries(entries);
     await createCredit(scope, entries);
     playSuccessHaptic();
-    showToast({ message: t('recorded', { points }), tone: 'success' });
+    showToast({ message: t('recorded', { points }) });
   }
 
   function startNextEntry(): void {
     form.reset(buildNextFormValues(form.getValues()));
     setOwnEntries([]);
+    allowNextSave();
     onNextEntry();
   }
 
@@ -132,7 +156,7 @@ export function useCreditForm(
     if (form.getValues('queuedFileUris').length > 0) {
       startNextEntry();
     } else {
-      actions.closeForm();
+      closeForm();
     }
   }
 
@@ -146,20 +170,32 @@ export function useCreditForm(
       return;
     }
 
-    const isSaved = await actions.attemptWrite(() => saveValues(values));
+    await attemptSave(async () => {
+      await saveValues(values);
 
-    if (isSaved && options.shouldAddAnother) {
-      startNextEntry();
-    } else if (isSaved) {
-      finishEntry();
-    }
+      if (options.shouldAddAnother) {
+        startNextEntry();
+      } else {
+        finishEntry();
+      }
+    });
   }
 
   function submitForm(options: SubmitOptions = {}): void {
-    if (!isSubmitting && !picker.isBusy && !courseEntry) {
+    if (!isSubmitting && !picker.isBusy && !refusalMessage) {
       void form.handleSubmit((values) => submitValues(values, options))();
     }
   }
 
-  return { ...actions, form, picker, otherEntries, courseEntry, submitForm, finishEntry };
+  return {
+    form,
+    picker,
+    otherEntries,
+    courseEntry,
+    refusalMessage,
+    errorMessage,
+    submitForm,
+    finishEntry,
+    closeForm,
+  };
 }

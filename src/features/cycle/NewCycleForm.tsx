@@ -7,42 +7,38 @@ import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
 import { FormDateField } from '@/components/ui/form/FormDateField';
-import { useDiscardGuard } from '@/components/ui/form/useDiscardGuard';
 import { useFieldSchemas } from '@/components/ui/form/useFieldSchemas';
+import { useFormExit } from '@/components/ui/form/useFormExit';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Text } from '@/components/ui/Text';
 import { useConfirmation } from '@/components/ui/useConfirmation';
-import { useGoBack } from '@/components/ui/useGoBack';
-import { useToast } from '@/components/ui/useToast';
-import { useErrorMessage } from '@/components/useErrorMessage';
-import { useErrorToast } from '@/components/useErrorToast';
-import { useRecordWriter } from '@/data/records/useRecordWriter';
+import { useFormSave } from '@/components/useFormSave';
 import { useToday } from '@/data/useToday';
 import { type DateRange, isDateInRange } from '@/domain/dates';
 import type { Person } from '@/domain/models';
-import { buildCycleChange, type CycleChange, getNewCycleStartRange } from '@/domain/newCycle';
+import { buildCycleChange, getNewCycleStartRange } from '@/domain/newCycle';
 import { useFormatters } from '@/lib/format/useFormatters';
 
 import { CycleChangePreview } from './CycleChangePreview';
+import { useSaveCycleChange } from './useSaveCycleChange';
 
 export function NewCycleForm({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation(['cycle', 'common']);
   const { formatFullDate } = useFormatters();
   const today = useToday();
   const requestConfirmation = useConfirmation();
-  const getErrorMessage = useErrorMessage();
   const saveChange = useSaveCycleChange(person);
-  const goBack = useGoBack();
+  const { isSaving, errorMessage, attemptSave } = useFormSave();
 
   const startRange = getNewCycleStartRange(person, today);
   const canStartToday = isDateInRange(today, startRange);
   const dateSchema = useStartDateSchema(startRange);
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ startDate: dateSchema })),
     defaultValues: { startDate: canStartToday ? today : '' },
     mode: 'onTouched',
   });
-  const disableGuard = useDiscardGuard(formState.isDirty);
+  const { closeForm } = useFormExit(formState.isDirty);
   const validStartDate = dateSchema.safeParse(useWatch({ control, name: 'startDate' })).data;
 
   const submitForm = handleSubmit(async ({ startDate }) => {
@@ -57,27 +53,17 @@ export function NewCycleForm({ person }: { person: Person }): ReactElement {
       confirmLabel: t('form.confirm'),
     });
 
-    if (!isConfirmed) {
-      return;
-    }
-
-    try {
-      await saveChange(change);
-      disableGuard();
-      goBack();
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
+    if (isConfirmed) {
+      await attemptSave(() => saveChange(change).then(closeForm));
     }
   });
 
   return (
     <FormScreen
       title={t('form.title')}
-      subtitle={t('form.subtitle', { name: person.displayLabel })}
-      error={formState.errors.root?.message}
-      footer={
-        <Button label={t('startNew')} isLoading={formState.isSubmitting} onPress={submitForm} />
-      }
+      subtitle={t('common:forPerson', { name: person.displayLabel })}
+      error={errorMessage}
+      footer={<Button label={t('startNew')} isLoading={isSaving} onPress={submitForm} />}
     >
       <FormDateField
         control={control}
@@ -104,24 +90,4 @@ function useStartDateSchema({ startDate, endDate }: DateRange): z.ZodString {
   return createDateSchema()
     .refine((date) => date >= startDate, t('form.tooEarly', { date: formatFullDate(startDate) }))
     .refine((date) => date <= endDate, t('form.tooLate', { date: formatFullDate(endDate) }));
-}
-
-function useSaveCycleChange(person: Person): (change: CycleChange) => Promise<void> {
-  const { t } = useTranslation(['cycle', 'common']);
-  const { updateRecord, updateRecords } = useRecordWriter();
-  const showToast = useToast();
-  const showErrorToast = useErrorToast();
-
-  function undoChange(): void {
-    updateRecords('people', [person], ['cycleStart', 'previousCycles']).catch(showErrorToast);
-  }
-
-  return async (change) => {
-    await updateRecord('people', person, change.personChanges);
-
-    showToast({
-      message: t('form.started'),
-      action: { label: t('common:actions.undo'), onPress: undoChange },
-    });
-  };
 }

@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { NotFoundScreen } from '@/components/NotFoundScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { useActivePerson } from '@/data/account/useActivePerson';
-import { useCollection } from '@/data/records/useCollection';
+import { useFormPerson } from '@/data/records/useFormPerson';
 import { MAX_ITEM_COUNTS } from '@/domain/fieldLimits';
 import { hasReachedCycleLimit } from '@/domain/newCycle';
 
@@ -15,9 +14,8 @@ import { NewCycleForm } from './NewCycleForm';
 
 export function NewCycleScreen(): ReactElement {
   const { t } = useTranslation('cycle');
-  const activePerson = useActivePerson();
-  const { personId = activePerson?.id } = useLocalSearchParams<{ personId?: string }>();
-  const currentPerson = useCollection('people').records.find(({ id }) => id === personId);
+  const { personId } = useLocalSearchParams<{ personId?: string }>();
+  const currentPerson = useFormPerson(personId);
 
   // The form keeps the record that it opened with, so that its own save does not change its preview.
   const [person] = useState(currentPerson);

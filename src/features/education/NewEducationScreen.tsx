@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { NotFoundScreen } from '@/components/NotFoundScreen';
-import { useFormPerson } from '@/data/records/useFormSubject';
+import { useFormPerson } from '@/data/records/useFormPerson';
 
 import { EducationForm } from './EducationForm';
 

@@ -8,8 +8,9 @@ import {
   useAttachmentPicker,
 } from '@/components/attachments/useAttachmentPicker';
 import { useFieldSchemas } from '@/components/ui/form/useFieldSchemas';
+import { useFormExit } from '@/components/ui/form/useFormExit';
 import { useToast } from '@/components/ui/useToast';
-import { type RecordFormActions, useRecordFormActions } from '@/components/useRecordFormActions';
+import { type FormSave, useFormSave } from '@/components/useFormSave';
 import { useAccountScope } from '@/data/account/AccountScopeContext';
 import { useToday } from '@/data/useToday';
 import { collapseWhitespace } from '@/domain/collapseWhitespace';
@@ -19,12 +20,13 @@ import { useServices } from '@/platform/ServicesContext';
 
 import { EDUCATION_KINDS } from './educationKinds';
 
-type EducationFormValues = Required<Omit<EducationRecord, 'id' | 'personId' | 'updatedAt'>>;
+export type EducationFormValues = Required<Omit<EducationRecord, 'id' | 'personId' | 'updatedAt'>>;
 
-interface EducationFormModel extends RecordFormActions {
+interface EducationFormModel extends Pick<FormSave, 'isSaving' | 'errorMessage'> {
   form: UseFormReturn<EducationFormValues>;
   picker: AttachmentPicker;
   submitForm: () => Promise<void>;
+  closeForm: () => void;
 }
 
 export function useEducationForm(
@@ -48,7 +50,8 @@ export function useEducationForm(
     onPick: (fileUri) => form.setValue('scanUri', fileUri, { shouldDirty: true }),
   });
 
-  const actions = useRecordFormActions(form.formState.isDirty || picker.isBusy, '/education');
+  const { closeForm } = useFormExit(form.formState.isDirty || picker.isBusy, '/education');
+  const { isSaving, errorMessage, attemptSave } = useFormSave();
 
   async function saveValues(values: EducationFormValues): Promise<void> {
     const id = record?.id ?? createId();
@@ -62,16 +65,14 @@ export function useEducationForm(
     } else {
       await recordWriter.createRecords('education', [{ ...values, id, personId }]);
     }
+
+    showToast({ message: t('saved') });
+    closeForm();
   }
 
-  const submitForm = form.handleSubmit(async (values) => {
-    if (await actions.attemptWrite(() => saveValues(values))) {
-      showToast({ message: t('saved'), tone: 'success' });
-      actions.closeForm();
-    }
-  });
+  const submitForm = form.handleSubmit((values) => attemptSave(() => saveValues(values)));
 
-  return { ...actions, form, picker, submitForm };
+  return { form, picker, isSaving, errorMessage, submitForm, closeForm };
 }
 
 function useEducationSchema(): z.ZodType<EducationFormValues, EducationFormValues> {

@@ -2,14 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PersonFields } from '@/components/personForm/PersonFields';
-import { usePersonForm } from '@/components/personForm/usePersonForm';
-import { usePersonSubmit } from '@/components/personForm/usePersonSubmit';
+import { type PersonValues, usePersonForm } from '@/components/personForm/usePersonForm';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { useFormSave } from '@/components/useFormSave';
 import { useSignOut } from '@/components/useSignOut';
 import { useAccount } from '@/data/account/useAccount';
 import { useRecordWriter } from '@/data/records/useRecordWriter';
@@ -25,7 +25,7 @@ export function OnboardingScreen(): ReactElement {
   const recordWriter = useRecordWriter();
   const requestSignOut = useSignOut();
   const form = usePersonForm();
-  const { errors, isSubmitting } = form.formState;
+  const { isSaving, errorMessage, attemptSave } = useFormSave();
   const [role, setRole] = useState<SelectableRole>(account.role === 'hr' ? 'hr' : 'specialist');
 
   // A hidden staff field must neither be saved nor block saving.
@@ -39,12 +39,14 @@ export function OnboardingScreen(): ReactElement {
   }
 
   // The navigator leaves this screen as soon as the account has a person.
-  const submitForm = usePersonSubmit(form, async (values) => {
+  async function saveAccount(values: PersonValues): Promise<void> {
     await recordWriter.setRole(role);
     await recordWriter.createRecords('people', [
       { ...values, id: services.createId(), previousCycles: [] },
     ]);
-  });
+  }
+
+  const submitForm = form.handleSubmit((values) => attemptSave(() => saveAccount(values)));
 
   return (
     <FormScreen
@@ -52,8 +54,8 @@ export function OnboardingScreen(): ReactElement {
       subtitle={account.email}
       hasBackButton={false}
       actions={<TextButton label={t('profile:signOut.action')} onPress={requestSignOut} />}
-      error={errors.root?.message}
-      footer={<Button label={t('submit')} isLoading={isSubmitting} onPress={submitForm} />}
+      error={errorMessage}
+      footer={<Button label={t('submit')} isLoading={isSaving} onPress={submitForm} />}
     >
       <RolePicker value={role} onChange={selectRole} />
       {role === 'hr' && (

@@ -1,58 +1,57 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteButton } from '@/components/DeleteButton';
 import { FailedWriteNotice } from '@/components/FailedWriteNotice';
 import { PersonFields } from '@/components/personForm/PersonFields';
-import { usePersonForm } from '@/components/personForm/usePersonForm';
-import { usePersonSubmit } from '@/components/personForm/usePersonSubmit';
+import { type PersonValues, usePersonForm } from '@/components/personForm/usePersonForm';
 import { Button } from '@/components/ui/Button';
-import { useDiscardGuard } from '@/components/ui/form/useDiscardGuard';
+import { useFormExit } from '@/components/ui/form/useFormExit';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { useGoBack } from '@/components/ui/useGoBack';
 import { useToast } from '@/components/ui/useToast';
+import { useFormSave } from '@/components/useFormSave';
+import { usePersonDeletion } from '@/components/usePersonDeletion';
 import { useAccount } from '@/data/account/useAccount';
 import { canSaveRecord } from '@/data/queue/queuedWrite';
-import { useCollection } from '@/data/records/useCollection';
+import { useSyncState } from '@/data/records/useCollection';
 import { useRecordWriter } from '@/data/records/useRecordWriter';
 import type { Person } from '@/domain/models';
-
-import { DeletePersonButton } from './DeletePersonButton';
 
 export function EditPersonForm({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation(['person', 'common']);
   const isStaff = useAccount().role === 'hr';
   const recordWriter = useRecordWriter();
-  const syncState = useCollection('people').syncStates.get(person.id);
+  const syncState = useSyncState('people', person.id);
   const showToast = useToast();
-  const goBack = useGoBack('/profile');
+  const deletion = usePersonDeletion(person);
   const form = usePersonForm(person);
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const disableGuard = useDiscardGuard(isDirty);
+  const { closeForm } = useFormExit(form.formState.isDirty, '/profile');
+  const { isSaving, errorMessage, attemptSave } = useFormSave();
 
-  function closeForm(): void {
-    disableGuard();
-    goBack();
-  }
-
-  const submitForm = usePersonSubmit(form, async (values) => {
+  async function savePerson(values: PersonValues): Promise<void> {
     await recordWriter.updateRecord('people', person, values);
-
     showToast({ message: t('edit.saved') });
     closeForm();
-  });
+  }
+
+  const submitForm = form.handleSubmit((values) => attemptSave(() => savePerson(values)));
 
   return (
     <FormScreen
       title={t('edit.title')}
       subtitle={person.displayLabel}
       fallbackHref="/profile"
-      actions={isStaff && <DeletePersonButton person={person} onDeleted={closeForm} />}
-      error={errors.root?.message}
+      actions={
+        isStaff && (
+          <DeleteButton label={t('deletion.action')} deletion={deletion} onDeleted={closeForm} />
+        )
+      }
+      error={errorMessage}
       footer={
         <Button
           label={t('common:actions.save')}
           isDisabled={!canSaveRecord(syncState)}
-          isLoading={isSubmitting}
+          isLoading={isSaving}
           onPress={submitForm}
         />
       }

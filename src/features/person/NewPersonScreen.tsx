@@ -2,14 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PersonFields } from '@/components/personForm/PersonFields';
-import { usePersonForm } from '@/components/personForm/usePersonForm';
-import { usePersonSubmit } from '@/components/personForm/usePersonSubmit';
+import { type PersonValues, usePersonForm } from '@/components/personForm/usePersonForm';
 import { Button } from '@/components/ui/Button';
-import { useDiscardGuard } from '@/components/ui/form/useDiscardGuard';
+import { useFormExit } from '@/components/ui/form/useFormExit';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { useGoBack } from '@/components/ui/useGoBack';
 import { useToast } from '@/components/ui/useToast';
+import { useFormSave } from '@/components/useFormSave';
 import { useAccount } from '@/data/account/useAccount';
 import { useCollection } from '@/data/records/useCollection';
 import { useRecordWriter } from '@/data/records/useRecordWriter';
@@ -25,25 +24,25 @@ export function NewPersonScreen(): ReactElement {
   const recordWriter = useRecordWriter();
   const personCount = useCollection('people').records.length;
   const showToast = useToast();
-  const goBack = useGoBack();
   const form = usePersonForm();
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const disableGuard = useDiscardGuard(isDirty);
+  const { closeForm } = useFormExit(form.formState.isDirty);
+  const { isSaving, errorMessage, attemptSave } = useFormSave();
   const isStaff = role === 'hr';
   const limit = PERSON_LIMITS[role];
 
   // Read once: saving the last allowed person must not replace the closing form with the limit notice.
   const [isLimitReached] = useState(personCount >= limit);
 
-  const submitForm = usePersonSubmit(form, async (values) => {
+  async function savePerson(values: PersonValues): Promise<void> {
     await recordWriter.createRecords('people', [
       { ...values, id: services.createId(), previousCycles: [] },
     ]);
 
     showToast({ message: t('create.added') });
-    disableGuard();
-    goBack();
-  });
+    closeForm();
+  }
+
+  const submitForm = form.handleSubmit((values) => attemptSave(() => savePerson(values)));
 
   const header = isStaff
     ? {
@@ -63,10 +62,8 @@ export function NewPersonScreen(): ReactElement {
   return (
     <FormScreen
       {...header}
-      error={errors.root?.message}
-      footer={
-        <Button label={t('common:actions.save')} isLoading={isSubmitting} onPress={submitForm} />
-      }
+      error={errorMessage}
+      footer={<Button label={t('common:actions.save')} isLoading={isSaving} onPress={submitForm} />}
     >
       <PersonFields form={form} isStaff={isStaff} />
     </FormScreen>

@@ -34,7 +34,6 @@ export function useCompleteCourse(personId: string): (course: CourseSummary) => 
     playSuccessHaptic();
     showToast({
       message: t('toast.recorded', { count: entry.points }),
-      tone: 'success',
       action: {
         label: t('common:actions.undo'),
         onPress: () => deleteRecords('credits', [entry.id]).catch(showErrorToast),

@@ -14,7 +14,7 @@ import { Row } from '@/components/ui/Row';
 import { StatisticStrip } from '@/components/ui/StatisticStrip';
 import { Text } from '@/components/ui/Text';
 import { useCycleDescription } from '@/components/useCycleDescription';
-import { useCollection } from '@/data/records/useCollection';
+import { useSyncState } from '@/data/records/useCollection';
 import { useSpecialtyName } from '@/data/specialties/useSpecialties';
 import type { Person } from '@/domain/models';
 import { useFormatters } from '@/lib/format/useFormatters';
@@ -25,7 +25,7 @@ export function PersonCard({ person }: { person: Person }): ReactElement {
   const { formatFullDate } = useFormatters();
   const getSpecialtyName = useSpecialtyName();
   const cycle = useCycleDescription(person.cycleStart);
-  const syncState = useCollection('people').syncStates.get(person.id);
+  const syncState = useSyncState('people', person.id);
 
   return (
     <Card variant="summary">

@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { NotFoundScreen } from '@/components/NotFoundScreen';
-import { useCollection } from '@/data/records/useCollection';
+import { useFormPerson } from '@/data/records/useFormPerson';
+import { useFormRecord } from '@/data/records/useFormRecord';
 
 import { ReminderForm } from './ReminderForm';
 
 export function EditReminderScreen(): ReactElement {
-  const params = useLocalSearchParams<{ id: string }>();
-  const reminders = useCollection('reminders').listedRecords;
-  const [reminder] = useState(() => reminders.find(({ id }) => id === params.id));
-  const person = useCollection('people').listedRecords.find(({ id }) => id === reminder?.personId);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const reminder = useFormRecord('reminders', id);
+  const person = useFormPerson(reminder?.personId);
 
   if (!reminder || !person) {
     return <NotFoundScreen />;

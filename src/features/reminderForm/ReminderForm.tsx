@@ -2,14 +2,16 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteButton } from '@/components/DeleteButton';
 import { FailedWriteNotice } from '@/components/FailedWriteNotice';
 import { NotificationsOffBanner } from '@/components/reminders/NotificationsOffBanner';
 import { Button } from '@/components/ui/Button';
-import { useDiscardGuard } from '@/components/ui/form/useDiscardGuard';
+import { useFormExit } from '@/components/ui/form/useFormExit';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { useGoBack } from '@/components/ui/useGoBack';
+import type { Deletion } from '@/components/useDeletionRequest';
+import { useFormSave } from '@/components/useFormSave';
 import { canSaveRecord } from '@/data/queue/queuedWrite';
-import { useCollection } from '@/data/records/useCollection';
+import { useSyncState } from '@/data/records/useCollection';
 import { useNotifierPermission } from '@/data/reminders/useNotifierPermission';
 import { useReminderContext } from '@/data/reminders/useReminderContext';
 import { useCurrentMinute } from '@/data/useCurrentMinute';
@@ -17,13 +19,12 @@ import type { Person, Reminder } from '@/domain/models';
 import { forecastReminder, isStoppedByCourse } from '@/domain/reminderForecast';
 
 import { CourseField } from './CourseField';
-import { DeleteReminderButton } from './DeleteReminderButton';
 import { NextTimeSummary } from './NextTimeSummary';
 import { NotificationPreview } from './NotificationPreview';
 import { TimingFields } from './TimingFields';
 import { TypePicker } from './TypePicker';
 import { buildSettings, isFormComplete, useReminderForm } from './useReminderForm';
-import { useReminderSubmit } from './useReminderSubmit';
+import { useSaveReminder } from './useSaveReminder';
 
 const PREVIEW_OCCURRENCE_COUNT = 4;
 
@@ -38,12 +39,14 @@ interface ReminderFormProps {
 export function ReminderForm({ person, reminder, courseId }: ReminderFormProps): ReactElement {
   const { t } = useTranslation(['reminders', 'common']);
   const { permission } = useNotifierPermission();
-  const syncState = useCollection('reminders').syncStates.get(reminder?.id ?? '');
+  const syncState = useSyncState('reminders', reminder?.id);
   const form = useReminderForm(reminder, courseId);
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const disableGuard = useDiscardGuard(isDirty);
-  const goBack = useGoBack('/settings');
-  const submitForm = useReminderSubmit({ form, personId: person.id, reminder, onSaved: closeForm });
+  const { closeForm } = useFormExit(form.formState.isDirty, '/settings');
+  const { isSaving, errorMessage, attemptSave } = useFormSave();
+  const saveReminder = useSaveReminder(person.id, reminder);
+  const submitForm = form.handleSubmit((values) =>
+    attemptSave(() => saveReminder(values).then(closeForm)),
+  );
 
   const values = useWatch({ control: form.control, compute: (currentValues) => currentValues });
   const context = useReminderContext(person, values.courseId);
@@ -55,25 +58,32 @@ export function ReminderForm({ person, reminder, courseId }: ReminderFormProps):
   const isTypeFixed = reminder !== undefined || courseId !== undefined;
   const saveLabel = reminder?.enabled ? t('common:actions.save') : t('form.saveAndEnable');
 
-  function closeForm(): void {
-    disableGuard();
-    goBack();
-  }
+  const deletion: Deletion | undefined = reminder && {
+    collection: 'reminders',
+    ids: [reminder.id],
+    title: t('deletion.title'),
+    message: t('deletion.message'),
+    successMessage: t('deletion.done'),
+  };
 
   return (
     <FormScreen
       title={isTypeFixed ? t(`types.${values.type}`) : t('form.newTitle')}
-      subtitle={t('form.forPerson', { name: person.displayLabel })}
+      subtitle={t('common:forPerson', { name: person.displayLabel })}
       fallbackHref="/settings"
-      actions={reminder && <DeleteReminderButton reminderId={reminder.id} onDeleted={closeForm} />}
-      error={errors.root?.message}
+      actions={
+        deletion && (
+          <DeleteButton label={t('deletion.action')} deletion={deletion} onDeleted={closeForm} />
+        )
+      }
+      error={errorMessage}
       footer={
         <>
           <NextTimeSummary forecast={forecast} />
           <Button
             label={reminder ? saveLabel : t('form.create')}
             isDisabled={!canSaveRecord(syncState) || (forecast && isStoppedByCourse(forecast))}
-            isLoading={isSubmitting}
+            isLoading={isSaving}
             onPress={submitForm}
           />
         </>

@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import type { SheetVisibility } from '@/components/ui/useSheet';
 import type { BulkRecipients } from '@/domain/bulkCredits';
 import type { CourseSummary } from '@/domain/courses';
+import { MAX_PERSON_ENTRY_COUNT } from '@/domain/credits';
 import type { Person } from '@/domain/models';
-import { MAX_PERSON_ENTRY_COUNT } from '@/domain/people';
 import { compareText } from '@/lib/compareText';
 
 export interface BulkResult extends BulkRecipients {

@@ -11,7 +11,8 @@ import { FailedWriteNotice } from '@/components/FailedWriteNotice';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import type { SheetVisibility } from '@/components/ui/useSheet';
 import { useCycleDescription } from '@/components/useCycleDescription';
-import { useDeletePerson } from '@/components/useDeletePerson';
+import { useDeletionRequest } from '@/components/useDeletionRequest';
+import { usePersonDeletion } from '@/components/usePersonDeletion';
 import { useSelectPerson } from '@/data/account/useActivePerson';
 
 import { MemberSummary } from './MemberSummary';
@@ -24,7 +25,7 @@ export function MemberSheet({
   const { t } = useTranslation(['staff', 'common', 'person']);
   const { person, syncState, isRejected } = member;
   const selectPerson = useSelectPerson();
-  const deletePerson = useDeletePerson(person);
+  const deletePerson = useDeletionRequest(usePersonDeletion(person));
   const cycleDescription = useCycleDescription(person.cycleStart);
 
   function openTab(href: '/plan' | '/points'): void {

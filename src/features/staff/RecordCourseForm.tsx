@@ -10,7 +10,7 @@ import { Column } from '@/components/ui/Column';
 import { FormDateField } from '@/components/ui/form/FormDateField';
 import { useFieldSchemas } from '@/components/ui/form/useFieldSchemas';
 import { Text } from '@/components/ui/Text';
-import { useErrorMessage } from '@/components/useErrorMessage';
+import { useFormSave } from '@/components/useFormSave';
 import { useCollection } from '@/data/records/useCollection';
 import { useCreditEntryBuilder } from '@/data/records/useCreditEntryBuilder';
 import { useRecordWriter } from '@/data/records/useRecordWriter';
@@ -19,6 +19,7 @@ import { type BulkRecipients, classifyCreditRecipients } from '@/domain/bulkCred
 import type { CourseSummary } from '@/domain/courses';
 import { buildCourseCredit, splitPoints } from '@/domain/credits';
 import { findCycle } from '@/domain/cycle';
+import type { DateString } from '@/domain/dates';
 import type { Person } from '@/domain/models';
 import { playSuccessHaptic } from '@/lib/haptics';
 
@@ -38,11 +39,11 @@ export function RecordCourseForm({
   const { createRecords } = useRecordWriter();
   const entries = useCollection('credits').records;
   const buildEntries = useCreditEntryBuilder();
-  const getErrorMessage = useErrorMessage();
+  const { isSaving, errorMessage, attemptSave } = useFormSave();
   const today = useToday();
 
   const dateSchema = createDateSchema().refine((date) => date <= today, t('bulk.futureDate'));
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ completedOn: dateSchema })),
     defaultValues: { completedOn: course.endDate < today ? course.endDate : today },
   });
@@ -51,20 +52,20 @@ export function RecordCourseForm({
   const uncountedPeople = validDate ? people.filter((person) => !findCycle(person, validDate)) : [];
   const parts = splitPoints(course.points);
 
-  const submitForm = handleSubmit(async ({ completedOn }) => {
+  async function recordCourse(completedOn: DateString): Promise<void> {
     const recipients = classifyCreditRecipients(people, entries, course, completedOn);
     const newEntries = recipients.eligible.flatMap(({ id }) =>
       buildEntries({ ...buildCourseCredit(course, id, today), completedOn }),
     );
 
-    try {
-      await createRecords('credits', newEntries);
-      playSuccessHaptic();
-      onRecorded(recipients);
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
-  });
+    await createRecords('credits', newEntries);
+    playSuccessHaptic();
+    onRecorded(recipients);
+  }
+
+  const submitForm = handleSubmit(({ completedOn }) =>
+    attemptSave(() => recordCourse(completedOn)),
+  );
 
   return (
     <Column gap="lg">
@@ -90,12 +91,8 @@ export function RecordCourseForm({
       <Text variant="caption" color="secondary">
         {`${t('bulk.skipNote')} ${t('credits:portalNote')}`}
       </Text>
-      {formState.errors.root && <Banner tone="danger" message={formState.errors.root.message} />}
-      <Button
-        label={t('bulk.record.confirm')}
-        isLoading={formState.isSubmitting}
-        onPress={submitForm}
-      />
+      {errorMessage !== undefined && <Banner tone="danger" message={errorMessage} />}
+      <Button label={t('bulk.record.confirm')} isLoading={isSaving} onPress={submitForm} />
     </Column>
   );
 }

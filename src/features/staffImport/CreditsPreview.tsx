@@ -7,11 +7,10 @@ import { useCollection } from '@/data/records/useCollection';
 import { useCreditEntryBuilder } from '@/data/records/useCreditEntryBuilder';
 import { useRecordWriter } from '@/data/records/useRecordWriter';
 import { useToday } from '@/data/useToday';
-import { type CreditDraft, splitPoints } from '@/domain/credits';
+import { type CreditDraft, MAX_PERSON_ENTRY_COUNT, splitPoints } from '@/domain/credits';
 import { planCreditsImport } from '@/domain/creditsImport';
 import type { RowResult } from '@/domain/importPlan';
 import type { Person } from '@/domain/models';
-import { MAX_PERSON_ENTRY_COUNT } from '@/domain/people';
 import { useFormatters } from '@/lib/format/useFormatters';
 
 import { ImportPreview } from './ImportPreview';

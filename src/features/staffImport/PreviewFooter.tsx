@@ -1,12 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useConfirmation } from '@/components/ui/useConfirmation';
-import { useErrorMessage } from '@/components/useErrorMessage';
+import { useFormSave } from '@/components/useFormSave';
 import { playSuccessHaptic } from '@/lib/haptics';
 
 import type { RowCounts } from './previewItems';
@@ -28,9 +28,7 @@ export function PreviewFooter({
 }: PreviewFooterProps): ReactElement {
   const { t } = useTranslation('staffImport');
   const requestConfirmation = useConfirmation();
-  const getErrorMessage = useErrorMessage();
-  const [isSaving, setIsSaving] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const { isSaving, errorMessage, attemptSave } = useFormSave();
   const rowCount = counts.added + counts.changed;
 
   function confirmSkippedRows(): Promise<boolean> {
@@ -47,15 +45,7 @@ export function PreviewFooter({
       return;
     }
 
-    setIsSaving(true);
-
-    try {
-      await onSave();
-      playSuccessHaptic();
-    } catch (error) {
-      setErrorMessage(getErrorMessage(error));
-      setIsSaving(false);
-    }
+    await attemptSave(() => onSave().then(playSuccessHaptic));
   }
 
   function getHint(): string {

@@ -14,7 +14,7 @@ import { Column } from '@/components/ui/Column';
 import { FormTextField } from '@/components/ui/form/FormTextField';
 import { useFieldSchemas } from '@/components/ui/form/useFieldSchemas';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { useErrorMessage } from '@/components/useErrorMessage';
+import { useFormSave } from '@/components/useFormSave';
 import { useAccountScope } from '@/data/account/AccountScopeContext';
 import { EMPTY_DRAFTS, type QuestionDraft } from '@/data/support/supportScope';
 import { MAX_LENGTHS } from '@/domain/fieldLimits';
@@ -31,13 +31,13 @@ export function NewQuestionScreen(): ReactElement {
   const { createId } = useServices();
   const { recordWriter, support } = useAccountScope();
   const { createTextSchema } = useFieldSchemas();
-  const getErrorMessage = useErrorMessage();
+  const { isSaving, errorMessage, attemptSave } = useFormSave();
 
   const schema = z.object({
     topic: z.enum(THREAD_TOPICS, t('topicRequired')),
     body: createTextSchema(MAX_LENGTHS.messageBody, t('newQuestion.required')),
   });
-  const { control, handleSubmit, setError, formState } = useForm<z.infer<typeof schema>>({
+  const { control, handleSubmit } = useForm<z.infer<typeof schema>>({
     resolver: zodResolver(schema),
     defaultValues: buildInitialQuestion(support.draftStore.getState().question, params.topic),
   });
@@ -47,31 +47,23 @@ export function NewQuestionScreen(): ReactElement {
     support.draftStore.setState({ question: { topic, body } });
   }, [support, topic, body]);
 
-  const sendQuestion = handleSubmit(async (question) => {
+  async function sendQuestion(question: z.infer<typeof schema>): Promise<void> {
     const threadId = createId();
 
-    try {
-      await recordWriter.sendMessage(threadId, { id: createId(), ...question });
-      support.draftStore.setState({ question: EMPTY_DRAFTS.question });
-      router.replace(`/thread/${threadId}`);
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
-  });
+    await recordWriter.sendMessage(threadId, { id: createId(), ...question });
+    support.draftStore.setState({ question: EMPTY_DRAFTS.question });
+    router.replace(`/thread/${threadId}`);
+  }
+
+  const submitForm = handleSubmit((question) => attemptSave(() => sendQuestion(question)));
 
   return (
     <FormScreen
       title={t('newQuestion.title')}
       subtitle={t('subtitle')}
       fallbackHref="/support"
-      error={formState.errors.root?.message}
-      footer={
-        <Button
-          label={t('newQuestion.send')}
-          isLoading={formState.isSubmitting || formState.isSubmitSuccessful}
-          onPress={sendQuestion}
-        />
-      }
+      error={errorMessage}
+      footer={<Button label={t('newQuestion.send')} isLoading={isSaving} onPress={submitForm} />}
     >
       <ConnectionBanner />
       <Controller

@@ -32,6 +32,7 @@ export const common = {
   justNow: 'just now',
   loading: 'Loading',
   loadFailed: "Couldn't load this",
+  forPerson: 'For {{name}}',
   points_one: '{{count}} point',
   points_other: '{{count}} points',
   pointsUnit: 'pts',

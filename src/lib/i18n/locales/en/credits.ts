@@ -1,7 +1,6 @@
 export const credits = {
   newTitle: 'Add credit',
   editTitle: 'Edit credit',
-  forPerson: 'For {{name}}',
   fields: {
     title: 'Title',
     titlePlaceholder: 'As on the certificate',

@@ -15,7 +15,6 @@ export const cycle = {
   endedOn: 'The cycle ended on {{date}}',
   form: {
     title: 'New cycle',
-    subtitle: 'For {{name}}',
     dateLabel: 'New cycle starts on',
     dateHint: 'The date of the new accreditation.',
     tooEarly: 'Choose {{date}} or later, after the current cycle starts',

@@ -2,7 +2,6 @@ export const education = {
   title: 'Education history',
   newTitle: 'Add education',
   editTitle: 'Edit education',
-  forPerson: 'For {{name}}',
   kinds: { diploma: 'Diploma', certification: 'Certification', retraining: 'Retraining' },
   sections: { diploma: 'Diplomas', certification: 'Certifications', retraining: 'Retraining' },
   descriptions: {

@@ -70,7 +70,6 @@ export const reminders = {
   },
   form: {
     newTitle: 'New reminder',
-    forPerson: 'For {{name}}',
     type: 'Reminder type',
     preset: 'When',
     weekday: 'Day',

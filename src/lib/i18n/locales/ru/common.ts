@@ -36,6 +36,7 @@ export const common: Translation<typeof source> = {
   justNow: 'только что',
   loading: 'Загрузка',
   loadFailed: 'Не удалось загрузить',
+  forPerson: '{{name}}',
   points_one: '{{count}} балл',
   points_few: '{{count}} балла',
   points_many: '{{count}} баллов',

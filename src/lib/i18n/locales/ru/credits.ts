@@ -5,7 +5,6 @@ import type { credits as source } from '../en/credits';
 export const credits: Translation<typeof source> = {
   newTitle: 'Добавить баллы',
   editTitle: 'Изменить запись',
-  forPerson: '{{name}}',
   fields: {
     title: 'Название',
     titlePlaceholder: 'Как в документе',

@@ -19,7 +19,6 @@ export const cycle: Translation<typeof source> = {
   endedOn: 'Цикл завершился {{date}}',
   form: {
     title: 'Новый цикл',
-    subtitle: '{{name}}',
     dateLabel: 'Начало нового цикла',
     dateHint: 'Дата новой аккредитации.',
     tooEarly: 'Укажите {{date}} или позже: после начала текущего цикла',

@@ -6,7 +6,6 @@ export const education: Translation<typeof source> = {
   title: 'Образование',
   newTitle: 'Добавить документ',
   editTitle: 'Изменить документ',
-  forPerson: '{{name}}',
   kinds: { diploma: 'Диплом', certification: 'Сертификат', retraining: 'Переподготовка' },
   sections: { diploma: 'Дипломы', certification: 'Сертификаты', retraining: 'Переподготовка' },
   descriptions: {

@@ -83,7 +83,6 @@ export const reminders: Translation<typeof source> = {
   },
   form: {
     newTitle: 'Новое напоминание',
-    forPerson: 'Профиль: {{name}}',
     type: 'О чём напомнить',
     preset: 'Когда',
     weekday: 'День',
