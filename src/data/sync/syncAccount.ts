@@ -11,6 +11,7 @@ import { updateCachedSpecialties } from '@/data/specialties/specialtyCache';
 
 import { updateCachedFeed } from './feedCache';
 import type { PersistedQueryClient } from './persistedQueryClient';
+import { separateDeletedItems } from './separateDeletedItems';
 
 const CONSULTANT_FEEDS: readonly CollectionName[] = ['articles'];
 const USER_FEEDS: readonly CollectionName[] = [
@@ -41,6 +42,8 @@ export async function syncAccount(context: SyncContext): Promise<void> {
   await context.writeQueue.removeWrites(context.acknowledgedWriteIds);
 
   context.acknowledgedWriteIds.clear();
+
+  await separateDeletedItems(context.writeQueue, context.queryClient);
 }
 
 async function sendQueuedWrites(context: SyncContext): Promise<void> {
