@@ -28,6 +28,11 @@ export class ApiError extends Error {
   }
 }
 
+/** Tells whether a request got no response. */
+export function isNetworkError(error: unknown): boolean {
+  return error instanceof ApiError && error.kind === 'network';
+}
+
 function classifyStatus(status: number | undefined): ApiErrorKind {
   if (status === undefined || status === 0) {
     return 'network';

@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '@/api/apiError';
+import { isNetworkError } from '@/api/apiError';
 import { StorageError } from '@/data/storage/scopedStorage';
 import { useIsOnline } from '@/data/sync/useIsOnline';
 import { useSyncStatus } from '@/data/sync/useSyncStatus';
@@ -22,7 +22,7 @@ export function ConnectionBanner(): ReactElement | null {
   if (error instanceof StorageError) {
     return <Banner tone="danger" title={t('errors:storage')} />;
   }
-  if (error instanceof ApiError && error.kind === 'network') {
+  if (isNetworkError(error)) {
     return <Banner icon={CloudOff} title={t('banner.unreachable')} message={message} />;
   }
 

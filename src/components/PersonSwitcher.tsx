@@ -10,6 +10,7 @@ import { useCollection } from '@/data/records/useCollection';
 import { useSpecialtyName } from '@/data/specialties/useSpecialties';
 import { filterByText } from '@/domain/textSearch';
 import { compareText } from '@/lib/compareText';
+import { joinDetails } from '@/lib/format/joinDetails';
 
 import { Avatar } from './ui/Avatar';
 import { Card } from './ui/Card';
@@ -74,9 +75,7 @@ function usePersonOptions(): Option[] {
         .map((person) => ({
           value: person.id,
           label: person.displayLabel,
-          description: [getSpecialtyName(person.specialtyId), person.department]
-            .filter(Boolean)
-            .join(' · '),
+          description: joinDetails([getSpecialtyName(person.specialtyId), person.department]),
           keywords: person.employeeNumber,
           leading: <Avatar name={person.displayLabel} size={36} />,
         }))

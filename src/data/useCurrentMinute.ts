@@ -1,7 +1,7 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useSyncExternalStore } from 'react';
 
-import { subscribeToClock } from './useToday';
+import { subscribeToClock } from './subscribeToClock';
 
 /** Returns the start of the current minute, and renders again when it changes. */
 export function useCurrentMinute(): Date {

@@ -6,7 +6,7 @@ import {
   findCourseEntry,
 } from './credits';
 import type { DateString } from './dates';
-import { groupByPerson } from './groupByPerson';
+import { groupByPerson } from './grouping';
 import type { CreditEntry, Person } from './models';
 
 /** The selected people, divided by whether an action on one course applies to them. */

@@ -1,7 +1,7 @@
 import { type CreditDraft, getUnsplitTitle, MAX_ENTRY_POINTS } from './credits';
 import { sortEntriesByDate } from './entryGroups';
 import { MAX_LENGTHS } from './fieldLimits';
-import { groupBy } from './groupBy';
+import { groupBy } from './grouping';
 import { buildUpdate, type RecordChangeSet } from './importPlan';
 import type { CreditEntry } from './models';
 import { sumPoints } from './progress';

@@ -1,7 +1,7 @@
-import { collapseWhitespace } from './collapseWhitespace';
 import type { DateString } from './dates';
 import { INTEGER_RANGES, MAX_LENGTHS } from './fieldLimits';
 import type { Course, CreditEntry } from './models';
+import { collapseWhitespace } from './text';
 
 export const MAX_ENTRY_POINTS = INTEGER_RANGES.creditPoints.maximum;
 export const MAX_PERSON_ENTRY_COUNT = 2000;
@@ -17,6 +17,7 @@ export interface CreditEntryOptions {
 
 type CreditSummary = Pick<CreditEntry, 'personId' | 'title' | 'completedOn' | 'points'>;
 
+const MAX_LISTED_PART_COUNT = 4;
 const PART_LABEL_PATTERN = / \(\d+ \S+ \d+\)$/;
 
 export function buildCourseCredit(
@@ -40,6 +41,23 @@ export function splitPoints(points: number): number[] {
   return Array.from({ length: countParts(points) }, (_, index) =>
     Math.min(MAX_ENTRY_POINTS, points - index * MAX_ENTRY_POINTS),
   );
+}
+
+export function canSplitPoints(points: number): boolean {
+  return (
+    Number.isInteger(points) &&
+    points > MAX_ENTRY_POINTS &&
+    points <= INTEGER_RANGES.coursePoints.maximum
+  );
+}
+
+/** 144 gives "50 + 50 + 44", and 576 gives "11 × 50 + 26". */
+export function formatSplitPoints(points: number): string {
+  const parts = splitPoints(points);
+
+  return parts.length <= MAX_LISTED_PART_COUNT
+    ? parts.join('\u00a0+\u00a0')
+    : `${parts.length - 1} × ${MAX_ENTRY_POINTS} + ${parts.at(-1)}`;
 }
 
 /** Tells whether recording `points` would take a person with `entryCount` entries past the limit. */

@@ -7,8 +7,7 @@ import {
 import { type CreditDraft, MAX_PERSON_ENTRY_COUNT } from './credits';
 import { listCycles } from './cycle';
 import { type DateString, isDateInRange } from './dates';
-import { groupBy } from './groupBy';
-import { groupByPerson } from './groupByPerson';
+import { groupBy, groupByPerson } from './grouping';
 import {
   createEmptyPlan,
   type CreditImportRow,

@@ -1,6 +1,7 @@
 import { listCycles } from './cycle';
 import { type DateRange, isDateInRange } from './dates';
 import type { CreditEntry, Person } from './models';
+import { compareCodeUnits } from './text';
 
 export function listEntriesInRange(
   entries: readonly CreditEntry[],
@@ -34,14 +35,6 @@ export function sortEntriesByDate(
       compareCodeUnits(first.title, second.title) ||
       compareCodeUnits(first.id, second.id),
   );
-}
-
-export function compareCodeUnits(first: string, second: string): number {
-  if (first === second) {
-    return 0;
-  }
-
-  return first < second ? -1 : 1;
 }
 
 /** The parts of a split program share one certificate, so only the first part is listed. */

@@ -1,5 +1,5 @@
 import { type DateString, isDateInRange } from './dates';
-import { groupBy } from './groupBy';
+import { groupBy } from './grouping';
 import {
   buildUpdate,
   createEmptyPlan,

@@ -1,4 +1,4 @@
-import { groupBy } from './groupBy';
+import { groupBy } from './grouping';
 import type { ImportError } from './importPlan';
 import type { Person } from './models';
 import { splitSearchWords } from './textSearch';

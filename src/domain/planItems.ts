@@ -4,6 +4,7 @@ import type { CourseSummary } from './courses';
 import { MAX_ENTRY_POINTS } from './credits';
 import type { DateString } from './dates';
 import type { CreditEntry, PlanItem, PlanItemStatus } from './models';
+import { compareCodeUnits } from './text';
 
 /** Two devices that add the same course for the same person create the same item. */
 export function buildPlanItemId(personId: string, courseId: string): string {
@@ -46,7 +47,7 @@ export function canCompleteAtOnce(course: CourseSummary, today: DateString): boo
 /** Two devices can assign the same position, so the id breaks ties. */
 export function sortPlanItems(items: readonly PlanItem[]): PlanItem[] {
   return [...items].sort(
-    (first, second) => first.position - second.position || (first.id < second.id ? -1 : 1),
+    (first, second) => first.position - second.position || compareCodeUnits(first.id, second.id),
   );
 }
 

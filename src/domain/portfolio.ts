@@ -1,14 +1,10 @@
 import { type AttachmentRecord, getAttachedFileUri } from './attachments';
 import { type Cycle, type CycleYear, getCurrentCycle, listCycles, listCycleYears } from './cycle';
 import type { DateString } from './dates';
-import {
-  compareCodeUnits,
-  listEntriesInRange,
-  listUncountedEntries,
-  sortEntriesByDate,
-} from './entryGroups';
+import { listEntriesInRange, listUncountedEntries, sortEntriesByDate } from './entryGroups';
 import type { CreditEntry, EducationRecord, Person } from './models';
 import { type PointTotals, sumPoints } from './progress';
+import { compareCodeUnits } from './text';
 
 interface TargetedYear extends CycleYear {
   target: number;

@@ -3,6 +3,7 @@ import type { CourseSummary } from './courses';
 import type { DateString } from './dates';
 import type { PlanItemStatus } from './models';
 import { isOpenStatus } from './planItems';
+import { compareCodeUnits } from './text';
 
 /** The points that a cycle year or a whole cycle lacks, and its last day. */
 export interface PlanTarget {
@@ -75,11 +76,11 @@ function listUpcomingCourses({ index, specialtyId, today }: RecommendationInput)
 }
 
 function compareCourses(first: CourseSummary, second: CourseSummary): number {
-  if (first.startDate !== second.startDate) {
-    return first.startDate < second.startDate ? -1 : 1;
-  }
-
-  return second.points - first.points || (first.id < second.id ? -1 : 1);
+  return (
+    compareCodeUnits(first.startDate, second.startDate) ||
+    second.points - first.points ||
+    compareCodeUnits(first.id, second.id)
+  );
 }
 
 function findEmptyReason(input: RecommendationInput): EmptyReason {

@@ -1,4 +1,5 @@
 import type { Reminder, ReminderType } from './models';
+import { compareCodeUnits } from './text';
 
 export const REMINDER_TYPES: readonly ReminderType[] = [
   'points',
@@ -12,7 +13,7 @@ export function sortReminders(reminders: readonly Reminder[]): Reminder[] {
   return [...reminders].sort(
     (first, second) =>
       REMINDER_TYPES.indexOf(first.type) - REMINDER_TYPES.indexOf(second.type) ||
-      (first.id < second.id ? -1 : 1),
+      compareCodeUnits(first.id, second.id),
   );
 }
 

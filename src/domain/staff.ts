@@ -1,6 +1,5 @@
 import { getCurrentCycle } from './cycle';
 import { type DateString, isDateInRange } from './dates';
-import { compareCodeUnits } from './entryGroups';
 import type { CreditEntry, Person } from './models';
 import { calculatePersonStatus, PERSON_STATUSES, type PersonStatus } from './personStatus';
 import {
@@ -10,6 +9,7 @@ import {
   createPointTotals,
   type CycleTotals,
 } from './progress';
+import { compareCodeUnits } from './text';
 
 export interface StaffMember {
   person: Person;

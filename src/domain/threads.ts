@@ -77,11 +77,6 @@ export function findNextOpenThread(
   return nextThread?.id === currentThreadId ? undefined : nextThread;
 }
 
-/** Counts as the server does: `length` would count an emoji twice. */
-export function countCodePoints(text: string): number {
-  return [...text].length;
-}
-
 function getWaitStart(thread: Thread): number {
   return Date.parse(thread.waitingSince ?? thread.updatedAt);
 }

@@ -4,18 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { useErrorMessage } from '@/components/useErrorMessage';
-import { useErrorToast } from '@/components/useErrorToast';
+import { useOpenSystemSettings } from '@/components/useOpenSystemSettings';
 import { InvalidAttachmentError } from '@/data/files/readAttachment';
 import { CameraPermissionError } from '@/platform/files';
-import { useServices } from '@/platform/ServicesContext';
 
 import type { PickerFailure } from './useAttachmentPicker';
 
 export function PickerFailureNotice({ error, counts }: PickerFailure): ReactElement {
   const { t } = useTranslation('attachments');
-  const { openSystemSettings } = useServices();
+  const openSystemSettings = useOpenSystemSettings();
   const getErrorMessage = useErrorMessage();
-  const showErrorToast = useErrorToast();
 
   if (error instanceof CameraPermissionError) {
     return (
@@ -26,7 +24,7 @@ export function PickerFailureNotice({ error, counts }: PickerFailure): ReactElem
         actions={[
           {
             label: t('cameraDenied.action'),
-            onPress: () => openSystemSettings().catch(showErrorToast),
+            onPress: openSystemSettings,
           },
         ]}
       />

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowNotice } from '@/components/ui/RowNotice';
 import type { UnsentUpload } from '@/data/files/useUnsentUploads';
 import { useCollection } from '@/data/records/useCollection';
+import { joinDetails } from '@/lib/format/joinDetails';
 import { useFormatters } from '@/lib/format/useFormatters';
-import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 
 import { FailedUploadNotice } from './FailedUploadNotice';
 import { UploadBadge } from './UploadBadge';
@@ -17,15 +17,16 @@ import { UploadBadge } from './UploadBadge';
 export function UnsentUploadRow({ upload }: { upload: UnsentUpload }): ReactElement {
   const { t } = useTranslation('attachments');
   const { formatDateTime } = useFormatters();
-  const styles = useStyles();
   const { record } = upload;
   const person = useCollection('people').listedRecords.find(({ id }) => id === record.personId);
 
   const isFailed = upload.state.status === 'failed';
   const href = 'issuedOn' in record ? `/education/${record.id}` : `/credit/${record.id}`;
-  const subtitle = [t('upload.subject'), person?.displayLabel, formatDateTime(upload.createdAtMs)]
-    .filter(Boolean)
-    .join(' · ');
+  const subtitle = joinDetails([
+    t('upload.subject'),
+    person?.displayLabel,
+    formatDateTime(upload.createdAtMs),
+  ]);
 
   return (
     <Card variant="flush">
@@ -38,14 +39,10 @@ export function UnsentUploadRow({ upload }: { upload: UnsentUpload }): ReactElem
         <UploadBadge upload={upload} />
       </ListRow>
       {isFailed && (
-        <View style={styles.notice}>
+        <RowNotice>
           <FailedUploadNotice upload={upload} />
-        </View>
+        </RowNotice>
       )}
     </Card>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  notice: { padding: spacing.md, paddingTop: 0 },
-}));

@@ -1,19 +1,18 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
+import { useSpecialtyOptions } from '@/components/useSpecialtyOptions';
 import { useSpecialties, useSpecialtyName } from '@/data/specialties/useSpecialties';
 import type { EducationLevel } from '@/domain/models';
-import { getDefaultTargets } from '@/domain/people';
+import { EDUCATION_LEVELS, getDefaultTargets } from '@/domain/people';
 import { filterByText } from '@/domain/textSearch';
-import { compareText } from '@/lib/compareText';
 
 import type { PersonForm } from './usePersonForm';
 
-const EDUCATION_LEVELS = ['higher', 'secondary'] as const;
 const SPECIALTY_TARGET_FIELDS = ['yearlyTarget', 'cycleTarget'] as const;
 
 /** The education level, and a specialty of that level. */
@@ -27,17 +26,8 @@ export function SpecialtyFields({ form }: { form: PersonForm }): ReactElement {
     name: 'specialtyId',
   });
 
-  const specialtyOptions = useMemo(
-    () =>
-      specialties
-        .filter(({ educationLevel }) => educationLevel === levelField.value)
-        .map(({ id, name, nameRu }) => ({
-          value: id,
-          label: getSpecialtyName(id),
-          keywords: `${name} ${nameRu}`,
-        }))
-        .sort((first, second) => compareText(first.label, second.label)),
-    [specialties, levelField.value, getSpecialtyName],
+  const specialtyOptions = useSpecialtyOptions().filter(
+    ({ educationLevel }) => educationLevel === levelField.value,
   );
 
   // A target follows the specialty's default unless the user has changed it.

@@ -7,7 +7,7 @@ import { useFieldSchemas } from '@/components/ui/form/useFieldSchemas';
 import { useCollection } from '@/data/records/useCollection';
 import { INTEGER_RANGES, MAX_LENGTHS } from '@/domain/fieldLimits';
 import type { Person } from '@/domain/models';
-import { getDefaultTargets, type Targets } from '@/domain/people';
+import { EDUCATION_LEVELS, getDefaultTargets, type Targets } from '@/domain/people';
 import { getNumberKey } from '@/domain/personMatching';
 import { useFormatters } from '@/lib/format/useFormatters';
 
@@ -73,7 +73,7 @@ export function usePersonForm(person?: Person): PersonForm {
 
   const schema = z.object({
     displayLabel: createTextSchema(MAX_LENGTHS.displayLabel, t('name.required')),
-    educationLevel: z.enum(['secondary', 'higher']),
+    educationLevel: z.enum(EDUCATION_LEVELS),
     specialtyId: z.string().min(1, t('specialty.required')),
     cycleStart: createDateSchema().superRefine(checkCycleOverlap),
     department: createTextSchema(MAX_LENGTHS.department),

@@ -3,21 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { useErrorToast } from '@/components/useErrorToast';
+import { useOpenSystemSettings } from '@/components/useOpenSystemSettings';
 import { useNotifierPermission } from '@/data/reminders/useNotifierPermission';
-import { useServices } from '@/platform/ServicesContext';
 
 /** Offers the system prompt while it can be shown, and the system settings after a refusal. */
 export function NotificationsOffBanner(): ReactElement {
   const { t } = useTranslation('reminders');
-  const { openSystemSettings } = useServices();
+  const openSystemSettings = useOpenSystemSettings();
   const { permission, requestPermission } = useNotifierPermission();
-  const showErrorToast = useErrorToast();
 
   const allowAction = { label: t('permission.allow'), onPress: requestPermission };
   const settingsAction = {
     label: t('permission.openSettings'),
-    onPress: () => openSystemSettings().catch(showErrorToast),
+    onPress: openSystemSettings,
   };
 
   return (

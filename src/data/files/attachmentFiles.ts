@@ -82,8 +82,9 @@ export function createAttachmentFiles(
   };
 }
 
-export function parseFileName(name: string): { fileUri: string } {
-  return { fileUri: buildFileUri(name.replace(/\..*/, '')) };
+/** The inverse of `getFileName`. */
+export function parseFileUri(fileName: string): string {
+  return buildFileUri(fileName.replace(/\..*/, ''));
 }
 
 function getFileName(fileUri: string, contentType: AttachmentContentType): string {

@@ -4,7 +4,7 @@ import type { WriteQueue } from '@/data/queue/writeQueue';
 import { getAttachedFileUri } from '@/domain/attachments';
 import type { FileStore } from '@/platform/files';
 
-import { parseFileName } from './attachmentFiles';
+import { parseFileUri } from './attachmentFiles';
 import { listQueuedRecords, listServerRecords } from './attachmentRecords';
 import type { FormDraftStore } from './formDraftStore';
 import type { UploadQueue } from './uploadQueue';
@@ -39,7 +39,7 @@ export function createFileCleaner(context: CleanerContext): FileCleaner {
     const usedFileUris = collectUsedFileUris(context);
 
     for (const name of fileNames) {
-      const { fileUri } = parseFileName(name);
+      const fileUri = parseFileUri(name);
 
       if (!usedFileUris.has(fileUri)) {
         await uploadQueue.removeUpload(fileUri);

@@ -2,7 +2,7 @@ import type { CollectionName } from '@/api/feeds';
 import type { RecordIdentity } from '@/api/writes';
 import { listSendableWrites } from '@/data/queue/blockedWrites';
 import { getSyncState, type QueuedWrite, type SyncState } from '@/data/queue/queuedWrite';
-import { groupBy } from '@/domain/groupBy';
+import { groupBy } from '@/domain/grouping';
 
 import type { Collection } from './collections';
 
@@ -70,14 +70,6 @@ export function applyWrites<Item extends RecordIdentity>(
   return deletedPersonIds.size === 0
     ? result
     : result.filter((record) => !deletedPersonIds.has(record.personId));
-}
-
-export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
-  const itemsById = new Map<string, Item>();
-
-  items.forEach((item) => itemsById.set(item.id, item));
-
-  return itemsById;
 }
 
 /** Returns `target` with the `fields` of `source`. */

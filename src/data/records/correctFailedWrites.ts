@@ -1,8 +1,9 @@
 import type { PutOperation, RecordIdentity } from '@/api/writes';
 import { listSendableWrites } from '@/data/queue/blockedWrites';
 import type { QueuedWrite } from '@/data/queue/queuedWrite';
+import { indexById } from '@/domain/grouping';
 
-import { copyFields, indexById } from './applyWrites';
+import { copyFields } from './applyWrites';
 
 type QueuedPut = QueuedWrite & { operation: PutOperation };
 

@@ -1,5 +1,5 @@
 import type { CollectionName } from '@/api/feeds';
-import { groupBy } from '@/domain/groupBy';
+import { groupBy } from '@/domain/grouping';
 import type { RecordChangeSet } from '@/domain/importPlan';
 
 import type { CollectionRecords } from './collections';

@@ -1,6 +1,6 @@
 import type { RecordIdentity } from '@/api/writes';
 import { MAX_ITEM_COUNTS } from '@/domain/fieldLimits';
-import { groupBy } from '@/domain/groupBy';
+import { groupBy } from '@/domain/grouping';
 
 // A request body is limited to 1 MB, and a UTF-16 code unit takes up to 3 bytes.
 const MAX_BATCH_JSON_LENGTH = 320_000;

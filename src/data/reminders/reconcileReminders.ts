@@ -1,6 +1,6 @@
 import { getCachedAccount } from '@/data/account/accountCache';
 import type { AccountScope } from '@/data/account/accountScope';
-import { groupByPerson } from '@/domain/groupByPerson';
+import { groupByPerson } from '@/domain/grouping';
 import { createSerialExecutor } from '@/lib/serialExecutor';
 import {
   getNotificationKey,

@@ -1,5 +1,6 @@
 import { getSyncState, type QueuedWrite, type SyncState } from '@/data/queue/queuedWrite';
 import type { Message, Thread, ThreadTopic } from '@/domain/models';
+import { collapseWhitespace } from '@/domain/text';
 import { appendMessage, type AuthorRole } from '@/domain/threads';
 
 /** `syncState` is undefined for a message that the server has. */
@@ -90,7 +91,7 @@ function createLocalThread(message: QueuedMessage, userId: string): ListedThread
     userId,
     topic: message.topic,
     status: 'open',
-    subject: message.body.replace(/\s+/g, ' '),
+    subject: collapseWhitespace(message.body),
     lastMessage: message,
     updatedAt: message.sentAt,
     isLocal: true,

@@ -3,9 +3,9 @@ import type { QueryClient } from '@tanstack/react-query';
 import { type CollectionName, type FeedPages, fetchFeedPage } from '@/api/feeds';
 import type { HttpClient } from '@/api/httpClient';
 import type { RecordIdentity } from '@/api/writes';
-import { indexById } from '@/data/records/applyWrites';
 import type { CollectionRecords } from '@/data/records/collections';
 import { MAX_ITEM_COUNTS } from '@/domain/fieldLimits';
+import { indexById } from '@/domain/grouping';
 
 export const FEED_QUERY_KEY = ['feed'] as const;
 

@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { PutOperation, RecordIdentity } from '@/api/writes';
 import { isEditable } from '@/data/queue/queuedWrite';
 import type { WriteQueue } from '@/data/queue/writeQueue';
-import { indexById } from '@/data/records/applyWrites';
+import { indexById } from '@/domain/grouping';
 
 import { getCachedFeed } from './feedCache';
 

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { validate as isValidEmail } from 'email-validator';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -20,7 +20,6 @@ import { useSignInError } from './useSignInError';
 
 export function EmailForm(): ReactElement {
   const { t } = useTranslation('auth');
-  const router = useRouter();
   const sendCode = useSendCode();
   const signInError = useSignInError();
   const { createTextSchema } = useFieldSchemas();

@@ -1,13 +1,11 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FORMAT_ICONS, KIND_APPEARANCE } from '@/components/courseAppearance';
 import type { Option } from '@/components/ui/OptionList';
-import { useSpecialties, useSpecialtyName } from '@/data/specialties/useSpecialties';
+import { useSpecialtyOptions } from '@/components/useSpecialtyOptions';
 import { COURSE_FORMATS, COURSE_KINDS } from '@/domain/courses';
 import { POINT_RANGES, type PointRangeName } from '@/domain/courseSearch';
 import type { CourseFormat, CourseKind } from '@/domain/models';
-import { compareText } from '@/lib/compareText';
 
 interface FilterOptions {
   specialties: Option[];
@@ -18,21 +16,7 @@ interface FilterOptions {
 
 export function useFilterOptions(): FilterOptions {
   const { t } = useTranslation(['catalog', 'common']);
-  const specialties = useSpecialties();
-  const getSpecialtyName = useSpecialtyName();
-
-  const specialtyOptions = useMemo(
-    () =>
-      specialties
-        .map(({ id, name, nameRu, educationLevel }) => ({
-          value: id,
-          label: getSpecialtyName(id),
-          description: t(`filters.educationLevel.${educationLevel}`),
-          keywords: `${name} ${nameRu}`,
-        }))
-        .sort((first, second) => compareText(first.label, second.label)),
-    [specialties, getSpecialtyName, t],
-  );
+  const specialtyOptions = useSpecialtyOptions();
 
   function formatPointRange(name: PointRangeName): string {
     const range = POINT_RANGES[name];
@@ -41,7 +25,10 @@ export function useFilterOptions(): FilterOptions {
   }
 
   return {
-    specialties: specialtyOptions,
+    specialties: specialtyOptions.map((option) => ({
+      ...option,
+      description: t(`common:education.${option.educationLevel}`),
+    })),
     formats: COURSE_FORMATS.map((value) => ({
       value,
       label: t(`format.${value}`),

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openCreditForm } from '@/components/navigation/openCreditForm';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -31,10 +31,7 @@ export function CourseActions({ course, person }: CourseActionsProps): ReactElem
     setIsDuplicateRefused(entry !== undefined);
 
     if (!entry) {
-      router.navigate({
-        pathname: '/credit/new',
-        params: { personId: person.id, courseId: course.id },
-      });
+      openCreditForm(person.id, course.id);
     }
   }
 

@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Hash from 'lucide-react-native/icons/hash';
@@ -11,34 +10,31 @@ import { FORMAT_ICONS } from '@/components/courseAppearance';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { TextButton } from '@/components/ui/TextButton';
-import { useToast } from '@/components/ui/useToast';
+import { useOpenLink } from '@/components/useOpenLink';
 import { useToday } from '@/data/useToday';
 import { type CourseSummary, getCoursePhase, getRegistrationUrl } from '@/domain/courses';
+import { joinDetails } from '@/lib/format/joinDetails';
 import { useFormatters } from '@/lib/format/useFormatters';
 
 export function CourseFacts({ course }: { course: CourseSummary }): ReactElement {
   const { t } = useTranslation('catalog');
   const { formatFullDateRange } = useFormatters();
-  const showToast = useToast();
+  const openLink = useOpenLink();
   const phase = getCoursePhase(course, useToday());
   const dates = formatFullDateRange(course.startDate, course.endDate);
   const registrationUrl = getRegistrationUrl(course);
-
-  function openLink(url: string): void {
-    openURL(url).catch(() => showToast({ message: t('course.linkFailed'), tone: 'danger' }));
-  }
 
   return (
     <ListGroup>
       <DetailRow
         icon={Calendar}
         label={t('course.dates')}
-        value={phase === 'upcoming' ? dates : `${dates} · ${t(`phase.${phase}`)}`}
+        value={joinDetails([dates, phase !== 'upcoming' && t(`phase.${phase}`)])}
       />
       <DetailRow
         icon={FORMAT_ICONS[course.format]}
         label={t('course.format')}
-        value={[t(`format.${course.format}`), course.city].filter(Boolean).join(' · ')}
+        value={joinDetails([t(`format.${course.format}`), course.city])}
       />
       <DetailRow icon={Hash} label={t('course.code')} value={course.code} />
       {course.priceText ? (

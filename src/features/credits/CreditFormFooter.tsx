@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { canSplitPoints, formatSplitPoints } from '@/domain/credits';
 
-import { canSplitPoints, formatSplitPoints } from './splitOffer';
 import type { CreditFormModel } from './useCreditForm';
 
 interface CreditFormFooterProps {

@@ -78,7 +78,7 @@ export function CreditMainFields({ form }: { form: CreditFormControls }): ReactE
                 value={value}
                 onChange={onChange}
                 maxDate={today}
-                error={isFutureDate(value) ? t('errors.futureDate') : error?.message}
+                error={isFutureDate(value) ? t('common:date.future') : error?.message}
               />
             )}
           />

@@ -8,13 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useToday } from '@/data/useToday';
-import { createDuplicateCheck } from '@/domain/credits';
+import { canSplitPoints, createDuplicateCheck } from '@/domain/credits';
 import { findCycle } from '@/domain/cycle';
 import type { CreditEntry, Person } from '@/domain/models';
 import { parseTypedDate } from '@/lib/format/parseTypedDate';
 
 import type { CreditFormControls } from './creditFormValues';
-import { canSplitPoints } from './splitOffer';
 
 interface CreditNoticesProps {
   form: CreditFormControls;

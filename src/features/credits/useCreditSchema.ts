@@ -3,16 +3,16 @@ import { z } from 'zod';
 
 import { useFieldSchemas } from '@/components/ui/form/useFieldSchemas';
 import { useToday } from '@/data/useToday';
-import { collapseWhitespace } from '@/domain/collapseWhitespace';
 import { COURSE_KINDS } from '@/domain/courses';
 import { INTEGER_RANGES, MAX_LENGTHS } from '@/domain/fieldLimits';
+import { collapseWhitespace } from '@/domain/text';
 
 import type { CreditFormValues, ValidCreditFormValues } from './creditFormValues';
 
 /** The schema accepts a whole course's points, because the form can record them in parts. */
 export function useCreditSchema(): z.ZodType<ValidCreditFormValues, CreditFormValues> {
   const { t } = useTranslation('credits');
-  const { createTextSchema, createIntegerSchema, createDateSchema } = useFieldSchemas();
+  const { createTextSchema, createIntegerSchema, createPastDateSchema } = useFieldSchemas();
   const today = useToday();
 
   return z.object({
@@ -21,7 +21,7 @@ export function useCreditSchema(): z.ZodType<ValidCreditFormValues, CreditFormVa
     ),
     kind: z.enum(COURSE_KINDS),
     points: createIntegerSchema(INTEGER_RANGES.coursePoints, t('errors.pointsRange')),
-    completedOn: createDateSchema().refine((date) => date <= today, t('errors.futureDate')),
+    completedOn: createPastDateSchema(today),
     courseId: z.string().nullable(),
     certificateUri: z.string().nullable(),
     provider: createTextSchema(MAX_LENGTHS.provider),

@@ -15,7 +15,7 @@ import { useActivePerson } from '@/data/account/useActivePerson';
 import { usePersonCollection } from '@/data/records/useCollection';
 import { usePullToRefresh } from '@/data/sync/usePullToRefresh';
 import type { EducationKind, EducationRecord } from '@/domain/models';
-import { compareText } from '@/lib/compareText';
+import { compareCodeUnits } from '@/domain/text';
 
 import { EDUCATION_KINDS } from './educationKinds';
 import { EducationRow } from './EducationRow';
@@ -67,7 +67,7 @@ function groupByKind(
   records: readonly EducationRecord[],
 ): { kind: EducationKind; records: EducationRecord[] }[] {
   const newestFirst = [...records].sort((first, second) =>
-    compareText(second.issuedOn, first.issuedOn),
+    compareCodeUnits(second.issuedOn, first.issuedOn),
   );
 
   return EDUCATION_KINDS.map((kind) => ({

@@ -13,9 +13,9 @@ import { useToast } from '@/components/ui/useToast';
 import { type FormSave, useFormSave } from '@/components/useFormSave';
 import { useAccountScope } from '@/data/account/AccountScopeContext';
 import { useToday } from '@/data/useToday';
-import { collapseWhitespace } from '@/domain/collapseWhitespace';
 import { MAX_LENGTHS } from '@/domain/fieldLimits';
 import type { EducationRecord } from '@/domain/models';
+import { collapseWhitespace } from '@/domain/text';
 import { useServices } from '@/platform/ServicesContext';
 
 import { EDUCATION_KINDS } from './educationKinds';
@@ -77,7 +77,7 @@ export function useEducationForm(
 
 function useEducationSchema(): z.ZodType<EducationFormValues, EducationFormValues> {
   const { t } = useTranslation('education');
-  const { createTextSchema, createDateSchema } = useFieldSchemas();
+  const { createTextSchema, createPastDateSchema } = useFieldSchemas();
   const today = useToday();
 
   return z.object({
@@ -85,7 +85,7 @@ function useEducationSchema(): z.ZodType<EducationFormValues, EducationFormValue
     title: createTextSchema(MAX_LENGTHS.title, t('errors.titleRequired')).overwrite(
       collapseWhitespace,
     ),
-    issuedOn: createDateSchema().refine((date) => date <= today, t('errors.futureDate')),
+    issuedOn: createPastDateSchema(today),
     institution: createTextSchema(MAX_LENGTHS.institution),
     documentNumber: createTextSchema(MAX_LENGTHS.documentNumber),
     scanUri: z.string().nullable(),

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,6 @@ import { PERSON_LIMITS } from '@/domain/people';
 
 export function PersonLimitNotice({ isStaff }: { isStaff: boolean }): ReactElement {
   const { t } = useTranslation('person');
-  const router = useRouter();
 
   if (isStaff) {
     return (

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { openCreditForm } from '@/components/navigation/openCreditForm';
 import { PersonStatusBadge } from '@/components/PersonStatusBadge';
 import { Banner } from '@/components/ui/Banner';
 import { Column } from '@/components/ui/Column';
@@ -30,10 +31,6 @@ export function CycleSummary({ person, progress }: CycleSummaryProps): ReactElem
   const today = useToday();
   const status = calculatePersonStatus(person, progress, today);
   const { earnedPoints, cycleTarget, yearlyTarget, shortfall, currentYear } = progress;
-
-  function openCreditForm(): void {
-    router.navigate({ pathname: '/credit/new', params: { personId: person.id } });
-  }
 
   return (
     <Column gap="sm">
@@ -88,7 +85,7 @@ export function CycleSummary({ person, progress }: CycleSummaryProps): ReactElem
         <Banner
           tone="primary"
           message={t('cycle.noRecords')}
-          actions={[{ label: t('cycle.addEarlier'), onPress: openCreditForm }]}
+          actions={[{ label: t('cycle.addEarlier'), onPress: () => openCreditForm(person.id) }]}
         />
       )}
     </Column>

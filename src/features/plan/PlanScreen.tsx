@@ -15,6 +15,7 @@ import { useCycleProgress } from '@/data/plan/useCycleProgress';
 import { useSpecialtyName } from '@/data/specialties/useSpecialties';
 import { CYCLE_YEAR_COUNT } from '@/domain/cycle';
 import type { Person } from '@/domain/models';
+import { joinDetails } from '@/lib/format/joinDetails';
 
 import { PlanList } from './PlanList';
 import { ProgressCard } from './ProgressCard';
@@ -57,7 +58,7 @@ function PersonPlan({ person }: { person: Person }): ReactElement {
     <TabScreen
       hasList
       title={t('title')}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(subtitleParts)}
       actions={<SettingsButton />}
     >
       <PlanList

@@ -6,9 +6,9 @@ import { Column } from '@/components/ui/Column';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { createThemedStyles } from '@/lib/theme/createThemedStyles';
-
 import { useIsNarrowLayout } from '@/components/useIsNarrowLayout';
+import { joinDetails } from '@/lib/format/joinDetails';
+import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 
 const MAX_RING_FONT_SCALE = 1.15;
 // At a larger text size the figures no longer fit beside the ring, and move under it.
@@ -87,7 +87,7 @@ export function RingSummary({
               {shortfall}
             </Text>
             <Text variant="caption" color="secondary">
-              {[t('common:pointsUnit'), !isNarrow && timeLeft].filter(Boolean).join(' · ')}
+              {joinDetails([t('common:pointsUnit'), !isNarrow && timeLeft])}
             </Text>
           </Row>
           {isNarrow && timeLeft && (

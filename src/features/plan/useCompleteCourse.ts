@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openCreditForm } from '@/components/navigation/openCreditForm';
 import { useToast } from '@/components/ui/useToast';
 import { useErrorToast } from '@/components/useErrorToast';
 import { usePersonCollection } from '@/data/records/useCollection';
@@ -47,7 +47,7 @@ export function useCompleteCourse(personId: string): (course: CourseSummary) => 
     const isDuplicate = checkDuplicate(buildCourseCredit(course, personId, today));
 
     if (isDuplicate || !canCompleteAtOnce(course, today)) {
-      router.navigate({ pathname: '/credit/new', params: { personId, courseId: course.id } });
+      openCreditForm(personId, course.id);
     } else if (!isSavingRef.current) {
       isSavingRef.current = true;
       await recordEntry(course).catch(showErrorToast);

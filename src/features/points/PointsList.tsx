@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openCreditForm } from '@/components/navigation/openCreditForm';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenList } from '@/components/ui/ScreenList';
@@ -22,7 +23,6 @@ interface PointsListProps {
   person: Person;
   progress: CycleProgress;
   credits: Collection<CreditEntry>;
-  onAddEntry: () => void;
   /** Scrolls above the entries. */
   children: ReactNode;
 }
@@ -31,7 +31,6 @@ export function PointsList({
   person,
   progress,
   credits: { listedRecords, syncStates },
-  onAddEntry,
   children,
 }: PointsListProps): ReactElement {
   const { t } = useTranslation('points');
@@ -70,7 +69,11 @@ export function PointsList({
             icon={Award}
             title={t('emptyCycle.title')}
             message={t('emptyCycle.message')}
-            action={{ label: t('emptyCycle.action'), icon: Plus, onPress: onAddEntry }}
+            action={{
+              label: t('emptyCycle.action'),
+              icon: Plus,
+              onPress: () => openCreditForm(person.id),
+            }}
           />
         );
     }

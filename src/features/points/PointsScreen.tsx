@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CyclePhaseBanner } from '@/components/CyclePhaseBanner';
+import { openCreditForm } from '@/components/navigation/openCreditForm';
 import { NoPersonState } from '@/components/NoPersonState';
 import { PersonSwitcher } from '@/components/PersonSwitcher';
 import { SyncBanner } from '@/components/SyncBanner';
@@ -56,20 +56,21 @@ function PersonPoints({ person }: { person: Person }): ReactElement {
   );
   const subtitleValues = { name: person.displayLabel, points: progress.earnedPoints };
 
-  function openEntryForm(): void {
-    router.navigate({ pathname: '/credit/new', params: { personId: person.id } });
-  }
-
   return (
     <TabScreen
       hasList
       title={t('common:tabs.points')}
       subtitle={t(previousCycle ? 'earnedInPreviousCycle' : 'earnedInCycle', subtitleValues)}
       actions={
-        <IconButton variant="primary" icon={Plus} label={t('addEntry')} onPress={openEntryForm} />
+        <IconButton
+          variant="primary"
+          icon={Plus}
+          label={t('addEntry')}
+          onPress={() => openCreditForm(person.id)}
+        />
       }
     >
-      <PointsList person={person} progress={progress} credits={credits} onAddEntry={openEntryForm}>
+      <PointsList person={person} progress={progress} credits={credits}>
         <SyncBanner />
         <PersonSwitcher />
         <CycleChips

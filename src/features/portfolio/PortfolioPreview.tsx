@@ -9,9 +9,10 @@ import { Row } from '@/components/ui/Row';
 import { StatisticStrip } from '@/components/ui/StatisticStrip';
 import { Text } from '@/components/ui/Text';
 import { formatFullDateRange } from '@/lib/format/formatters';
+import { joinDetails } from '@/lib/format/joinDetails';
 
 import type { DocumentContext } from './exportContext';
-import { describePeriod, describePerson, joinDetails } from './portfolioLabels';
+import { describePeriod, describePerson } from './portfolioLabels';
 
 /** The first page of the summary, in brief. */
 export function PortfolioPreview({ context }: { context: DocumentContext }): ReactElement {

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openCreditForm } from '@/components/navigation/openCreditForm';
 import { NoPersonState } from '@/components/NoPersonState';
 import { PersonSwitcher } from '@/components/PersonSwitcher';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -56,10 +56,6 @@ function PersonPortfolio({ person }: { person: Person }): ReactElement {
     setPeriodId(id);
   }
 
-  function openEntryForm(): void {
-    router.navigate({ pathname: '/credit/new', params: { personId: person.id } });
-  }
-
   return (
     <StackScreen
       title={t('title')}
@@ -79,7 +75,11 @@ function PersonPortfolio({ person }: { person: Person }): ReactElement {
           icon={FileArchive}
           title={t('empty.title')}
           message={t('empty.message')}
-          action={{ label: t('points:emptyCycle.action'), icon: Plus, onPress: openEntryForm }}
+          action={{
+            label: t('points:emptyCycle.action'),
+            icon: Plus,
+            onPress: () => openCreditForm(person.id),
+          }}
         />
       ) : (
         <>

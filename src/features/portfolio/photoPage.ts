@@ -1,11 +1,11 @@
 import { fitSize } from '@/data/files/compressPhoto';
 import { html, type SafeHtml } from '@/lib/export/html';
 import { formatFullDate } from '@/lib/format/formatters';
+import { joinDetails } from '@/lib/format/joinDetails';
 import { logError } from '@/lib/logError';
 
 import { formatFileNumber, type IncludedFile } from './collectFiles';
 import type { ExportContext } from './exportContext';
-import { joinDetails } from './portfolioLabels';
 
 // About 170 dpi on an A4 page. The archive also holds each photo at its full quality.
 const PRINT_DIMENSION_PX = 1400;

@@ -1,5 +1,6 @@
 import type { PortfolioPeriod } from '@/domain/portfolio';
 import { formatFullDate, formatFullDateRange } from '@/lib/format/formatters';
+import { joinDetails } from '@/lib/format/joinDetails';
 
 import type { MissingFile } from './collectFiles';
 import type { DocumentContext } from './exportContext';
@@ -33,8 +34,4 @@ export function describeMissingFile({ t, language }: Locale, file: MissingFile):
   const date = formatFullDate(file.date, language);
 
   return `${file.title} (${date}): ${t(`missing.reasons.${file.status}`)}`;
-}
-
-export function joinDetails(details: (string | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
 }

@@ -3,10 +3,10 @@ import type { CreditEntry } from '@/domain/models';
 import type { PortfolioYear } from '@/domain/portfolio';
 import { html, type HtmlValue, type SafeHtml } from '@/lib/export/html';
 import { formatFullDate, formatFullDateRange } from '@/lib/format/formatters';
+import { joinDetails } from '@/lib/format/joinDetails';
 
 import { type CollectedFile, formatFileNumber } from './collectFiles';
 import type { DocumentContext } from './exportContext';
-import { joinDetails } from './portfolioLabels';
 
 interface TableContext extends DocumentContext {
   filesByUri: Map<string, CollectedFile>;

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
@@ -11,7 +11,6 @@ import { ListRow } from '@/components/ui/ListRow';
 
 export function AccreditationLinks({ personId }: { personId: string }): ReactElement {
   const { t } = useTranslation('profile');
-  const router = useRouter();
 
   const links = [
     { key: 'readiness', icon: ClipboardCheck, tone: 'success', href: '/readiness' },

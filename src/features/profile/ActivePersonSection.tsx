@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,6 @@ import { PersonCard } from './PersonCard';
 
 export function ActivePersonSection({ person }: { person: Person | undefined }): ReactElement {
   const { t } = useTranslation('profile');
-  const router = useRouter();
 
   if (!person) {
     return (

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Globe from 'lucide-react-native/icons/globe';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -18,7 +18,6 @@ import { ThemeRow } from './ThemeRow';
 
 export function AppLinks(): ReactElement {
   const { t } = useTranslation('profile');
-  const router = useRouter();
   const language = useLanguage();
   const languageSheet = useSheet();
   const hasReminders = useAccount().role !== 'consultant';

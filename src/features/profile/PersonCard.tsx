@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,8 +20,7 @@ import type { Person } from '@/domain/models';
 import { useFormatters } from '@/lib/format/useFormatters';
 
 export function PersonCard({ person }: { person: Person }): ReactElement {
-  const { t } = useTranslation(['person', 'profile']);
-  const router = useRouter();
+  const { t } = useTranslation(['person', 'profile', 'common']);
   const { formatFullDate } = useFormatters();
   const getSpecialtyName = useSpecialtyName();
   const cycle = useCycleDescription(person.cycleStart);
@@ -38,7 +37,7 @@ export function PersonCard({ person }: { person: Person }): ReactElement {
           <Text color="secondary">{getSpecialtyName(person.specialtyId)}</Text>
           <Row wrap>
             <Text variant="caption" color="secondary">
-              {t(`profile:educationLevel.${person.educationLevel}`)}
+              {t(`common:education.${person.educationLevel}`)}
             </Text>
             <SyncBadge state={syncState} />
           </Row>

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Headset from 'lucide-react-native/icons/headset';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -26,7 +26,6 @@ import { AppLinks } from './AppLinks';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation(['profile', 'person', 'common']);
-  const router = useRouter();
   const { email, role } = useAccount();
   const person = useActivePerson();
   const personCount = useCollection('people').records.length;

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,6 @@ import { useFormatters } from '@/lib/format/useFormatters';
 
 export function SyncRow(): ReactElement {
   const { t } = useTranslation('profile');
-  const router = useRouter();
   const { formatDateTime } = useFormatters();
   const { syncedAt, pendingCount, failedCount } = useSyncStatus();
 

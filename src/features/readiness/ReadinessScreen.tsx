@@ -5,6 +5,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CyclePhaseBanner } from '@/components/CyclePhaseBanner';
+import { openCreditForm } from '@/components/navigation/openCreditForm';
 import { NoPersonState } from '@/components/NoPersonState';
 import { PersonSwitcher } from '@/components/PersonSwitcher';
 import { SyncBanner } from '@/components/SyncBanner';
@@ -49,11 +50,7 @@ function PersonReadiness({ person }: { person: Person }): ReactElement {
     [person, entries, today],
   );
   const { phase } = readiness.progress;
-  const params = { personId: person.id };
-
-  function openEntryForm(): void {
-    router.navigate({ pathname: '/credit/new', params });
-  }
+  const addEntry = (): void => openCreditForm(person.id);
 
   return (
     <StackScreen
@@ -71,9 +68,9 @@ function PersonReadiness({ person }: { person: Person }): ReactElement {
       <SyncBanner />
       <PersonSwitcher />
       <CyclePhaseBanner personId={person.id} progress={readiness.progress} />
-      <ReadinessSummary readiness={readiness} onAddEntry={openEntryForm} />
+      <ReadinessSummary readiness={readiness} onAddEntry={addEntry} />
       {phase !== 'ended' && <Schedule readiness={readiness} />}
-      <Checklist readiness={readiness} onAddEntry={openEntryForm} />
+      <Checklist readiness={readiness} onAddEntry={addEntry} />
       {phase === 'active' && (
         <ListGroup>
           <ListRow
@@ -81,7 +78,7 @@ function PersonReadiness({ person }: { person: Person }): ReactElement {
             tone="neutral"
             title={t('cycle:startNew')}
             subtitle={t('newCycleHint')}
-            onPress={() => router.navigate({ pathname: '/cycle/new', params })}
+            onPress={() => router.navigate(`/cycle/new?personId=${person.id}`)}
           />
         </ListGroup>
       )}

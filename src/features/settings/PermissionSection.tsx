@@ -8,17 +8,15 @@ import { NotificationsOffBanner } from '@/components/reminders/NotificationsOffB
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { useErrorToast } from '@/components/useErrorToast';
+import { useOpenSystemSettings } from '@/components/useOpenSystemSettings';
 import { useCollection } from '@/data/records/useCollection';
 import { useNotifierPermission } from '@/data/reminders/useNotifierPermission';
-import { useServices } from '@/platform/ServicesContext';
 
 export function PermissionSection(): ReactElement | null {
   const { t } = useTranslation('reminders');
-  const { openSystemSettings } = useServices();
+  const openSystemSettings = useOpenSystemSettings();
   const { permission } = useNotifierPermission();
   const hasEnabledReminder = useCollection('reminders').records.some(({ enabled }) => enabled);
-  const showErrorToast = useErrorToast();
 
   if (!permission) {
     return null;
@@ -33,7 +31,7 @@ export function PermissionSection(): ReactElement | null {
           title={t('permission.title')}
           subtitle={t('permission.granted')}
           trailing={<Icon icon={ExternalLink} size={18} />}
-          onPress={() => openSystemSettings().catch(showErrorToast)}
+          onPress={openSystemSettings}
         />
       </ListGroup>
     );

@@ -3,7 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FailedWriteNotice } from '@/components/FailedWriteNotice';
 import { REMINDER_APPEARANCE } from '@/components/reminders/reminderAppearance';
@@ -12,6 +12,7 @@ import { SyncBadge } from '@/components/SyncBadge';
 import { Badge } from '@/components/ui/Badge';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { Row } from '@/components/ui/Row';
+import { RowNotice } from '@/components/ui/RowNotice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useErrorToast } from '@/components/useErrorToast';
 import type { SyncState } from '@/data/queue/queuedWrite';
@@ -24,7 +25,6 @@ import type { Person, Reminder } from '@/domain/models';
 import { forecastReminder, isSwitchedOn } from '@/domain/reminderForecast';
 import { getReminderTiming, getRuleOnEnable, isIntradayPreset } from '@/domain/reminderPresets';
 import { useFormatters } from '@/lib/format/useFormatters';
-import { spacing } from '@/lib/theme/tokens';
 
 interface ReminderRowProps {
   reminder: Reminder;
@@ -74,9 +74,9 @@ export function ReminderRow({ reminder, person, syncState }: ReminderRowProps): 
         </Row>
       </SwitchRow>
       {syncState?.status === 'failed' && (
-        <View style={styles.notice}>
+        <RowNotice>
           <FailedWriteNotice write={syncState.write} onEdit={openForm} />
-        </View>
+        </RowNotice>
       )}
     </View>
   );
@@ -115,7 +115,3 @@ function useReminderSwitch(reminder: Reminder): (enabled: boolean) => Promise<vo
     }
   };
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '@/api/apiError';
+import { isNetworkError } from '@/api/apiError';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { TabScreen } from '@/components/ui/TabScreen';
@@ -26,7 +26,7 @@ export function FirstSyncScreen(): ReactElement {
         <ErrorState
           title={t('firstSyncFailed')}
           message={getErrorMessage(error)}
-          isOffline={error instanceof ApiError && error.kind === 'network'}
+          isOffline={isNetworkError(error)}
           isRetrying={isRefreshing}
           onRetry={onRefresh}
           secondaryAction={canSignOut ? { label: t('signOut'), onPress: signOut } : undefined}

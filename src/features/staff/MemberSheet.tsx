@@ -8,12 +8,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FailedWriteNotice } from '@/components/FailedWriteNotice';
+import { openCreditForm } from '@/components/navigation/openCreditForm';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import type { SheetVisibility } from '@/components/ui/useSheet';
 import { useCycleDescription } from '@/components/useCycleDescription';
 import { useDeletionRequest } from '@/components/useDeletionRequest';
 import { usePersonDeletion } from '@/components/usePersonDeletion';
 import { useSelectPerson } from '@/data/account/useActivePerson';
+import { joinDetails } from '@/lib/format/joinDetails';
 
 import { MemberSummary } from './MemberSummary';
 import type { StaffListItem } from './useStaff';
@@ -38,9 +40,9 @@ export function MemberSheet({
     router.navigate('/readiness');
   }
 
-  function openCreditForm(): void {
+  function addCredit(): void {
     sheet.onClose();
-    router.navigate({ pathname: '/credit/new', params: { personId: person.id } });
+    openCreditForm(person.id);
   }
 
   const screenActions: SheetAction[] = [
@@ -62,11 +64,11 @@ export function MemberSheet({
     <ActionSheet
       {...sheet}
       title={person.displayLabel}
-      subtitle={[person.department, cycleDescription.text].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([person.department, cycleDescription.text])}
       actions={isRejected ? profileActions : [...screenActions, ...profileActions]}
     >
       {syncState?.status === 'failed' && <FailedWriteNotice write={syncState.write} />}
-      {!isRejected && <MemberSummary member={member} onAddCredit={openCreditForm} />}
+      {!isRejected && <MemberSummary member={member} onAddCredit={addCredit} />}
     </ActionSheet>
   );
 }

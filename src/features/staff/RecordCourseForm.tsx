@@ -17,10 +17,11 @@ import { useRecordWriter } from '@/data/records/useRecordWriter';
 import { useToday } from '@/data/useToday';
 import { type BulkRecipients, classifyCreditRecipients } from '@/domain/bulkCredits';
 import type { CourseSummary } from '@/domain/courses';
-import { buildCourseCredit, splitPoints } from '@/domain/credits';
+import { buildCourseCredit, canSplitPoints, formatSplitPoints } from '@/domain/credits';
 import { findCycle } from '@/domain/cycle';
 import type { DateString } from '@/domain/dates';
 import type { Person } from '@/domain/models';
+import { joinDetails } from '@/lib/format/joinDetails';
 import { playSuccessHaptic } from '@/lib/haptics';
 
 interface RecordCourseFormProps {
@@ -35,14 +36,14 @@ export function RecordCourseForm({
   onRecorded,
 }: RecordCourseFormProps): ReactElement {
   const { t } = useTranslation(['staff', 'common', 'credits']);
-  const { createDateSchema } = useFieldSchemas();
+  const { createPastDateSchema } = useFieldSchemas();
   const { createRecords } = useRecordWriter();
   const entries = useCollection('credits').records;
   const buildEntries = useCreditEntryBuilder();
   const { isSaving, errorMessage, attemptSave } = useFormSave();
   const today = useToday();
 
-  const dateSchema = createDateSchema().refine((date) => date <= today, t('bulk.futureDate'));
+  const dateSchema = createPastDateSchema(today);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ completedOn: dateSchema })),
     defaultValues: { completedOn: course.endDate < today ? course.endDate : today },
@@ -50,7 +51,8 @@ export function RecordCourseForm({
 
   const validDate = dateSchema.safeParse(useWatch({ control, name: 'completedOn' })).data;
   const uncountedPeople = validDate ? people.filter((person) => !findCycle(person, validDate)) : [];
-  const parts = splitPoints(course.points);
+  const splitNote =
+    canSplitPoints(course.points) && t('bulk.split', { parts: formatSplitPoints(course.points) });
 
   async function recordCourse(completedOn: DateString): Promise<void> {
     const recipients = classifyCreditRecipients(people, entries, course, completedOn);
@@ -74,14 +76,13 @@ export function RecordCourseForm({
           {course.title}
         </Text>
         <Text variant="caption" color="secondary">
-          {t('common:points', { count: course.points })}
-          {parts.length > 1 && ` · ${t('bulk.split', { parts: parts.join(' + ') })}`}
+          {joinDetails([t('common:points', { count: course.points }), splitNote])}
         </Text>
       </Column>
       <FormDateField
         control={control}
         name="completedOn"
-        label={t('bulk.completedOn')}
+        label={t('credits:fields.completedOn')}
         maxDate={today}
       />
       {course.startDate > today && <Banner message={t('bulk.notStarted')} />}

@@ -11,14 +11,15 @@ import { Column } from '@/components/ui/Column';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowLayout } from '@/components/useIsNarrowLayout';
 import { useSpecialtyName } from '@/data/specialties/useSpecialties';
+import { joinDetails } from '@/lib/format/joinDetails';
 import { useFormatters } from '@/lib/format/useFormatters';
 import { useTheme } from '@/lib/theme/useTheme';
 
 import type { StaffListItem } from './useStaff';
 
-// Both are in dp at the default text size.
-const MIN_AVATAR_WINDOW_WIDTH = 360;
+// In dp at the default text size.
 const MIN_NAME_WIDTH = 116;
 
 interface StaffRowProps {
@@ -37,14 +38,15 @@ export function StaffRow({
 }: StaffRowProps): ReactElement {
   const { t } = useTranslation('staff');
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const { formatFullDate } = useFormatters();
   const getSpecialtyName = useSpecialtyName();
 
   const { person, status, totals, syncState } = member;
   const isCheckbox = isSelected !== undefined;
-  const hasAvatar = !isCheckbox && width / fontScale >= MIN_AVATAR_WINDOW_WIDTH;
-  const cycleEnd = t('until', { date: formatFullDate(totals.endDate) }).replaceAll(' ', '\u00a0');
+  const hasAvatar = !isCheckbox && !isNarrow;
+  const cycleEnd = t('until', { date: formatFullDate(totals.endDate) });
 
   return (
     <Card
@@ -77,7 +79,7 @@ export function StaffRow({
           />
           <Row align="flex-start">
             <Text variant="caption" color="secondary" style={styles.text}>
-              {`${getSpecialtyName(person.specialtyId)} · ${cycleEnd}`}
+              {joinDetails([getSpecialtyName(person.specialtyId), cycleEnd])}
             </Text>
             <Text variant="label" color="secondary">
               {`${totals.earnedPoints}/${totals.cycleTarget}`}

@@ -4,6 +4,7 @@ import { countByStatus, type StaffMember } from '@/domain/staff';
 import { html, type SafeHtml } from '@/lib/export/html';
 import { A4_PORTRAIT, buildPrintDocument } from '@/lib/export/printDocument';
 import { formatFullDate } from '@/lib/format/formatters';
+import { joinDetails } from '@/lib/format/joinDetails';
 import type { PrintDocument } from '@/platform/exporter';
 
 import type { ReportContext } from './reportContext';
@@ -99,7 +100,7 @@ function renderRow(context: ReportContext, member: StaffMember, rowNumber: numbe
       <td class="secondary">${rowNumber}</td>
       <td>
         <div class="strong">${person.displayLabel}</div>
-        <div class="secondary">${details.filter(Boolean).join(' · ')}</div>
+        <div class="secondary">${joinDetails(details)}</div>
       </td>
       <td>${renderBadge(context, status)}</td>
       <td class="number">

@@ -7,10 +7,16 @@ import { useCollection } from '@/data/records/useCollection';
 import { useCreditEntryBuilder } from '@/data/records/useCreditEntryBuilder';
 import { useRecordWriter } from '@/data/records/useRecordWriter';
 import { useToday } from '@/data/useToday';
-import { type CreditDraft, MAX_PERSON_ENTRY_COUNT, splitPoints } from '@/domain/credits';
+import {
+  canSplitPoints,
+  type CreditDraft,
+  formatSplitPoints,
+  MAX_PERSON_ENTRY_COUNT,
+} from '@/domain/credits';
 import { planCreditsImport } from '@/domain/creditsImport';
 import type { RowResult } from '@/domain/importPlan';
 import type { Person } from '@/domain/models';
+import { joinDetails } from '@/lib/format/joinDetails';
 import { useFormatters } from '@/lib/format/useFormatters';
 
 import { ImportPreview } from './ImportPreview';
@@ -68,17 +74,16 @@ function useCreditDescription(
 
   return (result) => {
     const { personId, title, points, completedOn } = result.next;
-    const parts = splitPoints(points);
     const details = [
       people.find(({ id }) => id === personId)?.displayLabel,
       formatFullDate(completedOn),
       t('common:points', { count: points }),
-      parts.length > 1 && t('staff:bulk.split', { parts: parts.join('\u00a0+\u00a0') }),
+      canSplitPoints(points) && t('staff:bulk.split', { parts: formatSplitPoints(points) }),
     ];
 
     return {
       title,
-      details: details.filter(Boolean).join(' · '),
+      details: joinDetails(details),
       changes: describeChanges(result, formatFields),
     };
   };

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ParseOptions } from '@/api/imports';
 import { EmptyState } from '@/components/ui/EmptyState';
+import type { IconComponent } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 
 const ENCODINGS = ['windows-1251', 'windows-1252'] as const;
 const DATE_ORDERS = ['dmy', 'mdy'] as const;
@@ -16,27 +17,16 @@ interface FileQuestionProps {
 }
 
 export function EncodingQuestion({ onAnswer }: FileQuestionProps): ReactElement {
-  const { t } = useTranslation('staffImport');
+  const { t } = useTranslation('staffImport', { keyPrefix: 'encoding' });
+
+  const answers = ENCODINGS.map((encoding) => ({
+    title: t(`${encoding}.label`),
+    subtitle: t(`${encoding}.hint`),
+    onPress: () => onAnswer({ encoding }),
+  }));
 
   return (
-    <>
-      <EmptyState
-        isCompact
-        icon={Languages}
-        title={t('encoding.title')}
-        message={t('encoding.message')}
-      />
-      <ListGroup>
-        {ENCODINGS.map((encoding) => (
-          <ListRow
-            key={encoding}
-            title={t(`encoding.${encoding}.label`)}
-            subtitle={t(`encoding.${encoding}.hint`)}
-            onPress={() => onAnswer({ encoding })}
-          />
-        ))}
-      </ListGroup>
-    </>
+    <QuestionLayout icon={Languages} title={t('title')} message={t('message')} answers={answers} />
   );
 }
 
@@ -44,24 +34,38 @@ export function DateOrderQuestion({
   sampleDate,
   onAnswer,
 }: FileQuestionProps & { sampleDate: string }): ReactElement {
-  const { t } = useTranslation('staffImport');
+  const { t } = useTranslation('staffImport', { keyPrefix: 'dateOrder' });
+
+  const answers = DATE_ORDERS.map((dateOrder) => ({
+    title: t(`${dateOrder}.label`),
+    subtitle: t(`${dateOrder}.hint`),
+    onPress: () => onAnswer({ dateOrder }),
+  }));
 
   return (
+    <QuestionLayout
+      icon={CalendarDays}
+      title={t('title')}
+      message={t('message', { sampleDate })}
+      answers={answers}
+    />
+  );
+}
+
+interface QuestionLayoutProps {
+  icon: IconComponent;
+  title: string;
+  message: string;
+  answers: ListRowProps[];
+}
+
+function QuestionLayout({ answers, ...question }: QuestionLayoutProps): ReactElement {
+  return (
     <>
-      <EmptyState
-        isCompact
-        icon={CalendarDays}
-        title={t('dateOrder.title')}
-        message={t('dateOrder.message', { sampleDate })}
-      />
+      <EmptyState isCompact {...question} />
       <ListGroup>
-        {DATE_ORDERS.map((dateOrder) => (
-          <ListRow
-            key={dateOrder}
-            title={t(`dateOrder.${dateOrder}.label`)}
-            subtitle={t(`dateOrder.${dateOrder}.hint`)}
-            onPress={() => onAnswer({ dateOrder })}
-          />
+        {answers.map((answer) => (
+          <ListRow key={answer.title} {...answer} />
         ))}
       </ListGroup>
     </>

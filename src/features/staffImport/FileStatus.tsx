@@ -2,7 +2,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '@/api/apiError';
+import { isNetworkError } from '@/api/apiError';
 import { MAX_IMPORT_FILE_MB, type ParseOptions } from '@/api/imports';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -49,7 +49,7 @@ export function FileStatus({
       <ErrorState
         title={t('sendFailed')}
         message={getErrorMessage(state.error)}
-        isOffline={state.error instanceof ApiError && state.error.kind === 'network'}
+        isOffline={isNetworkError(state.error)}
         onRetry={() => onReread()}
         secondaryAction={chooseAction}
       />

@@ -11,6 +11,7 @@ import type { RowResult } from '@/domain/importPlan';
 import type { Person } from '@/domain/models';
 import { PERSON_LIMITS } from '@/domain/people';
 import { planPeopleImport } from '@/domain/peopleImport';
+import { joinDetails } from '@/lib/format/joinDetails';
 import { useFormatters } from '@/lib/format/useFormatters';
 import { useServices } from '@/platform/ServicesContext';
 
@@ -80,7 +81,7 @@ function usePersonDescription(): (result: RowResult<Person>) => RowDescription {
 
     return {
       title: displayLabel,
-      details: [getSpecialtyName(specialtyId), department, cycleEnd].filter(Boolean).join(' · '),
+      details: joinDetails([getSpecialtyName(specialtyId), department, cycleEnd]),
       changes: describeChanges(result, formatFields),
     };
   };

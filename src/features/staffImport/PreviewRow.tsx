@@ -10,6 +10,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import type { ImportError, RowResult } from '@/domain/importPlan';
+import { joinDetails } from '@/lib/format/joinDetails';
 import { spacing } from '@/lib/theme/tokens';
 
 import type { PreviewItem, Question, RowDescription } from './previewItems';
@@ -80,7 +81,7 @@ function ErrorRow({ error }: { error: ImportError }): ReactElement {
 
   return (
     <ListRow
-      title={[error.row && t('row', { row: error.row }), column].filter(Boolean).join(' · ')}
+      title={joinDetails([error.row !== undefined && t('row', { row: error.row }), column])}
       subtitle={error.value && t('cellValue', { value: error.value })}
     >
       <Text variant="caption" color="danger">

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSpecialtyName } from '@/data/specialties/useSpecialties';
+import { EDUCATION_LEVELS } from '@/domain/people';
 import type {
   CycleQuestion,
   LevelQuestion,
@@ -11,7 +12,6 @@ import { useFormatters } from '@/lib/format/useFormatters';
 
 import type { Question } from './previewItems';
 
-const LEVELS = ['higher', 'secondary'] as const;
 const CYCLE_ANSWERS = ['correction', 'newCycle'] as const;
 
 export type Answers = Pick<PeopleImportContext, 'levelAnswers' | 'cycleAnswers'>;
@@ -31,7 +31,7 @@ export function usePeopleQuestions(
       id: `level-${specialtyId}`,
       title: t('level.title', { specialty: getSpecialtyName(specialtyId) }),
       message: t('level.message', { count: rowCount }),
-      options: LEVELS.map((level) => ({
+      options: EDUCATION_LEVELS.map((level) => ({
         label: t(`common:educationLevel.${level}`),
         isSelected: levelAnswers[specialtyId] === level,
         onSelect: () =>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { countCodePoints } from '@/domain/threads';
+import { countCodePoints } from '@/lib/countCodePoints';
 import { useFormatters } from '@/lib/format/useFormatters';
 
 const VISIBLE_FROM_FRACTION = 0.9;

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { Row } from '@/components/ui/Row';
 import { MAX_LENGTHS } from '@/domain/fieldLimits';
-import { countCodePoints } from '@/domain/threads';
+import { countCodePoints } from '@/lib/countCodePoints';
 import { sizes, spacing } from '@/lib/theme/tokens';
 
 import { CharacterCounter } from './CharacterCounter';

@@ -14,6 +14,8 @@ import { Text } from '@/components/ui/Text';
 import type { ListedThread } from '@/data/support/queuedMessages';
 import { useMessageDraft } from '@/data/support/useMessageDraft';
 import { useIsThreadUnread } from '@/data/support/useUnreadMarks';
+import { collapseWhitespace } from '@/domain/text';
+import { joinDetails } from '@/lib/format/joinDetails';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 
 import { ThreadStatusBadge } from './ThreadStatusBadge';
@@ -44,7 +46,7 @@ export function ThreadRow({ thread }: { thread: ListedThread }): ReactElement {
           <MessagePreview thread={thread} />
           <Row wrap justify="space-between">
             <Text variant="caption" color="secondary">
-              {`${t(`topics.${thread.topic}`)} · ${dayLabel}`}
+              {joinDetails([t(`topics.${thread.topic}`), dayLabel])}
             </Text>
             <RowBadge thread={thread} />
           </Row>
@@ -60,7 +62,7 @@ function MessagePreview({ thread }: { thread: ListedThread }): ReactElement | nu
   const isConsultant = useIsConsultant();
   const [draft] = useMessageDraft(thread.id);
   const { authorRole, body } = thread.lastMessage;
-  const text = (draft || body).replace(/\s+/g, ' ').trim();
+  const text = collapseWhitespace(draft || body);
 
   if (!draft && text.startsWith(thread.subject.replace(/…$/, ''))) {
     return null;

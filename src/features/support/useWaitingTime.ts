@@ -2,7 +2,7 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { subscribeToClock } from '@/data/useToday';
+import { subscribeToClock } from '@/data/subscribeToClock';
 import { formatElapsedTime } from '@/lib/format/formatters';
 import { useLanguage } from '@/lib/i18n/useLanguage';
 

@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { FailedWriteNotice } from '@/components/FailedWriteNotice';
 import { SyncBadge } from '@/components/SyncBadge';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
+import { RowNotice } from '@/components/ui/RowNotice';
 import { Text } from '@/components/ui/Text';
 import { getSyncState, type QueuedWrite } from '@/data/queue/queuedWrite';
+import { joinDetails } from '@/lib/format/joinDetails';
 import { useFormatters } from '@/lib/format/useFormatters';
-import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 
 import { useWriteDescription } from './useWriteDescription';
 
@@ -24,8 +24,7 @@ export function QueuedWriteRow({ write, isBlocked }: QueuedWriteRowProps): React
   const { t } = useTranslation('sync');
   const { formatDateTime } = useFormatters();
   const { icon, title, action, personName, editHref } = useWriteDescription(write);
-  const styles = useStyles();
-  const subtitle = [action, personName].filter(Boolean).join(' · ');
+  const subtitle = joinDetails([action, personName]);
 
   return (
     <Card variant="flush">
@@ -43,17 +42,13 @@ export function QueuedWriteRow({ write, isBlocked }: QueuedWriteRowProps): React
         </Row>
       </ListRow>
       {write.failure && (
-        <View style={styles.notice}>
+        <RowNotice>
           <FailedWriteNotice
             write={write}
             onEdit={editHref ? () => router.navigate(editHref) : undefined}
           />
-        </View>
+        </RowNotice>
       )}
     </Card>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  notice: { padding: spacing.md, paddingTop: 0 },
-}));

@@ -6,7 +6,6 @@ import {
   formatFullDateRange,
   formatNumber,
   formatRelativeTime,
-  formatWeekday,
 } from './formatters';
 
 const NOW = '2027-01-09T12:00';

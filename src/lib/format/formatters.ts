@@ -17,8 +17,12 @@ export function convertToDate(value: DateValue): Date {
   return typeof value === 'string' ? parseISO(value) : new Date(value);
 }
 
+/** The result has no-break spaces, so that a date stays on one line. */
 function formatPattern(value: DateValue, pattern: string, language: Language): string {
-  return format(convertToDate(value), pattern, { locale: DATE_LOCALES[language] });
+  return format(convertToDate(value), pattern, { locale: DATE_LOCALES[language] }).replaceAll(
+    ' ',
+    '\u00a0',
+  );
 }
 
 function isSameYear(first: DateValue, second: DateValue): boolean {
@@ -43,14 +47,14 @@ function joinDateRange(start: string, end: string, endText: string, language: La
   }
 
   if (!isSameYear(start, end)) {
-    return `${formatFullDate(start, language)} – ${formatFullDate(end, language)}`;
+    return `${formatFullDate(start, language)}\u00a0– ${formatFullDate(end, language)}`;
   }
 
   if (convertToDate(start).getMonth() === convertToDate(end).getMonth()) {
     return `${formatPattern(start, 'd', language)}–${endText}`;
   }
 
-  return `${formatPattern(start, 'd MMM', language)} – ${endText}`;
+  return `${formatPattern(start, 'd MMM', language)}\u00a0– ${endText}`;
 }
 
 /** "8–12 Feb" in the year of `now`, otherwise with years. `start` and `end` are `YYYY-MM-DD`. */
@@ -76,11 +80,6 @@ export function formatTime(value: DateValue): string {
 /** "14 Mar, 09:15". */
 export function formatDateTime(value: DateValue, language: Language, now: DateValue): string {
   return `${formatDate(value, language, now)}, ${formatTime(value)}`;
-}
-
-/** "Monday". */
-export function formatWeekday(value: DateValue, language: Language): string {
-  return formatPattern(value, 'cccc', language);
 }
 
 /** "5 minutes ago" or "in 3 days". */

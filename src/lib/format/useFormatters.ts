@@ -2,19 +2,18 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/lib/i18n/useLanguage';
+
 import {
   convertToDate,
   type DateValue,
   formatDate,
   formatDateRange,
   formatDateTime,
-  formatElapsedTime,
   formatFullDate,
   formatFullDateRange,
   formatNumber,
   formatRelativeTime,
   formatTime,
-  formatWeekday,
 } from './formatters';
 
 const MINUTE_MS = 60_000;
@@ -26,9 +25,7 @@ export interface Formatters {
   formatFullDateRange: (start: string, end: string) => string;
   formatTime: (value: DateValue) => string;
   formatDateTime: (value: DateValue) => string;
-  formatWeekday: (value: DateValue) => string;
   formatRelativeTime: (value: DateValue) => string;
-  formatElapsedTime: (value: DateValue) => string;
   formatNumber: (value: number) => string;
 }
 
@@ -49,10 +46,8 @@ export function useFormatters(): Formatters {
       formatFullDateRange: (start, end) => formatFullDateRange(start, end, language),
       formatTime,
       formatDateTime: (value) => formatDateTime(value, language, new Date()),
-      formatWeekday: (value) => formatWeekday(value, language),
       formatRelativeTime: (value) =>
         isWithinMinute(value) ? t('justNow') : formatRelativeTime(value, language, new Date()),
-      formatElapsedTime: (value) => formatElapsedTime(value, language, new Date()),
       formatNumber: (value) => formatNumber(value, language),
     }),
     [language, t],

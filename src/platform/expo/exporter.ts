@@ -7,12 +7,14 @@ import { BEST_SPEED, zip } from 'react-native-zip-archive';
 
 import type { ExportDirectory, Exporter, ExportMimeType, PrintDocument } from '@/platform/exporter';
 
+import { deleteIfPresent } from './deleteIfPresent';
+
 export function createExpoExporter(): Exporter {
   const rootDirectory = new Directory(Paths.cache, 'exports');
 
   return {
     createDirectory: async () => createExportDirectory(rootDirectory),
-    deleteAllFiles: async () => deleteDirectory(rootDirectory),
+    deleteAllFiles: async () => deleteIfPresent(rootDirectory),
   };
 }
 
@@ -53,7 +55,7 @@ function createExportDirectory(rootDirectory: Directory): ExportDirectory {
 
     shareFile: (path, mimeType) =>
       shareFile(new File(contentDirectory, path), mimeType, sharedDirectory),
-    deleteFiles: async () => deleteDirectory(directory),
+    deleteFiles: async () => deleteIfPresent(directory),
   };
 }
 
@@ -78,19 +80,13 @@ async function shareFile(
 ): Promise<void> {
   const sharedFile = new File(sharedDirectory, file.name);
 
-  deleteDirectory(sharedDirectory);
+  deleteIfPresent(sharedDirectory);
   sharedDirectory.create();
   await file.move(sharedFile);
   await shareAsync(sharedFile.uri, { mimeType });
 
   // On Android the receiving app may read the file after shareAsync resolves.
   if (Platform.OS === 'ios') {
-    deleteDirectory(sharedDirectory);
-  }
-}
-
-function deleteDirectory(directory: Directory): void {
-  if (directory.exists) {
-    directory.delete();
+    deleteIfPresent(sharedDirectory);
   }
 }

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 
 import type { FileStore } from '@/platform/files';
 
+import { deleteIfPresent } from './deleteIfPresent';
 import { openPdf } from './openPdf';
 
 // The cache subdirectories into which the Expo modules of these names copy their results.
@@ -65,10 +66,4 @@ function getUserDirectory(userId: string): Directory {
 
 function getUserFile(userId: string, name: string): File {
   return new File(getUserDirectory(userId), name);
-}
-
-function deleteIfPresent(entry: File | Directory): void {
-  if (entry.exists) {
-    entry.delete();
-  }
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { countCodePoints } from '@/lib/countCodePoints';
 import { parseTypedDate } from '@/lib/format/parseTypedDate';
 
 export interface FieldSchemas {
@@ -13,11 +14,21 @@ export interface FieldSchemas {
   ) => z.ZodType<number, string>;
   /** A DateField's value. Refinements added to it run only for a valid `YYYY-MM-DD` date. */
   createDateSchema: () => z.ZodString;
+  /** A date that is not after `today`. */
+  createPastDateSchema: (today: string) => z.ZodString;
 }
 
 /** Builders of zod schemas for the common fields, with messages in the current language. */
 export function useFieldSchemas(): FieldSchemas {
   const { t } = useTranslation();
+
+  function createDateSchema(): z.ZodString {
+    return z
+      .string()
+      .trim()
+      .min(1, { error: t('date.required'), abort: true })
+      .refine((text) => parseTypedDate(text) === text, { error: t('date.invalid'), abort: true });
+  }
 
   return {
     createTextSchema: (maxLength, requiredMessage) =>
@@ -25,8 +36,10 @@ export function useFieldSchemas(): FieldSchemas {
         .string()
         .trim()
         .min(requiredMessage ? 1 : 0, requiredMessage)
-        // The server counts Unicode code points, and `max` would count UTF-16 units.
-        .refine((text) => [...text].length <= maxLength, t('field.tooLong', { max: maxLength })),
+        .refine(
+          (text) => countCodePoints(text) <= maxLength,
+          t('field.tooLong', { max: maxLength }),
+        ),
 
     createIntegerSchema: (
       { minimum: min, maximum: max },
@@ -38,11 +51,9 @@ export function useFieldSchemas(): FieldSchemas {
         .refine((text) => /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max, message)
         .transform(Number),
 
-    createDateSchema: () =>
-      z
-        .string()
-        .trim()
-        .min(1, { error: t('date.required'), abort: true })
-        .refine((text) => parseTypedDate(text) === text, { error: t('date.invalid'), abort: true }),
+    createDateSchema,
+
+    createPastDateSchema: (today) =>
+      createDateSchema().refine((date) => date <= today, t('date.future')),
   };
 }

@@ -38,6 +38,7 @@ export const common = {
   pointsUnit: 'pts',
   kind: { program: 'Course', event: 'Event' },
   educationLevel: { secondary: 'Secondary', higher: 'Higher' },
+  education: { secondary: 'Secondary education', higher: 'Higher education' },
   field: {
     optional: '{{label}} · optional',
     clear: 'Clear: {{label}}',
@@ -48,6 +49,7 @@ export const common = {
     placeholder: 'DD.MM.YYYY',
     required: 'Enter a date',
     invalid: 'Enter day, month and year, like 15.03.2024',
+    future: "The date can't be in the future",
     openCalendar: 'Open calendar',
   },
   time: { hours: 'Hours', minutes: 'Minutes' },

@@ -20,7 +20,6 @@ export const credits = {
   errors: {
     titleRequired: 'Enter a title',
     pointsRange: 'Enter 1 to 50',
-    futureDate: "The date can't be in the future",
   },
   alreadyRecorded: {
     message: 'A course counts once for each person.',

@@ -22,7 +22,7 @@ export const education = {
     documentNumber: 'Document number',
     scan: 'Scan',
   },
-  errors: { titleRequired: 'Enter a title', futureDate: "The date can't be in the future" },
+  errors: { titleRequired: 'Enter a title' },
   saved: 'Education saved',
   delete: {
     action: 'Delete record',

@@ -2,6 +2,7 @@ export const errors = {
   network: "Can't reach server, try again",
   server: 'The server has a problem. Try again in a few minutes.',
   storage: "Couldn't save on this phone. Free up some space and try again.",
+  link: 'No app on this phone can open this link',
   unknown: 'Something went wrong. Try again.',
   codes: {
     invalid_request: "The server didn't understand this. Update the app and try again.",

@@ -20,7 +20,6 @@ export const profile = {
     newCycle: 'Start new cycle',
     newCycleDescription: 'After a new accreditation',
   },
-  educationLevel: { higher: 'Higher education', secondary: 'Secondary education' },
   targets: { yearly: 'Yearly target', cycle: 'Cycle target' },
   cycleStart: 'Cycle start: {{date}}',
   staff: 'Staff',

@@ -4,7 +4,7 @@ export const staff = {
   hrOnly: 'Staff lists are for HR accounts',
   search: 'Name, specialty or department',
   order: 'Most urgent first',
-  until: 'until {{date}}',
+  until: 'until\u00a0{{date}}',
   noRecordsHint_one: '{{count}} person has no training recorded, so their risk is unknown.',
   noRecordsHint_other: '{{count}} people have no training recorded, so their risk is unknown.',
   empty: {
@@ -72,8 +72,6 @@ export const staff = {
       done_other: 'Recorded for {{count}} people',
       duplicate: 'Already recorded',
     },
-    completedOn: 'Completed on',
-    futureDate: "The date can't be in the future",
     split: 'recorded as {{parts}}',
     notStarted: "This course hasn't started. Check that it is the one they took.",
     uncounted_one:

@@ -41,7 +41,6 @@ export const support = {
     imageHidden: 'Tap to load this image from another site',
     imageFailed: "Couldn't load the image. Tap to try again.",
   },
-  linkFailed: 'No app on this phone can open this link',
   questions: {
     emptyTitle: 'No questions yet',
     emptyMessage: 'Ask about points, your portfolio or accreditation. Consultants answer for free.',

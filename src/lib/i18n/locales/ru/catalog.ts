@@ -41,7 +41,6 @@ export const catalog: Translation<typeof source> = {
     mySpecialty: 'Моя специальность',
     personSpecialty: 'Для: {{name}}',
     specialty: 'Специальность',
-    educationLevel: { secondary: 'Среднее образование', higher: 'Высшее образование' },
     kindDescription: {
       program: 'Повышение квалификации',
       event: 'Конференции, семинары и вебинары',
@@ -79,7 +78,6 @@ export const catalog: Translation<typeof source> = {
     price: 'Стоимость',
     registration: 'Регистрация',
     register: 'Записаться',
-    linkFailed: 'Не удалось открыть ссылку',
     about: 'Описание',
     noDescription: 'Организатор не добавил описание.',
     descriptionFailed: 'Не удалось прочитать описание',

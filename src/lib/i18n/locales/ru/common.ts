@@ -44,6 +44,7 @@ export const common: Translation<typeof source> = {
   pointsUnit: 'ЗЕТ',
   kind: { program: 'Курс', event: 'Мероприятие' },
   educationLevel: { secondary: 'Среднее', higher: 'Высшее' },
+  education: { secondary: 'Среднее образование', higher: 'Высшее образование' },
   field: {
     optional: '{{label}} · необязательно',
     clear: 'Очистить: {{label}}',
@@ -54,6 +55,7 @@ export const common: Translation<typeof source> = {
     placeholder: 'ДД.ММ.ГГГГ',
     required: 'Укажите дату',
     invalid: 'Укажите день, месяц и год, например 15.03.2024',
+    future: 'Дата не может быть в будущем',
     openCalendar: 'Открыть календарь',
   },
   time: { hours: 'Часы', minutes: 'Минуты' },

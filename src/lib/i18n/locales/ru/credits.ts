@@ -24,7 +24,6 @@ export const credits: Translation<typeof source> = {
   errors: {
     titleRequired: 'Введите название',
     pointsRange: 'От 1 до 50',
-    futureDate: 'Дата не может быть в будущем',
   },
   alreadyRecorded: {
     message: 'Курс засчитывается один раз.',

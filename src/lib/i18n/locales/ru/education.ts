@@ -26,7 +26,7 @@ export const education: Translation<typeof source> = {
     documentNumber: 'Номер',
     scan: 'Скан',
   },
-  errors: { titleRequired: 'Введите название', futureDate: 'Дата не может быть в будущем' },
+  errors: { titleRequired: 'Введите название' },
   saved: 'Документ сохранён',
   delete: {
     action: 'Удалить документ',

@@ -24,7 +24,6 @@ export const profile: Translation<typeof source> = {
     newCycle: 'Начать новый цикл',
     newCycleDescription: 'После новой аккредитации',
   },
-  educationLevel: { higher: 'Высшее образование', secondary: 'Среднее образование' },
   targets: { yearly: 'Норма года', cycle: 'Норма цикла' },
   cycleStart: 'Начало цикла: {{date}}',
   staff: 'Персонал',

@@ -50,7 +50,7 @@ export const readiness: Translation<typeof source> = {
       'Это за {{dayCount}} дней до конца цикла ({{date}}). Рассмотрение занимает до 35 рабочих дней.',
   },
   newCycleHint: 'Если аккредитация уже пройдена',
-  exportPortfolio: 'Выгрузить портфолио',
+  exportPortfolio: 'Экспорт портфолио',
   disclaimer:
     'Pentad сравнивает записи с нормами из профиля. Решение принимает аккредитационная комиссия.',
 };

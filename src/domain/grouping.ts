@@ -18,3 +18,17 @@ export function groupBy<Item, Key>(
 
   return groups;
 }
+
+export function groupByPerson<Item extends { personId: string }>(
+  records: readonly Item[],
+): Map<string, Item[]> {
+  return groupBy(records, (record) => record.personId);
+}
+
+export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+  const itemsById = new Map<string, Item>();
+
+  items.forEach((item) => itemsById.set(item.id, item));
+
+  return itemsById;
+}
