@@ -1,10 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCatalog } from '@/data/catalog/useCatalog';
@@ -17,6 +15,7 @@ import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { CatalogPlaceholder } from './CatalogPlaceholder';
 import { CoursePlanBadge } from './CoursePlanBadge';
 import { CourseRow } from './CourseRow';
+import { NoMatchesState } from './ui/NoMatchesState';
 import { useScrollReset } from './useScrollReset';
 
 interface CoursePickerProps {
@@ -54,7 +53,7 @@ export function CoursePickerSheet({
 }
 
 function CoursePicker({ personId, onSelect }: CoursePickerProps): ReactElement {
-  const { t } = useTranslation(['catalog', 'common']);
+  const { t } = useTranslation('catalog');
   const styles = useStyles();
   const { isComplete } = useCatalog();
   const statuses = useCourseStatuses(personId);
@@ -80,18 +79,7 @@ function CoursePicker({ personId, onSelect }: CoursePickerProps): ReactElement {
             </CourseRow>
           </View>
         )}
-        ListEmptyComponent={
-          isComplete ? (
-            <EmptyState
-              icon={SearchX}
-              tone="neutral"
-              title={t('common:search.emptyTitle')}
-              message={t('common:search.emptyMessage')}
-            />
-          ) : (
-            <CatalogPlaceholder />
-          )
-        }
+        ListEmptyComponent={isComplete ? <NoMatchesState /> : <CatalogPlaceholder />}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

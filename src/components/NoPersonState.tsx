@@ -5,16 +5,17 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './ui/EmptyState';
 
-/** The body of a screen that acts on the active person, when the account has none. */
-export function NoPersonState(): ReactElement {
-  const { t } = useTranslation('points');
+/** Replaces content that needs the active person, when the account has none. */
+export function NoPersonState({ isCompact }: { isCompact?: boolean }): ReactElement {
+  const { t } = useTranslation('person');
 
   return (
     <EmptyState
+      isCompact={isCompact}
       icon={UserPlus}
-      title={t('noPerson.title')}
-      message={t('noPerson.message')}
-      action={{ label: t('noPerson.action'), onPress: () => router.navigate('/person/new') }}
+      title={t('none.title')}
+      message={t('none.message')}
+      action={{ label: t('none.action'), onPress: () => router.navigate('/person/new') }}
     />
   );
 }

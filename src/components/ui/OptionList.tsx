@@ -1,13 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { Fragment, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 
 import { Divider } from './Divider';
-import { EmptyState } from './EmptyState';
+import { NoMatchesState } from './NoMatchesState';
 import { type OptionContent, OptionRow } from './OptionRow';
 import { SearchField } from './SearchField';
 
@@ -47,7 +45,6 @@ export function OptionList<Value extends string>({
   searchFilter,
   searchPlaceholder,
 }: OptionListProps<Value>): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const [query, setQuery] = useState('');
 
@@ -84,14 +81,7 @@ export function OptionList<Value extends string>({
         data={searchFilter(options, query, getSearchText)}
         keyExtractor={(option) => option.value}
         renderItem={({ item, index }) => renderOption(item, index)}
-        ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            tone="neutral"
-            title={t('search.emptyTitle')}
-            message={t('search.emptyMessage')}
-          />
-        }
+        ListEmptyComponent={<NoMatchesState />}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.listContent}

@@ -30,4 +30,4 @@ export function ScreenBody({ hasList, refresh, children }: ScreenBodyProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, gap: spacing.md } });
+const styles = StyleSheet.create({ content: { gap: spacing.md } });

@@ -28,6 +28,8 @@ export function useScrollProps(refresh?: PullToRefresh): ScrollProps {
     tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: {
+      // An empty state takes the free height, and is centered in it.
+      flexGrow: 1,
       paddingHorizontal: spacing.gutter,
       paddingTop: spacing.sm,
       paddingBottom: isInsideTabs ? tabBarInset : systemInset + spacing.sm,

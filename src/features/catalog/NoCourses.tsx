@@ -1,10 +1,10 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CatalogPlaceholder } from '@/components/CatalogPlaceholder';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NoMatchesState } from '@/components/ui/NoMatchesState';
 import { useCatalog, useCatalogSync } from '@/data/catalog/useCatalog';
 
 interface NoCoursesProps {
@@ -23,8 +23,7 @@ export function NoCourses({ isFiltered, onReset }: NoCoursesProps): ReactElement
 
   if (isFiltered) {
     return (
-      <EmptyState
-        icon={SearchX}
+      <NoMatchesState
         title={t('noMatches.title')}
         message={t(isComplete ? 'noMatches.message' : 'noMatches.incomplete')}
         action={{ label: t('noMatches.reset'), onPress: onReset }}

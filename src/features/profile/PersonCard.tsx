@@ -14,13 +14,17 @@ import { Row } from '@/components/ui/Row';
 import { StatisticStrip } from '@/components/ui/StatisticStrip';
 import { Text } from '@/components/ui/Text';
 import { useCycleDescription } from '@/components/useCycleDescription';
+import { useAccount } from '@/data/account/useAccount';
 import { useSyncState } from '@/data/records/useCollection';
 import { useSpecialtyName } from '@/data/specialties/useSpecialties';
 import type { Person } from '@/domain/models';
 import { useFormatters } from '@/lib/format/useFormatters';
 
+import { SwitchPersonButton } from './SwitchPersonButton';
+
 export function PersonCard({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation(['person', 'profile', 'common']);
+  const { role } = useAccount();
   const { formatFullDate } = useFormatters();
   const getSpecialtyName = useSpecialtyName();
   const cycle = useCycleDescription(person.cycleStart);
@@ -42,6 +46,7 @@ export function PersonCard({ person }: { person: Person }): ReactElement {
             <SyncBadge state={syncState} />
           </Row>
         </Column>
+        {role === 'hr' && <SwitchPersonButton person={person} />}
       </Row>
       <Divider />
       <StatisticStrip

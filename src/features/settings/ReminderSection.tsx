@@ -38,7 +38,7 @@ export function ReminderSection(): ReactElement {
           <ReminderList person={person} />
         ) : (
           <Card>
-            <NoPersonState />
+            <NoPersonState isCompact />
           </Card>
         )}
       </Column>

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SyncBanner } from '@/components/SyncBanner';
+import { NoMatchesState } from '@/components/ui/NoMatchesState';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { TextButton } from '@/components/ui/TextButton';
@@ -11,8 +12,8 @@ import { PERSON_LIMITS } from '@/domain/people';
 
 import { AddStaffButton } from './AddStaffButton';
 import { type BulkResult, BulkResultSheet } from './BulkResultSheet';
-import { NoMatches, NoStaff } from './EmptyStates';
 import { MemberSheet } from './MemberSheet';
+import { NoStaff } from './NoStaff';
 import { ReportButton } from './ReportButton';
 import { SelectionBar } from './SelectionBar';
 import { StaffListHeader } from './StaffListHeader';
@@ -79,6 +80,14 @@ export function StaffOverview(): ReactElement {
     </>
   );
 
+  const noMatches = (
+    <NoMatchesState
+      title={t('noMatches.title')}
+      message={t('noMatches.message')}
+      action={{ label: t('noMatches.reset'), onPress: filter.resetFilter }}
+    />
+  );
+
   return (
     <StackScreen
       hasList
@@ -102,9 +111,7 @@ export function StaffOverview(): ReactElement {
             )}
           </>
         }
-        ListEmptyComponent={
-          staff.length > 0 ? <NoMatches onReset={filter.resetFilter} /> : <NoStaff />
-        }
+        ListEmptyComponent={staff.length > 0 ? noMatches : <NoStaff />}
       />
       {openedMember && <MemberSheet {...memberSheet.props} member={openedMember} />}
       {bulkResult && <BulkResultSheet {...resultSheet.props} result={bulkResult} />}

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { SyncBanner } from '@/components/SyncBanner';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NoMatchesState } from '@/components/ui/NoMatchesState';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { SearchField } from '@/components/ui/SearchField';
 import { useCollection } from '@/data/records/useCollection';
@@ -78,9 +78,7 @@ export function ArticleList(): ReactElement {
         }
       />
     ) : (
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
+      <NoMatchesState
         title={t('articles.noMatchesTitle')}
         message={t('articles.noMatchesMessage')}
         action={{ label: t('articles.showAll'), onPress: resetFilters }}

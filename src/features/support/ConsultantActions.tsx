@@ -12,11 +12,13 @@ import { useErrorMessage } from '@/components/useErrorMessage';
 import type { ListedThread } from '@/data/support/queuedMessages';
 import { useResolveThread } from '@/data/support/useResolveThread';
 import { useThreads } from '@/data/support/useThreads';
+import { useIsOnline } from '@/data/sync/useIsOnline';
 import { findNextOpenThread } from '@/domain/threads';
 
 export function ConsultantActions({ thread }: { thread: ListedThread }): ReactElement | null {
   const { t } = useTranslation(['support', 'common']);
   const getErrorMessage = useErrorMessage();
+  const isOnline = useIsOnline();
   const resolution = useResolveThread();
   const nextThread = findNextOpenThread(useThreads(), thread.id);
   const isResolved = thread.status === 'resolved';
@@ -29,7 +31,7 @@ export function ConsultantActions({ thread }: { thread: ListedThread }): ReactEl
 
   return (
     <>
-      {resolution.error && (
+      {resolution.error && isOnline && (
         <Banner
           tone="danger"
           message={getErrorMessage(resolution.error)}
@@ -43,6 +45,7 @@ export function ConsultantActions({ thread }: { thread: ListedThread }): ReactEl
             size="compact"
             icon={Check}
             label={t('inbox.resolve')}
+            isDisabled={!isOnline}
             isLoading={resolution.isPending}
             onPress={() => resolution.mutate(thread)}
           />

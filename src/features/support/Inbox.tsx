@@ -1,11 +1,11 @@
 import InboxIcon from 'lucide-react-native/icons/inbox';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SyncBanner } from '@/components/SyncBanner';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NoMatchesState } from '@/components/ui/NoMatchesState';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -20,7 +20,7 @@ import { ThreadRow } from './ThreadRow';
 import { STATUS_TONES } from './ThreadStatusBadge';
 
 export function Inbox(): ReactElement {
-  const { t } = useTranslation(['support', 'common']);
+  const { t } = useTranslation('support');
   const threads = useThreads();
   const refresh = usePullToRefresh();
   const [selectedStatus, setSelectedStatus] = useState<ThreadStatus>('open');
@@ -49,12 +49,7 @@ export function Inbox(): ReactElement {
         message={t(`inbox.empty.${selectedStatus}.message`)}
       />
     ) : (
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
-        title={t('common:search.emptyTitle')}
-        message={t('common:search.emptyMessage')}
-      />
+      <NoMatchesState />
     );
 
   return (

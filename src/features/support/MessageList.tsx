@@ -10,10 +10,11 @@ import type { ListedThread } from '@/data/support/queuedMessages';
 import type { ThreadMessages } from '@/data/support/useThreadMessages';
 import { spacing } from '@/lib/theme/tokens';
 
+import { HistoryPlaceholder } from './HistoryPlaceholder';
 import { MessageItem } from './MessageItem';
 import { buildMessageLayouts, type MessageLayout } from './messageLayout';
+import { StatusNotice } from './StatusNotice';
 import { THREADS_HREF } from './supportHrefs';
-import { HistoryPlaceholder, StatusNotice } from './ThreadNotices';
 
 /** Within this distance of the newest message, the list follows incoming ones. */
 const FOLLOW_DISTANCE = 160;

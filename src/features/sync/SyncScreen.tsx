@@ -56,20 +56,21 @@ export function SyncScreen(): ReactElement {
         header={
           <>
             <ConnectionBanner />
-            {changes.length > 0 ? (
+            {changes.length > 0 && (
               <SectionHeader
                 variant="overline"
                 title={t('unsentChanges', { count: changes.length })}
               />
-            ) : (
-              <EmptyState
-                icon={CloudCheck}
-                tone="success"
-                title={t('empty.title')}
-                message={t('empty.message')}
-              />
             )}
           </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={CloudCheck}
+            tone="success"
+            title={t('empty.title')}
+            message={t('empty.message')}
+          />
         }
       />
     </StackScreen>

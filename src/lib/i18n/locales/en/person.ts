@@ -31,6 +31,11 @@ export const person = {
   },
   department: 'Department',
   employeeNumber: { label: 'Employee number', duplicate: '{{name}} already has this number' },
+  none: {
+    title: 'No profile yet',
+    message: 'Add a specialty and a cycle start to track points.',
+    action: 'Add a profile',
+  },
   create: {
     staffTitle: 'Add staff member',
     ownTitle: 'Create your profile',

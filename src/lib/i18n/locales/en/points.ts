@@ -20,9 +20,4 @@ export const points = {
     message: 'Record a completed course or event, and it counts toward its year.',
     action: 'Record training',
   },
-  noPerson: {
-    title: 'No profile yet',
-    message: 'Points are counted for a person. Add one to begin.',
-    action: 'Add a profile',
-  },
 } as const;

@@ -4,11 +4,6 @@ export const profile = {
     description: 'You answer questions and publish articles.',
     settingsDescription: 'Your account',
   },
-  noPerson: {
-    title: 'No profile yet',
-    message: 'Add a specialty and a cycle start to track points.',
-    action: 'Add profile',
-  },
   accreditation: {
     title: 'Accreditation',
     readiness: 'Readiness',

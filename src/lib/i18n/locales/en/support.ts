@@ -68,6 +68,7 @@ export const support = {
     editing: 'Editing a failed message',
     waitingNotice: "A consultant will reply here. We'll also email you.",
     resolvedNotice: 'This question is resolved. Write again to reopen it.',
+    historyOffline: "Earlier messages will load when you're online",
     historyFailed: "Couldn't load earlier messages",
   },
   inbox: {

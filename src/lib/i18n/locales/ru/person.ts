@@ -39,6 +39,11 @@ export const person: Translation<typeof source> = {
   },
   department: 'Отделение',
   employeeNumber: { label: 'Табельный номер', duplicate: 'Этот номер уже занят: {{name}}' },
+  none: {
+    title: 'Профиля пока нет',
+    message: 'Укажите специальность и начало цикла, чтобы вести учёт баллов.',
+    action: 'Добавить профиль',
+  },
   create: {
     staffTitle: 'Новый сотрудник',
     ownTitle: 'Новый профиль',

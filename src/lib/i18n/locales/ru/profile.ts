@@ -8,11 +8,6 @@ export const profile: Translation<typeof source> = {
     description: 'Вы отвечаете на вопросы и публикуете статьи.',
     settingsDescription: 'Ваш аккаунт',
   },
-  noPerson: {
-    title: 'Профиля пока нет',
-    message: 'Укажите специальность и начало цикла, чтобы вести учёт баллов.',
-    action: 'Добавить профиль',
-  },
   accreditation: {
     title: 'Аккредитация',
     readiness: 'Готовность',

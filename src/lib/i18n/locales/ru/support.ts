@@ -72,6 +72,7 @@ export const support: Translation<typeof source> = {
     editing: 'Правка сообщения',
     waitingNotice: 'Консультант ответит здесь. Мы также сообщим вам по почте.',
     resolvedNotice: 'Вопрос решён. Напишите снова, чтобы открыть его.',
+    historyOffline: 'Прежние сообщения загрузятся, когда появится сеть',
     historyFailed: 'Не удалось загрузить переписку',
   },
   inbox: {

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,21 +15,6 @@ export function NoStaff(): ReactElement {
       message={t('empty.message')}
       action={{ label: t('add.people'), onPress: () => router.navigate('/staff/import') }}
       secondaryAction={{ label: t('add.person'), onPress: () => router.navigate('/person/new') }}
-    />
-  );
-}
-
-export function NoMatches({ onReset }: { onReset: () => void }): ReactElement {
-  const { t } = useTranslation('staff');
-
-  return (
-    <EmptyState
-      isCompact
-      icon={SearchX}
-      tone="neutral"
-      title={t('noMatches.title')}
-      message={t('noMatches.message')}
-      action={{ label: t('noMatches.reset'), onPress: onReset }}
     />
   );
 }
