@@ -22,14 +22,14 @@ it("states the year's shortfall and its deadline", () => {
   expect(getNotification(buildPointsOccurrence(18, 0))).toEqual({
     firesAt: firesAt.getTime(),
     title: '18 points to go this year',
-    body: 'The cycle year ends on 14 Mar 2027.',
+    body: 'The cycle year ends on 14\u00a0Mar\u00a02027.',
     target: { personId: person.id, href: '/plan' },
   });
 });
 
 it('states both shortfalls for a person who is behind', () => {
   expect(getNotification(buildPointsOccurrence(18, 150)).body).toBe(
-    'The cycle year ends on 14 Mar 2027. The cycle needs 150 more points by 14 Mar 2029.',
+    'The cycle year ends on 14\u00a0Mar\u00a02027. The cycle needs 150 more points by 14\u00a0Mar\u00a02029.',
   );
 });
 

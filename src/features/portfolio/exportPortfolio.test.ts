@@ -145,7 +145,7 @@ it('keeps markup in any field as text in the summary', async () => {
 it.each([
   'Ольга Лебедева',
   'Кардиология',
-  '15 Mar 2026 – 14 Mar 2027',
+  '15\u00a0Mar\u00a02026\u00a0– 14\u00a0Mar\u00a02027',
   '12 / 50',
   'ЭКГ',
   'General Medicine',
@@ -197,8 +197,8 @@ it('continues 120 photos in further PDFs that Android can print', async () => {
 });
 
 it.each([
-  ['/files/not-uploaded', 'ЭКГ (12 Dec 2026): not uploaded yet'],
-  ['/files/offline', 'ЭКГ (12 Dec 2026): could not be downloaded'],
+  ['/files/not-uploaded', 'ЭКГ (12\u00a0Dec\u00a02026): not uploaded yet'],
+  ['/files/offline', 'ЭКГ (12\u00a0Dec\u00a02026): could not be downloaded'],
 ])('names the missing file %s in each document', async (certificateUri, expected) => {
   const archive = await createExport([{ certificateUri }]).exportArchive();
 
