@@ -21,7 +21,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testMatch: 'scenes/*.ts', use: { deviceScaleFactor: 2 } },
+    { name: 'screenshots-en', testMatch: 'scenes/*.ts', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots-ru',
+      testMatch: 'scenes/*.ts',
+      use: { deviceScaleFactor: 2, locale: 'ru-RU', colorScheme: 'dark' },
+    },
     { name: 'benchmark', testDir: 'benchmarks/screens', testMatch: 'main.ts', timeout: 900_000 },
   ],
 });

@@ -1,6 +1,7 @@
 import { getDateFromToday } from '@test/builders';
 import { buildPreviousCycle, createSpecialistWithEntries } from '@test/specialistWithEntries';
 
+import { t } from '../support/appTexts';
 import { clickButton, fillFields } from '../support/formControls';
 import { test } from '../support/scenes';
 import { scrollToEnd } from '../support/scrolling';
@@ -14,7 +15,7 @@ test.describe('with sample data', () => {
   for (const role of ['specialist', 'hr']) {
     test(`points of the ${role} login`, async ({ device, page, captureScene }) => {
       await device.openAs({ email: `${role}@pentad.example` }, '/points');
-      await page.getByText('By cycle year').waitFor();
+      await page.getByText(t('points:chart.title')).waitFor();
       await captureScene(`points-${role}`);
     });
   }
@@ -22,21 +23,24 @@ test.describe('with sample data', () => {
 
 test('points: empty, Pending and Failed', async ({ server, device, page, captureScene }) => {
   await device.openAs(await server.createSpecialist(), '/points');
-  await page.getByText('No points in this cycle').waitFor();
+  await page.getByText(t('points:emptyCycle.title')).waitFor();
   await captureScene('points-empty');
 
   // A device whose clock is ahead saves a date that the server rejects.
   await device.setOnline(false);
   await page.clock.setSystemTime(`${getDateFromToday(5)}T12:00:00`);
   await page.reload();
-  await clickButton(page, 'Add credit');
-  await fillFields(page, { Title: 'National Cardiology Congress', Points: '12' });
-  await clickButton(page, 'Save');
-  await page.getByText('Pending', { exact: true }).waitFor();
+  await clickButton(page, t('points:addEntry'));
+  await fillFields(page, {
+    [t('credits:fields.title')]: 'National Cardiology Congress',
+    [t('credits:fields.points')]: '12',
+  });
+  await clickButton(page, t('common:actions.save'));
+  await page.getByText(t('sync:pending'), { exact: true }).waitFor();
   await captureScene('points-offline');
 
   await device.setOnline(true);
-  await page.getByText('Failed', { exact: true }).waitFor();
+  await page.getByText(t('sync:failed'), { exact: true }).waitFor();
   await captureScene('points-failed');
 });
 
@@ -74,7 +78,7 @@ for (const [name, dayCount] of [
       await server.createSpecialist({ cycleStart: getDateFromToday(dayCount) }),
       '/points',
     );
-    await page.getByText(/^The cycle/).waitFor();
+    await page.getByText(t('points:emptyCycle.title')).waitFor();
     await captureScene(`points-${name}`);
   });
 }

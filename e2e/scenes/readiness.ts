@@ -1,7 +1,8 @@
 import type { CreditEntry } from '@/domain/models';
 import { getDateFromToday } from '@test/builders';
-import { createSpecialistWithEntries } from '@test/specialistWithEntries';
+import { buildPreviousCycle, createSpecialistWithEntries } from '@test/specialistWithEntries';
 
+import { buildPrefixPattern, t } from '../support/appTexts';
 import { clickButton, fillFields } from '../support/formControls';
 import { test } from '../support/scenes';
 import { scrollToEnd } from '../support/scrolling';
@@ -22,7 +23,7 @@ for (const { name, elapsedDays, entryCount, kind } of STATUS_SCENES) {
     });
 
     await device.openAs(user, '/readiness');
-    await page.getByText('Checklist').waitFor();
+    await page.getByText(t('readiness:checklist.title')).waitFor();
     await captureScene(`readiness-${name}`);
   });
 }
@@ -32,23 +33,35 @@ test.describe('with sample data', () => {
 
   test('readiness and a new cycle', async ({ device, page, captureScene }) => {
     await device.openAs({ email: 'specialist@pentad.example' }, '/readiness');
-    await page.getByText('Checklist').waitFor();
+    await page.getByText(t('readiness:checklist.title')).waitFor();
     await captureScene('readiness-on-track');
 
     await scrollToEnd(page);
     await captureScene('readiness-certificates');
 
-    await page.getByRole('button', { name: /^Start new cycle/ }).click();
-    await page.getByText('What changes').waitFor();
+    await page.getByRole('button', { name: buildPrefixPattern(t('cycle:startNew')) }).click();
+    await page.getByText(t('cycle:form.resultTitle')).waitFor();
     await captureScene('cycle-new');
 
-    await fillFields(page, { 'New cycle starts on': '01.01.2020' });
-    await clickButton(page, 'Start new cycle');
+    await fillFields(page, { [t('cycle:form.dateLabel')]: '01.01.2020' });
+    await clickButton(page, t('cycle:startNew'));
     await captureScene('cycle-new-error');
 
-    await clickButton(page, 'Today');
-    await clickButton(page, 'Start new cycle');
+    await clickButton(page, t('common:today'));
+    await clickButton(page, t('cycle:startNew'));
     await page.getByRole('alertdialog').waitFor();
     await captureScene('cycle-new-confirmation');
   });
+});
+
+test('a full cycle history', async ({ server, device, page, captureScene }) => {
+  const previousCycles = Array.from({ length: 20 }, (_, index) => ({
+    ...buildPreviousCycle(),
+    startDate: `${2000 + index}-01-01`,
+    endDate: `${2000 + index}-12-31`,
+  }));
+
+  await device.openAs(await server.createSpecialist({ previousCycles }), '/cycle/new');
+  await page.getByText(t('cycle:form.limitTitle')).waitFor();
+  await captureScene('cycle-limit');
 });

@@ -1,6 +1,7 @@
 import { buildCourse, buildCreditEntry, buildPerson, getDateFromToday } from '@test/builders';
 import { createHrUser } from '@test/hrAccount';
 
+import { buildPrefixPattern, t } from '../support/appTexts';
 import { clickButton, fillFields } from '../support/formControls';
 import { test } from '../support/scenes';
 
@@ -13,9 +14,9 @@ test.describe('with sample data', () => {
 
   test('staff overview and its sheets', async ({ device, page, captureScene }) => {
     const sheetButtons = {
-      add: /^Add or import/,
-      rules: /^What the statuses/,
-      report: /^Staff report/,
+      add: buildPrefixPattern(t('staff:add.title')),
+      rules: t('staff:rules.title'),
+      report: buildPrefixPattern(t('staff:report.action')),
       member: /^Igor Sokolov/,
     };
 
@@ -27,14 +28,25 @@ test.describe('with sample data', () => {
     for (const [sceneName, name] of Object.entries(sheetButtons)) {
       await page.getByRole('button', { name }).click();
       await captureScene(`staff-sheet-${sceneName}`);
-      await clickButton(page, 'Close');
+      await clickButton(page, t('common:actions.close'));
     }
 
-    await page.getByRole('checkbox', { name: /^No records/ }).click();
+    await page
+      .getByRole('checkbox', { name: buildPrefixPattern(t('cycle:status.noRecords')) })
+      .click();
     await captureScene('staff-filtered');
 
     await page.getByRole('searchbox').fill('Astrology');
     await captureScene('staff-no-matches');
+  });
+
+  test('the printed report', async ({ device, page, language }) => {
+    await device.openAs({ email: 'hr@pentad.example' }, '/staff');
+    await clickButton(page, t('staff:report.action'));
+
+    const download = page.waitForEvent('download', { timeout: 90_000 });
+    await clickButton(page, t('staff:report.share.pdf'));
+    await (await download).saveAs(`build/screenshots/staff-report-${language}.pdf`);
   });
 });
 
@@ -51,24 +63,24 @@ test('staff: recording a course offline', async ({ server, device, page, capture
 
   test.slow();
   await device.openAs(await createHrUser(server, people, [entry]), '/staff');
-  await clickButton(page, 'Select');
+  await clickButton(page, t('staff:selection.start'));
   await page.getByRole('checkbox', { name: /^Александрова/ }).click();
   await page.getByRole('checkbox', { name: /^Соколов/ }).click();
   await captureScene('staff-selection');
 
-  await clickButton(page, 'Record course');
+  await clickButton(page, t('staff:bulk.record.action'));
   await page.getByRole('button', { name: /Актуальные/ }).click();
-  await page.getByText('recorded as 50 + 50 + 44').waitFor();
+  await page.getByText('50 + 50 + 44').waitFor();
   await captureScene('staff-record-form');
 
   await device.setOnline(false);
-  await clickButton(page, 'Record');
-  await page.getByText('Recorded for 1 person').waitFor();
+  await clickButton(page, t('staff:bulk.record.confirm'));
+  await page.getByText(t('staff:bulk.record.done', { count: 1 })).waitFor();
   await captureScene('staff-record-result');
 
-  await clickButton(page, 'Done');
+  await clickButton(page, t('common:actions.done'));
   await page.reload();
-  await page.getByText('Pending', { exact: true }).waitFor();
+  await page.getByText(t('sync:pending'), { exact: true }).waitFor();
   await captureScene('staff-offline');
 });
 
@@ -79,39 +91,28 @@ test('staff: a Failed edit, then nobody', async ({ server, device, page, capture
 
   await device.openAs(user, '/staff');
   await row.click();
-  await clickButton(page, 'Edit profile');
-  await fillFields(page, { 'Full name': 'Olga Lebedeva-Orlova' });
+  await clickButton(page, t('person:edit.title'));
+  await fillFields(page, { [t('person:name.label')]: 'Olga Lebedeva-Orlova' });
   await user.deleteRecord('people', person.id);
-  await clickButton(page, 'Save');
-  await page.getByText('Failed', { exact: true }).waitFor();
-  await page.getByText('0 of 200 profiles').waitFor();
+  await clickButton(page, t('common:actions.save'));
+  await page.getByText(t('sync:failed'), { exact: true }).waitFor();
+  await page.getByText(t('staff:profileCount', { used: 0, limit: 200 })).waitFor();
   await captureScene('staff-failed');
 
   await row.click();
   await captureScene('staff-sheet-failed');
 
-  await clickButton(page, 'Discard');
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Discard' }).click();
-  await page.getByText('No staff yet').waitFor();
+  await clickButton(page, t('common:actions.discard'));
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: t('common:actions.discard') })
+    .click();
+  await page.getByText(t('staff:empty.title')).waitFor();
   await captureScene('staff-empty');
 });
 
 test('staff: a specialist', async ({ server, device, page, captureScene }) => {
   await device.openAs(await server.createSpecialist(), '/staff');
-  await page.getByText('Open Settings').waitFor();
+  await page.getByText(t('person:limit.openSettings')).waitFor();
   await captureScene('staff-specialist');
-});
-
-test.describe('in Russian', () => {
-  test.use({ hasSampleData: true, locale: 'ru-RU' });
-
-  test('staff: the printed report', async ({ device, page }) => {
-    await device.openAs({ email: 'hr@pentad.example' }, '/staff');
-    await clickButton(page, 'Отчёт по персоналу');
-
-    const download = page.waitForEvent('download', { timeout: 90_000 });
-
-    await clickButton(page, 'Отправить PDF');
-    await (await download).saveAs('build/screenshots/staff-report-ru.pdf');
-  });
 });

@@ -1,6 +1,7 @@
 import { buildPerson } from '@test/builders';
 import { createHrUser } from '@test/hrAccount';
 
+import { buildPrefixPattern, t } from '../support/appTexts';
 import { clickButton } from '../support/formControls';
 import { test } from '../support/scenes';
 import { buildStaffWorkbook, chooseImportFile } from '../support/staffFiles';
@@ -25,7 +26,7 @@ test('staff import: from the start to the result', async ({
 }) => {
   test.slow();
   await device.openAs(await createHrUser(server, people), '/staff/import');
-  await page.getByText('Get the template').waitFor();
+  await page.getByText(t('staffImport:template.action')).waitFor();
   await captureScene('import-start');
 
   await chooseImportFile(
@@ -36,7 +37,7 @@ test('staff import: from the start to the result', async ({
       'Igor Sokolov,Cardiology,15.04.2022,,',
     ),
   );
-  await page.getByRole('radio', { name: 'Secondary' }).click();
+  await page.getByRole('radio', { name: t('common:educationLevel.secondary') }).click();
   await captureScene('import-questions');
 
   const fileWithErrors = buildPeopleCsv(
@@ -46,18 +47,18 @@ test('staff import: from the start to the result', async ({
     'Elena Volkova,Pediatrics,08.11.2023,Outpatients,104',
   );
 
-  await chooseImportFile(page, fileWithErrors, 'Change file');
-  await page.getByText('Row 4 · Cycle start').waitFor();
+  await chooseImportFile(page, fileWithErrors, t('staffImport:changeFile'));
+  await page.getByText(t('staffImport:errors.invalid_date')).waitFor();
   await captureScene('import-preview');
 
-  await clickButton(page, 'Import 2 rows');
+  await clickButton(page, t('staffImport:footer.save', { count: 2 }));
   await captureScene('import-skip-confirmation');
 
-  await clickButton(page, 'Skip and import');
-  await page.getByText('Import finished').waitFor();
+  await clickButton(page, t('staffImport:skip.confirm'));
+  await page.getByText(t('staffImport:done.title')).waitFor();
   await captureScene('import-done');
 
-  await clickButton(page, 'Import their past credits');
+  await clickButton(page, t('staffImport:done.importCredits'));
   await chooseImportFile(
     page,
     buildCsv(
@@ -67,7 +68,7 @@ test('staff import: from the start to the result', async ({
       'Oleg Smirnov,Acute Stroke Care,Course,144,20.04.2025',
     ),
   );
-  await page.getByText('Row 4 · Name').waitFor();
+  await page.getByText(t('staffImport:errors.unknown_person')).waitFor();
   await captureScene('import-credits-preview');
 });
 
@@ -82,35 +83,41 @@ test('staff import: a file that needs an answer or is refused', async ({
   test.slow();
   await device.openAs(await createHrUser(server, existingPeople), '/staff/import');
   await chooseImportFile(page, buildCsv('Name,Specialty', 'Anna Petrova,Surgery'));
-  await page.getByText("This file can't be imported").waitFor();
+  await page.getByText(t('staffImport:unusableFile')).waitFor();
   await captureScene('import-file-error');
 
-  await chooseImportFile(page, buildStaffWorkbook(), 'Choose another file');
-  await page.getByText('Over the limit', { exact: true }).waitFor();
+  await chooseImportFile(page, buildStaffWorkbook(), t('staffImport:chooseAnother'));
+  await page.getByText(t('staffImport:overLimit'), { exact: true }).waitFor();
   await captureScene('import-over-limit');
 
-  await chooseImportFile(page, buildPeopleCsv('\xca\xe8\xec,Surgery,03/04/2024,,'), 'Change file');
-  await page.getByText('What language is the file in?').waitFor();
+  await chooseImportFile(
+    page,
+    buildPeopleCsv('\xca\xe8\xec,Surgery,03/04/2024,,'),
+    t('staffImport:changeFile'),
+  );
+  await page.getByText(t('staffImport:encoding.title')).waitFor();
   await captureScene('import-encoding');
 
-  await page.getByRole('button', { name: /^Russian/ }).click();
-  await page.getByText('Day first').waitFor();
+  await page
+    .getByRole('button', { name: buildPrefixPattern(t('staffImport:encoding.windows-1251.label')) })
+    .click();
+  await page.getByText(t('staffImport:dateOrder.dmy.label')).waitFor();
   await captureScene('import-date-order');
 });
 
 test('staff import: connection states', async ({ server, device, page, captureScene }) => {
   await device.openAs(await createHrUser(server, people), '/staff/import?kind=credits');
-  await page.getByText('Get the template').waitFor();
+  await page.getByText(t('staffImport:template.action')).waitFor();
   await device.setOnline(false);
   await captureScene('import-offline');
 
   await device.setOnline(true);
   device.setServerReachable(false);
   await chooseImportFile(page, buildPeopleCsv());
-  await page.getByText("Couldn't send the file").waitFor();
+  await page.getByText(t('staffImport:sendFailed')).waitFor();
   await captureScene('import-send-failed');
 
   await page.route('**/imports/*', () => undefined);
-  await clickButton(page, 'Try again');
+  await clickButton(page, t('common:actions.retry'));
   await captureScene('import-reading');
 });

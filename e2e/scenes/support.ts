@@ -5,6 +5,7 @@ import {
   postMessage,
 } from '@test/server/supportData';
 
+import { t } from '../support/appTexts';
 import { test } from '../support/scenes';
 
 const LONG_TITLE = 'Periodic accreditation of specialists who changed employer. '
@@ -36,34 +37,34 @@ test.describe('with sample data', () => {
 
   test('articles and questions', async ({ device, page, captureScene }) => {
     await device.openAs({ email: 'specialist@pentad.example' }, '/support');
-    await page.getByLabel('Unread').waitFor();
+    await page.getByLabel(t('support:questions.unread')).waitFor();
     await captureScene('support-questions');
 
-    await page.getByRole('radio', { name: 'Articles' }).click();
+    await page.getByRole('radio', { name: t('support:sections.articles') }).click();
     await captureScene('support-articles');
 
     await page.getByText('How many points you need in a cycle').click();
     await page.getByText('The usual targets').waitFor();
     await captureScene('article');
 
-    await page.getByRole('button', { name: 'Ask a consultant' }).click();
+    await page.getByRole('button', { name: t('support:ask.title') }).click();
     await captureScene('question-new');
 
     await page.goto('/support?section=threads');
-    await page.getByLabel('Unread').click();
+    await page.getByLabel(t('support:questions.unread')).click();
     await device.setOnline(false);
     await page.getByRole('textbox').fill('Thank you. It was 15 March 2024.');
-    await page.getByRole('button', { name: 'Send' }).click();
+    await page.getByRole('button', { name: t('support:chat.send') }).click();
     await captureScene('thread-pending');
   });
 
   test('inbox and editor', async ({ device, page, captureScene }) => {
     await device.openAs({ email: 'consultant@pentad.example' }, '/support');
-    await page.getByText('Longest waiting first').waitFor();
+    await page.getByText(t('support:inbox.oldestFirst')).waitFor();
     await captureScene('inbox');
 
     await page
-      .getByRole('button', { name: /Waiting/ })
+      .getByRole('button', { name: t('support:inbox.waiting', { time: '' }) })
       .first()
       .click();
     await page
@@ -73,40 +74,40 @@ test.describe('with sample data', () => {
       );
     await captureScene('inbox-thread');
 
-    await page.getByRole('button', { name: 'Send' }).click();
-    await page.getByRole('button', { name: 'Resolve' }).click();
-    await page.getByText('Question resolved').waitFor();
+    await page.getByRole('button', { name: t('support:chat.send') }).click();
+    await page.getByRole('button', { name: t('support:inbox.resolve') }).click();
+    await page.getByText(t('support:inbox.resolved')).waitFor();
     await captureScene('inbox-thread-resolved');
 
     await page.goto('/support?section=articles');
     await page.getByText('A checklist for HR').click();
     await captureScene('article-draft');
 
-    await page.getByRole('button', { name: 'Edit article' }).click();
+    await page.getByRole('button', { name: t('support:editor.editTitle') }).click();
     await captureScene('article-editor');
 
-    await page.getByRole('radio', { name: 'Preview' }).click();
+    await page.getByRole('radio', { name: t('support:editor.preview') }).click();
     await captureScene('article-editor-preview');
 
-    await page.getByRole('button', { name: 'Delete article' }).click();
+    await page.getByRole('button', { name: t('support:editor.delete') }).click();
     await captureScene('article-delete');
   });
 });
 
 test('empty support', async ({ server, device, page, captureScene }) => {
   await device.openAs(await server.createSpecialist(), '/support');
-  await page.getByText('No articles yet').waitFor();
+  await page.getByText(t('support:articles.emptyTitle')).waitFor();
   await captureScene('support-articles-empty');
 
-  await page.getByRole('radio', { name: 'My questions' }).click();
+  await page.getByRole('radio', { name: t('support:sections.questions') }).click();
   await captureScene('support-questions-empty');
 
-  await page.getByRole('button', { name: 'Ask a question' }).click();
-  await page.getByRole('button', { name: 'Send question' }).click();
+  await page.getByRole('button', { name: t('support:ask.action') }).click();
+  await page.getByRole('button', { name: t('support:newQuestion.send') }).click();
   await captureScene('question-new-errors');
 
   await device.openAs(await server.createUser('consultant'), '/support');
-  await page.getByText('No open questions').waitFor();
+  await page.getByText(t('support:inbox.empty.open.title')).waitFor();
   await captureScene('inbox-empty');
 });
 
@@ -124,7 +125,7 @@ test('long texts and every Markdown format', async ({ server, device, page, capt
   await page.getByRole('searchbox').fill('vaccination');
   await captureScene('support-articles-no-match');
 
-  await page.getByRole('button', { name: 'Show all articles' }).click();
+  await page.getByRole('button', { name: t('support:articles.showAll') }).click();
   await device.setOnline(false);
   await captureScene('support-articles-offline');
 
@@ -138,8 +139,8 @@ test('long texts and every Markdown format', async ({ server, device, page, capt
 
   // The server rejects U+0000.
   await page.getByRole('textbox').fill('It was 15 March 2024.\u0000');
-  await page.getByRole('button', { name: 'Send' }).click();
-  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByRole('button', { name: t('support:chat.send') }).click();
+  await page.getByRole('button', { name: t('common:actions.edit') }).click();
   await captureScene('thread-failed');
 });
 
@@ -151,10 +152,11 @@ test('a thread that does not load', async ({ server, device, page, captureScene 
   await page.getByRole('log').getByRole('progressbar').waitFor();
   await captureScene('thread-loading');
 
-  await device.setOnline(false);
-  await page.unroute('**/messages');
+  await page.route('**/messages', (route) => route.fulfill({ status: 503 }));
   await page.reload();
-  await page.getByRole('button', { name: 'Resolve' }).click();
-  await page.getByRole('alert').waitFor();
+  await page.getByText(t('support:chat.historyFailed')).waitFor();
   await captureScene('thread-error');
+
+  await device.setOnline(false);
+  await captureScene('thread-offline');
 });

@@ -1,12 +1,16 @@
 import { expect, type Page, test as baseTest } from '@playwright/test';
 
+import type { Language } from '@/lib/i18n/languages';
 import { startDevServer } from '@test/server/devServerProcess';
 import { startTcpProxy } from '@test/server/tcpProxy';
 import { connectTestServer, type TestServer } from '@test/server/testServer';
 
+import { setTestLanguage } from './appTexts';
 import { createPreviewDevice, type PreviewDevice } from './previewDevice';
 
 interface Fixtures {
+  /** The app's language, which follows the project's locale. */
+  language: Language;
   /** Whether the server starts with the sample catalog, articles and test logins. */
   hasSampleData: boolean;
   /** The real server on a PostgreSQL database that only this test uses. */
@@ -36,6 +40,16 @@ async function provideDevice(
 export const test = baseTest.extend<Fixtures>({
   baseURL: ({}, provide) => provide(process.env.PREVIEW_URL),
   hasSampleData: [false, { option: true }],
+
+  language: [
+    async ({ locale }, provide) => {
+      const language = locale === 'ru-RU' ? 'ru' : 'en';
+
+      await setTestLanguage(language);
+      await provide(language);
+    },
+    { auto: true },
+  ],
 
   server: async ({ baseURL, hasSampleData }, provide) => {
     const serverProcess = await startDevServer('postgres', [

@@ -9,30 +9,22 @@ const VIEWPORTS = [
 ];
 const LAYOUT_SETTLE_MS = 250;
 
-const ALL_VARIANTS = ['en', 'ru'].flatMap((language) =>
-  VIEWPORTS.flatMap((viewport) =>
-    (['light', 'dark'] as const).map((colorScheme) => ({
-      name: `${colorScheme}-${viewport.width}-${language}`,
-      language,
-      viewport,
-      colorScheme,
-    })),
-  ),
+const VARIANTS = VIEWPORTS.flatMap((viewport) =>
+  (['light', 'dark'] as const).map((colorScheme) => ({
+    name: `${colorScheme}-${viewport.width}`,
+    viewport,
+    colorScheme,
+  })),
 );
 
-type Variant = (typeof ALL_VARIANTS)[number];
+type Variant = (typeof VARIANTS)[number];
 
-const DEFAULT_VARIANT = ALL_VARIANTS[0] as Variant;
-
-// For example SCREENSHOT_VARIANTS=light-390-en,dark-320-ru. The default is all eight.
-const selectedVariants = ALL_VARIANTS.filter(
+// For example SCREENSHOT_VARIANTS=light-390,dark-320. The default is all four.
+const selectedVariants = VARIANTS.filter(
   ({ name }) => process.env.SCREENSHOT_VARIANTS?.includes(name) ?? true,
 );
 
-async function applyVariant(
-  page: Page,
-  { language, viewport, colorScheme }: Variant,
-): Promise<void> {
+async function applyVariant(page: Page, { viewport, colorScheme }: Variant): Promise<void> {
   const devTools = await page.context().newCDPSession(page);
 
   // Chromium drops the color scheme's change event if a render reads the media query before it.
@@ -41,10 +33,6 @@ async function applyVariant(
 
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: viewport.insets });
   await page.setViewportSize({ width: viewport.width, height: viewport.height });
-  await page.evaluate((value) => {
-    Object.defineProperty(navigator, 'languages', { value: [value], configurable: true });
-    window.dispatchEvent(new Event('languagechange'));
-  }, language);
   await page.waitForTimeout(LAYOUT_SETTLE_MS);
 }
 
@@ -60,21 +48,26 @@ async function listAccessibilityViolations(page: Page): Promise<string[]> {
 
 interface SceneFixtures {
   /**
-   * Saves the current screen as build/screenshots/<variant>/<name>.png in each theme, width and
-   * language, and fails the scene if axe finds a WCAG 2.2 AA violation on it.
+   * Saves the current screen as build/screenshots/<theme>-<width>-<language>/<name>.png in each theme
+   * and width, and fails the scene if axe finds a WCAG 2.2 AA violation in the project's theme.
    */
   captureScene: (name: string) => Promise<void>;
 }
 
 export const test = fixturesTest.extend<SceneFixtures>({
-  captureScene: ({ page }, provide) =>
+  captureScene: ({ page, language, colorScheme }, provide) =>
     provide(async (name) => {
       for (const variant of selectedVariants) {
         await applyVariant(page, variant);
-        await page.screenshot({ path: `build/screenshots/${variant.name}/${name}.png` });
+        await page.screenshot({
+          path: `build/screenshots/${variant.name}-${language}/${name}.png`,
+        });
       }
 
-      await applyVariant(page, DEFAULT_VARIANT);
+      await applyVariant(
+        page,
+        VARIANTS.find((variant) => variant.colorScheme === colorScheme)!,
+      );
       expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
     }),
 });

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { getDateFromToday } from '@test/builders';
 import { buildWorkbook } from '@test/workbook';
 
+import { t } from './appTexts';
 import { pickFiles } from './photos';
 
 export const STAFF_COUNT = 180;
@@ -88,7 +89,7 @@ export function buildCreditsWorkbook(): Buffer {
 export function chooseImportFile(
   page: Page,
   buffer: Buffer,
-  buttonName = 'Choose a file',
+  buttonName: string = t('staffImport:chooseFile'),
 ): Promise<void> {
   return pickFiles(page, buttonName, [
     { name: 'Персонал.xlsx', mimeType: 'application/octet-stream', buffer },
