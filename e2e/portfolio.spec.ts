@@ -1,25 +1,10 @@
-import { readFile } from 'node:fs/promises';
-
-import type { Page } from '@playwright/test';
-
-import { openArchive } from '@test/archive';
 import { createEntryWithCertificate } from '@test/attachments';
 import { JPEG_CONTENT, PDF_CONTENT } from '@test/fakes/files';
 import { createSpecialistWithEntries } from '@test/specialistWithEntries';
 
+import { downloadArchive } from './support/downloads';
 import { expect, test } from './support/fixtures';
 import { clickButton } from './support/formControls';
-
-// The dev server starts a Chromium process to print.
-const EXPORT_TIMEOUT_MS = 90_000;
-
-async function downloadArchive(page: Page, buttonName: string) {
-  const download = page.waitForEvent('download', { timeout: EXPORT_TIMEOUT_MS });
-
-  await clickButton(page, buttonName);
-
-  return openArchive(await readFile(await (await download).path()));
-}
 
 test('the archive holds each file of entries with the same title and date', async ({
   server,

@@ -32,7 +32,9 @@ for (const timezoneId of ['America/Los_Angeles', 'Asia/Kamchatka']) {
       await page.getByRole('button', { name: 'Open calendar' }).click();
       await page.getByRole('button', { name: '10', exact: true }).click();
 
-      await expect(page.getByRole('textbox', { name: 'Cycle start' })).toHaveValue('10 Mar 2024');
+      await expect(page.getByRole('textbox', { name: 'Cycle start' })).toHaveValue(
+        /^10\sMar\s2024$/,
+      );
     });
   });
 }

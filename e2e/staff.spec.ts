@@ -1,8 +1,5 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
-import { openArchive } from '@test/archive';
 import {
   buildCourse,
   buildCreditEntry,
@@ -15,6 +12,7 @@ import { createHrUser } from '@test/hrAccount';
 import { buildPlanItems } from '@test/planBuilders';
 import type { TestServer } from '@test/server/testServer';
 
+import { downloadArchive } from './support/downloads';
 import { expect, test } from './support/fixtures';
 import { clickButton, fillFields } from './support/formControls';
 import { listScheduledReminders, setNotifierPermission } from './support/notifications';
@@ -189,11 +187,7 @@ test('the portfolio export follows the switcher', async ({ server, device, page 
   await switchPerson(page, 'Anna Petrova');
   await switchPerson(page, 'Igor Sokolov');
   await page.getByRole('button', { name: /^Portfolio export/ }).click();
-  const download = page.waitForEvent('download', { timeout: 90_000 });
-
-  await clickButton(page, 'Share ZIP');
-
-  const table = openArchive(await readFile(await (await download).path())).readText('entries.csv');
+  const table = (await downloadArchive(page, 'Share ZIP')).readText('entries.csv');
 
   expect(table).toContain('Suture Workshop');
   expect(table).not.toContain('Heart Congress');

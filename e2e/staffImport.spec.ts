@@ -1,11 +1,8 @@
-import { readFile } from 'node:fs/promises';
-
-import type { Page } from '@playwright/test';
-
 import { calculateCycleEnd } from '@/domain/cycle';
 import { buildPerson, getDateFromToday } from '@test/builders';
 import { createHrUser } from '@test/hrAccount';
 
+import { downloadSharedFile } from './support/downloads';
 import { expect, test } from './support/fixtures';
 import { clickButton } from './support/formControls';
 import {
@@ -14,22 +11,6 @@ import {
   chooseImportFile,
   CLINIC_STAFF,
 } from './support/staffFiles';
-
-// The dev server starts a Chromium process to print.
-const EXPORT_TIMEOUT_MS = 90_000;
-
-async function downloadReport(page: Page, format: 'pdf' | 'csv') {
-  const downloadEvent = page.waitForEvent('download', { timeout: EXPORT_TIMEOUT_MS });
-
-  await clickButton(page, `Share ${format.toUpperCase()}`);
-
-  const download = await downloadEvent;
-  const path = test.info().outputPath(download.suggestedFilename());
-
-  await download.saveAs(path);
-
-  return { name: download.suggestedFilename(), content: await readFile(path) };
-}
 
 test('a 180-row Russian workbook goes from file to report', async ({ server, device, page }) => {
   test.slow();
@@ -62,8 +43,8 @@ test('a 180-row Russian workbook goes from file to report', async ({ server, dev
   const csv = await test.step('share the report', async () => {
     await clickButton(page, 'Staff report');
 
-    const pdf = await downloadReport(page, 'pdf');
-    const { content } = await downloadReport(page, 'csv');
+    const pdf = await downloadSharedFile(page, 'Share PDF');
+    const { content } = await downloadSharedFile(page, 'Share CSV');
     const lines = content.toString().trim().split('\r\n').slice(1);
     const actualRows = lines.map((line) => line.split(',').slice(0, 4).join());
     const expectedRows = CLINIC_STAFF.map((member) =>

@@ -5,7 +5,7 @@ import { buildFileUri } from '@/domain/attachments';
 import type { CreditEntry, Person } from '@/domain/models';
 
 import { buildCreditEntry } from './builders';
-import { buildFileFormData } from './fakes/files';
+import { buildFileFormData } from './fakes/fileStore';
 import type { TestUser } from './server/testUser';
 
 /** Creates an entry as another device would. Without `content`, its file is not uploaded yet. */

@@ -94,3 +94,13 @@ export function buildCourse(overrides: Partial<Course> = {}): Course {
     ...overrides,
   };
 }
+
+/** Ends on the day before the default cycle of `buildPerson` starts. */
+export function buildPreviousCycle(): Person['previousCycles'][number] {
+  return {
+    startDate: getDateFromToday(-1800),
+    endDate: getDateFromToday(-31),
+    yearlyTarget: 36,
+    cycleTarget: 144,
+  };
+}

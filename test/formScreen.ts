@@ -1,14 +1,11 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderApp, waitUntilSynced } from './renderApp';
-import { startFakeServer } from './startFakeServer';
-import { createTestDevice } from './testDevice';
+import { setUpSpecialist } from './setUpSpecialist';
 
 /** Signs a new specialist in. The test arranges data, then calls `openForm`. */
 export async function setUpFormTest() {
-  const server = await startFakeServer();
-  const user = await server.createSpecialist();
-  const device = await createTestDevice(server, user);
+  const { server, user, device } = await setUpSpecialist();
 
   async function openForm(url: string) {
     await renderApp(device, url);
@@ -24,14 +21,4 @@ export async function setUpFormTest() {
   }
 
   return { server, user, device, openForm, listSavedRecords };
-}
-
-export function fillFields(valuesByLabel: Record<string, string>): void {
-  for (const [label, value] of Object.entries(valuesByLabel)) {
-    fireEvent.changeText(screen.getByLabelText(label), value);
-  }
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }

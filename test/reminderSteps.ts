@@ -5,14 +5,11 @@ import type { Reminder } from '@/domain/models';
 import type { NotifierPermission } from '@/platform/notifications';
 
 import { buildReminder } from './builders';
-import { startFakeServer } from './startFakeServer';
-import { createTestDevice } from './testDevice';
+import { setUpSpecialist } from './setUpSpecialist';
 
 /** Starts a server with one specialist, whose device has `permission`. */
 export async function createReminderFixture(permission: NotifierPermission = 'granted') {
-  const server = await startFakeServer();
-  const user = await server.createSpecialist();
-  const device = await createTestDevice(server, user);
+  const { server, user, device } = await setUpSpecialist();
   const { notifier, reminderScheduler: scheduler } = device.services;
 
   notifier.permission = permission;

@@ -1,6 +1,6 @@
 import type { CreditEntry, Person } from '@/domain/models';
 
-import { buildCreditEntry, getDateFromToday } from './builders';
+import { buildCreditEntry } from './builders';
 import type { TestServer } from './server/testServer';
 
 export async function createSpecialistWithEntries(
@@ -16,14 +16,4 @@ export async function createSpecialistWithEntries(
   await user.putRecords('credits', entries);
 
   return { ...user, entries };
-}
-
-/** Ends on the day before the default cycle of `buildPerson` starts. */
-export function buildPreviousCycle(): Person['previousCycles'][number] {
-  return {
-    startDate: getDateFromToday(-1800),
-    endDate: getDateFromToday(-31),
-    yearlyTarget: 36,
-    cycleTarget: 144,
-  };
 }

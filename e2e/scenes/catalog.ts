@@ -2,13 +2,10 @@ import { buildCourse, buildCreditEntry } from '@test/builders';
 
 import { buildPrefixPattern, t } from '../support/appTexts';
 import { clickButton } from '../support/formControls';
+import { LONG_TITLE } from '../support/longTitle';
 import { expect, test } from '../support/scenes';
 
 const SPECIALIST = { email: 'specialist@pentad.example' };
-const LONG_TITLE =
-  'Актуальные вопросы диагностики и лечения хронической сердечной недостаточности, '
-    .repeat(4)
-    .slice(0, 250);
 
 test.describe('with sample data', () => {
   test.use({ hasSampleData: true });

@@ -4,10 +4,10 @@ import { PDF_CONTENT } from '@test/fakes/files';
 
 import { t } from '../support/appTexts';
 import { clickButton, fillFields, openPickerField } from '../support/formControls';
+import { LONG_TITLE } from '../support/longTitle';
 import { drawPhoto, pickFiles } from '../support/photos';
 import { test } from '../support/scenes';
 
-const LONG_TITLE = 'Current approaches to chronic heart failure care. '.repeat(5).trim();
 const PDF_FILE = { name: 'certificate.pdf', mimeType: 'application/pdf', buffer: PDF_CONTENT };
 
 test('credit form', async ({ server, device, page, captureScene }) => {

@@ -4,11 +4,8 @@ import { buildCourse, buildCreditEntry, getDateFromToday } from '@test/builders'
 import { buildPlanItems } from '@test/planBuilders';
 
 import { t } from '../support/appTexts';
+import { LONG_TITLE } from '../support/longTitle';
 import { expect, test } from '../support/scenes';
-
-const LONG_TITLE = 'Current approaches to the diagnosis and treatment of chronic heart failure, '
-  .repeat(4)
-  .slice(0, 250);
 
 function scrollToTop(locator: Locator) {
   return locator.evaluate((element) => element.scrollIntoView());

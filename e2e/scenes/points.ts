@@ -1,13 +1,11 @@
-import { getDateFromToday } from '@test/builders';
-import { buildPreviousCycle, createSpecialistWithEntries } from '@test/specialistWithEntries';
+import { buildPreviousCycle, getDateFromToday } from '@test/builders';
+import { createSpecialistWithEntries } from '@test/specialistWithEntries';
 
 import { t } from '../support/appTexts';
 import { clickButton, fillFields } from '../support/formControls';
+import { LONG_TITLE } from '../support/longTitle';
 import { test } from '../support/scenes';
 import { scrollToEnd } from '../support/scrolling';
-
-const LONG_TITLE =
-  'Современные подходы к диагностике и лечению хронической сердечной недостаточности. '.repeat(3);
 
 test.describe('with sample data', () => {
   test.use({ hasSampleData: true });

@@ -1,6 +1,6 @@
 import type { CreditEntry } from '@/domain/models';
-import { getDateFromToday } from '@test/builders';
-import { buildPreviousCycle, createSpecialistWithEntries } from '@test/specialistWithEntries';
+import { buildPreviousCycle, getDateFromToday } from '@test/builders';
+import { createSpecialistWithEntries } from '@test/specialistWithEntries';
 
 import { buildPrefixPattern, t } from '../support/appTexts';
 import { clickButton, fillFields } from '../support/formControls';

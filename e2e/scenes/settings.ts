@@ -2,13 +2,11 @@ import { buildCourse, buildReminder, getDateFromToday } from '@test/builders';
 
 import { buildPrefixPattern, t } from '../support/appTexts';
 import { openPickerField } from '../support/formControls';
+import { LONG_TITLE } from '../support/longTitle';
 import { setNotifierPermission } from '../support/notifications';
 import { expect, test } from '../support/scenes';
 
 const SPECIALIST = { email: 'specialist@pentad.example' };
-const LONG_TITLE = 'Актуальные вопросы диагностики и лечения сердечно-сосудистых заболеваний. '
-  .repeat(4)
-  .slice(0, 250);
 
 test.describe('with sample data', () => {
   test.use({ hasSampleData: true });

@@ -1,13 +1,13 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+
 import { buildCourse, buildCreditEntry, buildPerson, getDateFromToday } from '@test/builders';
 import { createHrUser } from '@test/hrAccount';
 
 import { buildPrefixPattern, t } from '../support/appTexts';
+import { downloadSharedFile } from '../support/downloads';
 import { clickButton, fillFields } from '../support/formControls';
+import { LONG_TITLE } from '../support/longTitle';
 import { test } from '../support/scenes';
-
-const LONG_TITLE = 'Актуальные вопросы диагностики и лечения хронической сердечной недостаточности '
-  .repeat(4)
-  .slice(0, 250);
 
 test.describe('with sample data', () => {
   test.use({ hasSampleData: true });
@@ -44,9 +44,10 @@ test.describe('with sample data', () => {
     await device.openAs({ email: 'hr@pentad.example' }, '/staff');
     await clickButton(page, t('staff:report.action'));
 
-    const download = page.waitForEvent('download', { timeout: 90_000 });
-    await clickButton(page, t('staff:report.share.pdf'));
-    await (await download).saveAs(`build/screenshots/staff-report-${language}.pdf`);
+    const { content } = await downloadSharedFile(page, t('staff:report.share.pdf'));
+
+    await mkdir('build/screenshots', { recursive: true });
+    await writeFile(`build/screenshots/staff-report-${language}.pdf`, content);
   });
 });
 

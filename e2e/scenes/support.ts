@@ -6,11 +6,8 @@ import {
 } from '@test/server/supportData';
 
 import { t } from '../support/appTexts';
+import { LONG_TITLE } from '../support/longTitle';
 import { test } from '../support/scenes';
-
-const LONG_TITLE = 'Periodic accreditation of specialists who changed employer. '
-  .repeat(5)
-  .slice(0, 250);
 
 const EVERY_MARKDOWN_FORMAT = `A [link](https://example.com), *emphasis*, ~~an old rule~~, \`a code\` and <b>raw HTML</b>.
 

@@ -4,7 +4,7 @@ import { createHttpClient } from '@/api/httpClient';
 import type { TestServer } from './testServer';
 
 export async function readLatestCode(server: TestServer, email: string): Promise<string> {
-  const code = (await server.listMail(email)).at(-1)?.code;
+  const code = (await server.listMail(email))[0]?.code;
 
   if (!code) {
     throw new Error(`no sign-in code was sent to ${email}`);

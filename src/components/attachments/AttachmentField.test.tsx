@@ -1,9 +1,11 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
 import { createEntryWithCertificate, downloadFile } from '@test/attachments';
 import { JPEG_CONTENT, PDF_CONTENT } from '@test/fakes/files';
-import { fillFields, pressButton, setUpFormTest } from '@test/formScreen';
+import { setUpFormTest } from '@test/formScreen';
 import { restartApp, setOnline } from '@test/renderApp';
+import { fillFields, pressButton } from '@test/screenSteps';
 import { startDataLayer } from '@test/testDevice';
-import { screen, waitFor } from '@testing-library/react-native';
 
 it('leads to system settings when the camera is denied', async () => {
   const { device, openForm } = await setUpFormTest();

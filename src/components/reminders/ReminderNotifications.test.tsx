@@ -1,9 +1,10 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildCourse, buildCreditEntry, buildPerson, getDateFromToday } from '@test/builders';
 import { createReminderFixture, returnToForeground } from '@test/reminderSteps';
 import { renderApp, restartApp } from '@test/renderApp';
+import { pressButton, pressRadio } from '@test/screenSteps';
 
 it('schedules a reminder that another device added, after the next sync', async () => {
   const { device, scheduler, addReminder } = await createReminderFixture();
@@ -33,8 +34,8 @@ it('translates the notifications and the channel when the language changes', asy
   await addReminder();
   await renderApp(device, '/profile');
 
-  await userEvent.press(await screen.findByRole('button', { name: /^Language/ }));
-  await userEvent.press(await screen.findByRole('radio', { name: 'Русский' }));
+  await pressButton(/^Language/);
+  await pressRadio('Русский');
 
   await waitFor(() => expect(scheduler.listPending()[0]?.title).toBe('Пора учиться'));
   expect(notifier.channelName).toBe('Напоминания');
@@ -62,7 +63,7 @@ it('opens the course of the notification that launched the app, above Plan', asy
   await renderApp(device);
 
   expect(await screen.findByRole('button', { name: 'Mark completed' })).toBeOnTheScreen();
-  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
   expect(await screen.findByRole('tab', { name: 'Plan', selected: true })).toBeOnTheScreen();
 });
 
@@ -82,7 +83,7 @@ it("opens Plan for the notification's person", async () => {
 it('returns from a stacked screen to the existing tabs', async () => {
   const { user, device, notifier } = await createReminderFixture();
   await renderApp(device, '/profile');
-  await userEvent.press(await screen.findByRole('button', { name: /^Settings/ }));
+  await pressButton(/^Settings/);
   await screen.findByText('No reminders yet');
 
   await act(async () => notifier.tapNotification({ personId: user.person.id, href: '/plan' }));
@@ -104,7 +105,7 @@ it("ignores a tap on a deleted person's notification", async () => {
 it('closes an open sheet when a notification is tapped', async () => {
   const { user, device, notifier } = await createReminderFixture();
   await renderApp(device, '/profile');
-  await userEvent.press(await screen.findByRole('button', { name: /^Language/ }));
+  await pressButton(/^Language/);
   await screen.findByRole('radio', { name: 'Русский' });
 
   act(() => notifier.tapNotification({ personId: user.person.id, href: '/plan' }));

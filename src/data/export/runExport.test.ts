@@ -1,7 +1,7 @@
 import { FakeExporter } from '@test/fakes/exporter';
-import { FakeFileStore } from '@test/fakes/files';
-import { startFakeServer } from '@test/startFakeServer';
-import { createTestDevice, startDataLayer } from '@test/testDevice';
+import { FakeFileStore } from '@test/fakes/fileStore';
+import { setUpSpecialist } from '@test/setUpSpecialist';
+import { startDataLayer } from '@test/testDevice';
 
 import { runExport } from './runExport';
 
@@ -19,8 +19,7 @@ it('deletes the files of a task that fails', async () => {
 });
 
 it('has its files deleted by a sign-out', async () => {
-  const server = await startFakeServer();
-  const device = await createTestDevice(server, await server.createSpecialist());
+  const { device } = await setUpSpecialist();
   const { session } = await startDataLayer(device);
   const { exporter } = device.services;
 

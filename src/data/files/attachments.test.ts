@@ -1,18 +1,15 @@
-import { createEntryWithCertificate, downloadFile } from '@test/attachments';
-import { buildCreditEntry, getDateFromToday } from '@test/builders';
-import { JPEG_CONTENT, PDF_CONTENT } from '@test/fakes/files';
-import { startFakeServer } from '@test/startFakeServer';
-import { createTestDevice, startDataLayer, type TestDevice } from '@test/testDevice';
-
 import type { AccountScope } from '@/data/account/accountScope';
 import { clearStorage, StorageError } from '@/data/storage/scopedStorage';
 import { MAX_PDF_BYTES } from '@/domain/attachments';
 import type { CreditEntry } from '@/domain/models';
+import { createEntryWithCertificate, downloadFile } from '@test/attachments';
+import { buildCreditEntry, getDateFromToday } from '@test/builders';
+import { JPEG_CONTENT, PDF_CONTENT } from '@test/fakes/files';
+import { setUpSpecialist } from '@test/setUpSpecialist';
+import { startDataLayer, type TestDevice } from '@test/testDevice';
 
-async function setUp() {
-  const server = await startFakeServer();
-  const user = await server.createSpecialist();
-  const device = await createTestDevice(server, user);
+async function setUpAttachmentTest() {
+  const { user, device } = await setUpSpecialist();
   const scope = await startDataLayer(device);
   const { fileStore } = device.services;
 
@@ -71,7 +68,7 @@ function blockUploads({ services: { fileStore } }: TestDevice) {
 
 describe('importing', () => {
   it("deletes the picker's copy of a photo", async () => {
-    const { fileStore, importPhoto } = await setUp();
+    const { fileStore, importPhoto } = await setUpAttachmentTest();
 
     await importPhoto();
 
@@ -82,13 +79,13 @@ describe('importing', () => {
     ['notPdf', Buffer.from('<html></html>')],
     ['pdfTooLarge', Buffer.concat([PDF_CONTENT], MAX_PDF_BYTES + 1)],
   ])('rejects a document as %s', async (reason, content) => {
-    const { importPdf } = await setUp();
+    const { importPdf } = await setUpAttachmentTest();
 
     await expect(importPdf(content)).rejects.toMatchObject({ reason });
   });
 
   it('reports a full device as a storage error', async () => {
-    const { fileStore, importPhoto } = await setUp();
+    const { fileStore, importPhoto } = await setUpAttachmentTest();
 
     fileStore.isFull = true;
 
@@ -96,7 +93,7 @@ describe('importing', () => {
   });
 
   it('stores nothing after sign-out', async () => {
-    const { scope, importPhoto } = await setUp();
+    const { scope, importPhoto } = await setUpAttachmentTest();
 
     await scope.session.signOut();
 
@@ -106,7 +103,7 @@ describe('importing', () => {
 
 describe('uploading', () => {
   it('uploads a file that was saved offline after a restart', async () => {
-    const { user, device, scope, saveEntry } = await setUp();
+    const { user, device, scope, saveEntry } = await setUpAttachmentTest();
     device.setOnline(false);
     const entry = await saveEntry();
     scope.session.close();
@@ -118,7 +115,7 @@ describe('uploading', () => {
   });
 
   it('keeps a pending upload after its write is gone and the cache is discarded', async () => {
-    const { user, device, scope, saveEntry } = await setUp();
+    const { user, device, scope, saveEntry } = await setUpAttachmentTest();
     const unblockUploads = blockUploads(device);
     const entry = await saveEntry();
     await scope.syncScheduler.requestSync();
@@ -135,7 +132,7 @@ describe('uploading', () => {
   });
 
   it('keeps the upload pending after a network error', async () => {
-    const { device, scope, saveEntry } = await setUp();
+    const { device, scope, saveEntry } = await setUpAttachmentTest();
     const unblockUploads = blockUploads(device);
     await saveEntry();
     await scope.syncScheduler.requestSync();
@@ -148,7 +145,7 @@ describe('uploading', () => {
   });
 
   it('uploads the file of a Failed write once the write is corrected', async () => {
-    const { user, scope, saveEntry } = await setUp();
+    const { user, scope, saveEntry } = await setUpAttachmentTest();
     const entry = await saveEntry({ completedOn: getDateFromToday(5) });
     await syncAndUpload(scope);
 
@@ -159,7 +156,7 @@ describe('uploading', () => {
   });
 
   it('ends silently when another device has removed the certificate', async () => {
-    const { user, device, scope, saveEntry } = await setUp();
+    const { user, device, scope, saveEntry } = await setUpAttachmentTest();
     const unblockUploads = blockUploads(device);
     const entry = await saveEntry();
     await scope.syncScheduler.requestSync();
@@ -172,7 +169,7 @@ describe('uploading', () => {
   });
 
   it('refuses to start with an unknown format version', async () => {
-    const { device, scope } = await setUp();
+    const { device, scope } = await setUpAttachmentTest();
 
     await scope.durableStorage.setItem('upload:future', JSON.stringify({ formatVersion: 2 }));
     scope.session.close();
@@ -183,7 +180,7 @@ describe('uploading', () => {
 
 describe('downloading', () => {
   it('keeps a downloaded file for offline use', async () => {
-    const { user, device, scope, fileStore } = await setUp();
+    const { user, device, scope, fileStore } = await setUpAttachmentTest();
     const { certificateUri } = await createEntryWithCertificate(user, PDF_CONTENT);
     await scope.attachments.getFile(certificateUri);
     await syncAndUpload(scope);
@@ -198,7 +195,7 @@ describe('downloading', () => {
   });
 
   it("rejects with the server's error for a file that is not uploaded yet", async () => {
-    const { user, scope } = await setUp();
+    const { user, scope } = await setUpAttachmentTest();
     const { certificateUri } = await createEntryWithCertificate(user);
 
     await expect(scope.attachments.getFile(certificateUri)).rejects.toMatchObject({
@@ -210,7 +207,7 @@ describe('downloading', () => {
 
 describe('cleanup', () => {
   it('removes the file of a deleted entry', async () => {
-    const { scope, saveEntry, listFileNames } = await setUp();
+    const { scope, saveEntry, listFileNames } = await setUpAttachmentTest();
     const entry = await saveEntry();
     await syncAndUpload(scope);
 
@@ -222,7 +219,7 @@ describe('cleanup', () => {
   });
 
   it('keeps a file that another device detached while its entry exists', async () => {
-    const { user, scope, saveEntry, listFileNames } = await setUp();
+    const { user, scope, saveEntry, listFileNames } = await setUpAttachmentTest();
     const entry = await saveEntry();
     await syncAndUpload(scope);
 
@@ -234,7 +231,7 @@ describe('cleanup', () => {
   });
 
   it('keeps the file of an open form', async () => {
-    const { scope, importPhoto, listFileNames } = await setUp();
+    const { scope, importPhoto, listFileNames } = await setUpAttachmentTest();
     scope.attachments.suspendCleanup();
     await importPhoto();
 
@@ -245,7 +242,7 @@ describe('cleanup', () => {
   });
 
   it('removes the file of a discarded form', async () => {
-    const { scope, importPhoto, listFileNames } = await setUp();
+    const { scope, importPhoto, listFileNames } = await setUpAttachmentTest();
     const resumeCleanup = scope.attachments.suspendCleanup();
     await importPhoto();
 
@@ -257,7 +254,7 @@ describe('cleanup', () => {
   });
 
   it('removes every file on sign-out', async () => {
-    const { scope, saveEntry, listFileNames } = await setUp();
+    const { scope, saveEntry, listFileNames } = await setUpAttachmentTest();
     await saveEntry();
 
     await scope.session.signOut();

@@ -1,3 +1,4 @@
+import { readLatestCode } from '@test/server/signInCodes';
 import type { TestServer } from '@test/server/testServer';
 import { startSpecialistDevice } from '@test/startSpecialistDevice';
 import { startDataLayer } from '@test/testDevice';
@@ -7,8 +8,7 @@ import type { Session } from './session';
 
 async function signInWithCode(session: Session, server: TestServer, email: string) {
   await session.requestCode(email, 'en');
-  const [mail] = await server.listMail(email);
-  await session.verifyCode(email, mail!.code!, 'en');
+  await session.verifyCode(email, await readLatestCode(server, email), 'en');
 
   const scope = session.store.getState().scope!;
   await scope.syncScheduler.requestSync();

@@ -3,17 +3,19 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildCreditEntry } from '@test/builders';
 import { createReminderFixture, returnToForeground } from '@test/reminderSteps';
 import { renderApp, setOnline } from '@test/renderApp';
+import { pressButton } from '@test/screenSteps';
+import { setUpSpecialist } from '@test/setUpSpecialist';
 import { startFakeServer } from '@test/startFakeServer';
 import { createTestDevice } from '@test/testDevice';
 
 async function requestDeletion(dialogButtonName: string) {
   await userEvent.press(await screen.findByRole('checkbox'));
-  await userEvent.press(screen.getByRole('button', { name: 'Delete account' }));
-  await userEvent.press(await screen.findByRole('button', { name: dialogButtonName }));
+  await pressButton('Delete account');
+  await pressButton(dialogButtonName);
 }
 
 it('counts the records, and a shared certificate once', async () => {
-  const { user, device } = await createReminderFixture();
+  const { user, device } = await setUpSpecialist();
   const overrides = {
     personId: user.person.id,
     certificateUri: `/files/${device.services.createId()}`,
@@ -30,16 +32,16 @@ it('counts the records, and a shared certificate once', async () => {
 });
 
 it('offers the portfolio export', async () => {
-  const { device } = await createReminderFixture();
+  const { device } = await setUpSpecialist();
   await renderApp(device, '/delete-account');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Export portfolio' }));
+  await pressButton('Export portfolio');
 
   expect(await screen.findByRole('heading', { name: /^Portfolio/ })).toBeOnTheScreen();
 });
 
 it('requires the acknowledgement', async () => {
-  const { device } = await createReminderFixture();
+  const { device } = await setUpSpecialist();
 
   await renderApp(device, '/delete-account');
 
@@ -47,7 +49,7 @@ it('requires the acknowledgement', async () => {
 });
 
 it('keeps the account when the dialog is declined', async () => {
-  const { user, device } = await createReminderFixture();
+  const { user, device } = await setUpSpecialist();
   await renderApp(device, '/delete-account');
 
   await requestDeletion('Keep account');
@@ -56,7 +58,17 @@ it('keeps the account when the dialog is declined', async () => {
   expect(await user.listRecords('people')).toHaveLength(1);
 });
 
-it('deletes the account and clears the device', async () => {
+it('deletes the account on the server', async () => {
+  const { user, device } = await setUpSpecialist();
+  await renderApp(device, '/delete-account');
+
+  await requestDeletion('Delete forever');
+  await screen.findByText('Account deleted');
+
+  await expect(user.listRecords('people')).rejects.toMatchObject({ code: 'account_deleted' });
+});
+
+it('clears the device after the deletion', async () => {
   const { user, device, scheduler, addReminder } = await createReminderFixture();
   await addReminder();
   await renderApp(device, '/delete-account');
@@ -65,7 +77,6 @@ it('deletes the account and clears the device', async () => {
   await requestDeletion('Delete forever');
   await screen.findByText('Account deleted');
 
-  await expect(user.listRecords('people')).rejects.toMatchObject({ code: 'account_deleted' });
   expect((await device.services.storage.listKeys()).join()).not.toContain(user.userId);
   expect(scheduler.listPending()).toEqual([]);
 });
@@ -84,7 +95,7 @@ it('cancels the notifications after another device deletes the account', async (
 });
 
 it('cannot delete while offline', async () => {
-  const { device } = await createReminderFixture();
+  const { device } = await setUpSpecialist();
   await renderApp(device, '/delete-account');
   await userEvent.press(await screen.findByRole('checkbox'));
 
@@ -95,7 +106,7 @@ it('cannot delete while offline', async () => {
 });
 
 it('shows the error and allows a retry when the server is unreachable', async () => {
-  const { device } = await createReminderFixture();
+  const { device } = await setUpSpecialist();
   await renderApp(device, '/delete-account');
   await screen.findByRole('checkbox');
   device.setServerReachable(false);

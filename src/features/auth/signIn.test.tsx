@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { saveCredentials } from '@/data/session/credentials';
 import { renderApp } from '@test/renderApp';
+import { pressButton, pressRadio } from '@test/screenSteps';
 import { createWrongCode, readLatestCode, submitWrongCodes } from '@test/server/signInCodes';
 import { startFakeServer } from '@test/startFakeServer';
 import { createTestDevice } from '@test/testDevice';
@@ -19,7 +20,7 @@ async function openWelcome() {
 
 async function submitEmail(email: string) {
   await userEvent.paste(await screen.findByLabelText('Email'), email);
-  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await pressButton('Send code');
 }
 
 async function openCodeEntry() {
@@ -73,7 +74,7 @@ it('shows a timer in place of the resend button after a code is sent', async () 
 
 it('returns to code entry when the previous code is still unused', async () => {
   await openCodeEntry();
-  await userEvent.press(screen.getByRole('button', { name: 'Use another email' }));
+  await pressButton('Use another email');
 
   await submitEmail(EMAIL);
 
@@ -84,7 +85,7 @@ it('sends a new code on request once the timer has ended', async () => {
   const server = await startFakeServer();
   await renderApp(await createTestDevice(server), `/verify?email=${EMAIL}&resendDelaySeconds=1`);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Send a new code' }));
+  await pressButton('Send a new code');
 
   expect(await screen.findByText(/^You can ask for a new code/)).toBeOnTheScreen();
   expect(await server.listMail(EMAIL)).toHaveLength(1);
@@ -115,7 +116,7 @@ it('keeps the code for another attempt when the server is unreachable', async ()
   await screen.findByText("Can't reach server, try again");
 
   device.setServerReachable(true);
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await pressButton('Sign in');
 
   expect(await screen.findByText('How will you use Pentad?')).toBeOnTheScreen();
 });
@@ -145,8 +146,8 @@ it('explains that the session has expired', async () => {
 it('switches the language before sign-in', async () => {
   await openWelcome();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Language: English' }));
-  await userEvent.press(await screen.findByRole('radio', { name: 'Русский' }));
+  await pressButton('Language: English');
+  await pressRadio('Русский');
 
   expect(await screen.findByRole('button', { name: 'Получить код' })).toBeOnTheScreen();
 });

@@ -1,9 +1,11 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
 import { buildCourse, buildCreditEntry, getDateFromToday } from '@test/builders';
 import { buildPlanItems } from '@test/planBuilders';
 import { renderApp, restartApp } from '@test/renderApp';
+import { pressButton } from '@test/screenSteps';
 import { startFakeServer } from '@test/startFakeServer';
 import { createTestDevice } from '@test/testDevice';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 async function setUpCatalog() {
   const server = await startFakeServer();
@@ -54,27 +56,27 @@ describe('filters', () => {
 
   it('names the chosen format on its chip', async () => {
     await openCatalog();
-    await userEvent.press(screen.getByRole('button', { name: 'Format' }));
+    await pressButton('Format');
     await userEvent.press(await screen.findByRole('checkbox', { name: 'Mixed' }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Show 1 course' }));
+    await pressButton('Show 1 course');
 
     expect(await screen.findByRole('button', { name: 'Format: Mixed' })).toBeVisible();
   });
 
   it('applies a date preset', async () => {
     await openCatalog();
-    await userEvent.press(screen.getByRole('button', { name: 'Dates' }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Next 7 days' }));
+    await pressButton('Dates');
+    await pressButton('Next 7 days');
 
     await expectTitles(['Heart School']);
   });
 
   it('refuses a period that ends before it starts', async () => {
     await openCatalog();
-    await userEvent.press(screen.getByRole('button', { name: 'Dates' }));
+    await pressButton('Dates');
     fireEvent.changeText(await screen.findByLabelText('From'), '02.03.2031');
     fireEvent.changeText(screen.getByLabelText('Until'), '01.03.2031');
-    await userEvent.press(screen.getByRole('button', { name: 'Apply' }));
+    await pressButton('Apply');
 
     expect(await screen.findByText("The end can't be before the start")).toBeOnTheScreen();
   });
@@ -88,7 +90,7 @@ describe('filters', () => {
   it('resets a search that matches nothing', async () => {
     await openCatalog();
     fireEvent.changeText(screen.getByLabelText('Search'), 'dentistry');
-    await userEvent.press(await screen.findByRole('button', { name: 'Reset filters' }));
+    await pressButton('Reset filters');
 
     expect(await screen.findByText('3 courses')).toBeVisible();
   });

@@ -1,11 +1,12 @@
-import { buildCourse, buildCreditEntry, getDateFromToday } from '@test/builders';
-import { renderApp, waitUntilSynced } from '@test/renderApp';
-import { startFakeServer } from '@test/startFakeServer';
-import { createTestDevice } from '@test/testDevice';
 import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import type { Course } from '@/domain/models';
+import { buildCourse, buildCreditEntry, getDateFromToday } from '@test/builders';
+import { renderApp, waitUntilSynced } from '@test/renderApp';
+import { pressButton } from '@test/screenSteps';
+import { startFakeServer } from '@test/startFakeServer';
+import { createTestDevice } from '@test/testDevice';
 
 async function setUpCourse(overrides?: Partial<Course>) {
   const server = await startFakeServer();
@@ -71,7 +72,7 @@ describe('CourseScreen', () => {
     const device = await openCourse();
 
     for (const name of ['Add to plan', 'Remove from plan', 'Add to plan']) {
-      await userEvent.press(await screen.findByRole('button', { name }));
+      await pressButton(name);
     }
     await screen.findByText('In plan');
     await waitUntilSynced(device);
@@ -86,7 +87,7 @@ describe('CourseScreen', () => {
       buildCreditEntry({ personId: user.person.id, courseId: course.id }),
     ]);
     await openCourse();
-    await userEvent.press(screen.getByRole('button', { name: 'Mark completed' }));
+    await pressButton('Mark completed');
 
     expect(screen.getByText('Already recorded')).toBeVisible();
   });

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildCourse, buildCreditEntry, buildPerson, getDateFromToday } from '@test/builders';
-import { fillFields, pressButton, setUpFormTest } from '@test/formScreen';
-import { renderApp, waitUntilSynced } from '@test/renderApp';
-import { startFakeServer } from '@test/startFakeServer';
-import { createTestDevice, startDataLayer } from '@test/testDevice';
 import { screen } from '@testing-library/react-native';
 
 import { buildCreditEntries } from '@/domain/credits';
+import { buildCourse, buildCreditEntry, buildPerson, getDateFromToday } from '@test/builders';
+import { setUpFormTest } from '@test/formScreen';
+import { renderApp, waitUntilSynced } from '@test/renderApp';
+import { fillFields, pressButton } from '@test/screenSteps';
+import { startFakeServer } from '@test/startFakeServer';
+import { createTestDevice, startDataLayer } from '@test/testDevice';
 
 function buildSplitEntries(personId: string) {
   return buildCreditEntries(buildCreditEntry({ personId, title: 'Cardiology', points: 72 }), {
@@ -36,12 +37,20 @@ describe('a new entry', () => {
     expect(await screen.findByText(/outside every cycle/)).toBeOnTheScreen();
   });
 
-  it('shows the range error for over 50 points, and records them in parts', async () => {
+  it('shows the range error for over 50 points', async () => {
+    const { openForm } = await setUpFormTest();
+    await openForm('/credit/new');
+
+    fillFields({ Title: 'Cardiology', Points: '144' });
+
+    expect(await screen.findByText('Enter 1 to 50')).toBeOnTheScreen();
+  });
+
+  it('records over 50 points in parts', async () => {
     const { openForm, listSavedRecords } = await setUpFormTest();
     await openForm('/credit/new');
 
     fillFields({ Title: 'Cardiology', Points: '144' });
-    await screen.findByText('Enter 1 to 50');
     await pressButton('Record as 50 + 50 + 44');
 
     expect(await listSavedRecords('credits', '144 points recorded')).toMatchObject([
@@ -49,6 +58,21 @@ describe('a new entry', () => {
       { title: 'Cardiology (2 of 3)', points: 50 },
       { title: 'Cardiology (3 of 3)', points: 44 },
     ]);
+  });
+
+  it("refuses a person's 2,001st entry", async () => {
+    const { user, openForm } = await setUpFormTest();
+    await user.putRecords(
+      'credits',
+      Array.from({ length: 2000 }, () => buildCreditEntry({ personId: user.person.id })),
+    );
+    await openForm('/credit/new');
+
+    fillFields({ Title: 'Arrhythmia Day', Points: '6' });
+    await pressButton('Save');
+
+    expect(screen.getByText(/^A profile holds up to 2,000 records/)).toBeOnTheScreen();
+    expect(screen.queryByText('6 points recorded')).toBeNull();
   });
 
   it('starts an empty form after "Save and add another"', async () => {

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '@test/formScreen';
+import { buildPreviousCycle } from '@test/builders';
 import { waitUntilSynced } from '@test/renderApp';
 import { renderAsSpecialist } from '@test/renderAsSpecialist';
-import { buildPreviousCycle } from '@test/specialistWithEntries';
+import { pressButton } from '@test/screenSteps';
 
 async function renderWithStartDate(typedDate: string) {
   const rendered = await renderAsSpecialist('/cycle/new', [{ completedOn: '2024-12-01' }], {

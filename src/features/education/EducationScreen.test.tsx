@@ -1,9 +1,11 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
 import { downloadFile } from '@test/attachments';
 import { buildEducationRecord } from '@test/builders';
 import { JPEG_CONTENT } from '@test/fakes/files';
-import { fillFields, pressButton, setUpFormTest } from '@test/formScreen';
+import { setUpFormTest } from '@test/formScreen';
 import { renderApp } from '@test/renderApp';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fillFields, pressButton } from '@test/screenSteps';
 
 async function openStoredRecord() {
   const context = await setUpFormTest();

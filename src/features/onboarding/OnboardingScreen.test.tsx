@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { getDateFromToday } from '@test/builders';
 import { fillPersonForm, searchSpecialties } from '@test/personFormSteps';
 import { renderApp, setOnline, waitUntilSynced } from '@test/renderApp';
+import { pressButton, pressRadio } from '@test/screenSteps';
 import { startFakeServer } from '@test/startFakeServer';
 import { createTestDevice } from '@test/testDevice';
 
@@ -18,7 +19,7 @@ async function openOnboarding() {
 }
 
 async function submitForm() {
-  await userEvent.press(await screen.findByRole('button', { name: 'Create plan' }));
+  await pressButton('Create plan');
 }
 
 it('creates the first person with the default targets', async () => {
@@ -44,7 +45,7 @@ it('creates the first person with the default targets', async () => {
 
 it('saves the HR role', async () => {
   const { user, device } = await openOnboarding();
-  await userEvent.press(screen.getByRole('radio', { name: /I work in HR/ }));
+  await pressRadio(/I work in HR/);
   await fillPersonForm('Anna Petrova', 'Cardiology');
 
   await submitForm();
@@ -76,7 +77,7 @@ it('names each missing field', async () => {
 
 it('lists only the specialties of the chosen level', async () => {
   await openOnboarding();
-  await userEvent.press(screen.getByRole('radio', { name: 'Secondary' }));
+  await pressRadio('Secondary');
 
   await searchSpecialties('Cardiology');
 
@@ -95,7 +96,7 @@ it('clears the specialty when the level changes', async () => {
   await openOnboarding();
   await fillPersonForm('Olga Lebedeva', 'Cardiology');
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Secondary' }));
+  await pressRadio('Secondary');
   await submitForm();
 
   expect(await screen.findByText('Choose a specialty')).toBeOnTheScreen();
@@ -124,9 +125,9 @@ it('shows a date typed as digits in words', async () => {
 it('signs out without a profile', async () => {
   await openOnboarding();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
   await screen.findByText('Sign out?');
-  await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
 
   expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import type { Person } from '@/domain/models';
 import { buildCreditEntry, buildPerson, buildReminder, getDateFromToday } from '@test/builders';
 import { fillPersonForm } from '@test/personFormSteps';
 import { renderApp, waitUntilSynced } from '@test/renderApp';
+import { pressButton } from '@test/screenSteps';
 import { startFakeServer } from '@test/startFakeServer';
 import { createTestDevice } from '@test/testDevice';
 
@@ -15,10 +16,6 @@ async function createAccount(role: 'specialist' | 'hr', overrides?: Partial<Pers
   await user.putRecords('people', [person]);
 
   return { user, person, device: await createTestDevice(server, user) };
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('editing a person', () => {

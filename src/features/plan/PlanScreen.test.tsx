@@ -1,12 +1,13 @@
-import { buildCourse, buildCreditEntry, buildPerson, getDateFromToday } from '@test/builders';
-import { buildPlanItems } from '@test/planBuilders';
-import { renderApp, restartApp, setOnline, waitUntilSynced } from '@test/renderApp';
-import { startFakeServer } from '@test/startFakeServer';
-import { createTestDevice } from '@test/testDevice';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Course, Person } from '@/domain/models';
 import { sortPlanItems } from '@/domain/planItems';
+import { buildCourse, buildCreditEntry, buildPerson, getDateFromToday } from '@test/builders';
+import { buildPlanItems } from '@test/planBuilders';
+import { renderApp, restartApp, setOnline, waitUntilSynced } from '@test/renderApp';
+import { pressButton } from '@test/screenSteps';
+import { startFakeServer } from '@test/startFakeServer';
+import { createTestDevice } from '@test/testDevice';
 
 const STARTED_COURSE = { title: 'ECG Basics', points: 18, startDate: getDateFromToday(-2) };
 
@@ -38,10 +39,6 @@ async function openPlan(scenario?: Scenario) {
   return context;
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function chooseItemAction(courseTitle: string, actionName: string) {
   await userEvent.press(await screen.findByText(courseTitle));
   await pressButton(actionName);
@@ -62,12 +59,18 @@ describe('progress', () => {
     expect(screen.getByLabelText(/^Shortfall: 50 points/)).toBeVisible();
   });
 
-  it('labels a course that ends next year and leaves it out of the ring', async () => {
+  it('leaves a course that counts for next year out of the ring', async () => {
     await openPlan({ planned: [{ points: 72, endDate: getDateFromToday(400) }] });
 
-    expect(await screen.findByText('Counts for year 2')).toBeVisible();
+    await screen.findByText('Counts for year 2');
+
     expect(screen.getByLabelText('Planned: 0')).toBeVisible();
-    expect(screen.getByText('Some planned courses end too late')).toBeVisible();
+  });
+
+  it('says when the planned courses end too late', async () => {
+    await openPlan({ planned: [{ points: 72, endDate: getDateFromToday(400) }] });
+
+    expect(await screen.findByText('Some planned courses end too late')).toBeVisible();
   });
 
   it('says when a future cycle starts', async () => {
@@ -77,11 +80,17 @@ describe('progress', () => {
     expect(screen.queryByText('Recommended')).toBeNull();
   });
 
-  it('shows the final totals of an ended cycle and leads to a new one', async () => {
+  it('shows the final totals of an ended cycle', async () => {
     await openPlan({ person: { cycleStart: getDateFromToday(-1900) } });
 
     expect(await screen.findByLabelText('0 of 250 points, final total')).toBeVisible();
+  });
+
+  it('leads from an ended cycle to a new one', async () => {
+    await openPlan({ person: { cycleStart: getDateFromToday(-1900) } });
+
     await pressButton('Start new cycle');
+
     expect(await screen.findByLabelText('New cycle starts on')).toBeVisible();
   });
 

@@ -1,17 +1,20 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildCreditEntry, buildPerson, getDateFromToday } from '@test/builders';
-import { pressButton } from '@test/formScreen';
+import {
+  buildCreditEntry,
+  buildPerson,
+  buildPreviousCycle,
+  getDateFromToday,
+} from '@test/builders';
 import { renderApp } from '@test/renderApp';
 import { renderAsSpecialist } from '@test/renderAsSpecialist';
-import { buildPreviousCycle } from '@test/specialistWithEntries';
+import { pressButton, pressRadio } from '@test/screenSteps';
+import { setUpSpecialist } from '@test/setUpSpecialist';
 import { startFakeServer } from '@test/startFakeServer';
 import { createTestDevice, startDataLayer } from '@test/testDevice';
 
 async function renderWithQueuedEntry({ completedOn = getDateFromToday(), isOnline = true }) {
-  const server = await startFakeServer();
-  const user = await server.createSpecialist();
-  const device = await createTestDevice(server, user);
+  const { user, device } = await setUpSpecialist();
   const { recordWriter, syncScheduler, session } = await startDataLayer(device);
 
   device.setOnline(isOnline);
@@ -102,7 +105,7 @@ it('shows only the entries of the person whom HR selects', async () => {
   await renderApp(await createTestDevice(server, user), '/points');
 
   await pressButton(/Anna|Igor/);
-  await userEvent.press(await screen.findByRole('radio', { name: /Igor/ }));
+  await pressRadio(/Igor/);
 
   expect(await screen.findByText('Igor · 4 earned this cycle')).toBeOnTheScreen();
   expect(screen.queryByText('Wound care')).not.toBeOnTheScreen();

@@ -1,21 +1,24 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { openArchive } from '@test/archive';
 import { createEntryWithCertificate } from '@test/attachments';
-import { buildCreditEntry, buildPerson, getDateFromToday } from '@test/builders';
+import {
+  buildCreditEntry,
+  buildPerson,
+  buildPreviousCycle,
+  getDateFromToday,
+} from '@test/builders';
 import { JPEG_CONTENT } from '@test/fakes/files';
-import { pressButton } from '@test/formScreen';
 import { createHrUser } from '@test/hrAccount';
 import { renderApp, setOnline } from '@test/renderApp';
 import { renderAsSpecialist } from '@test/renderAsSpecialist';
-import { buildPreviousCycle } from '@test/specialistWithEntries';
+import { pressButton, pressRadio } from '@test/screenSteps';
+import { setUpSpecialist } from '@test/setUpSpecialist';
 import { startFakeServer } from '@test/startFakeServer';
 import { createTestDevice, type TestDevice } from '@test/testDevice';
 
 async function renderWithCertificate(uploadedContent?: Buffer) {
-  const server = await startFakeServer();
-  const user = await server.createSpecialist();
-  const device = await createTestDevice(server, user);
+  const { user, device } = await setUpSpecialist();
 
   await createEntryWithCertificate(user, uploadedContent);
   await renderApp(device, '/portfolio');
@@ -77,7 +80,7 @@ it('exports the chosen period', async () => {
   });
 
   await pressButton('Period: Current cycle');
-  await userEvent.press(await screen.findByRole('radio', { name: /Earlier cycle/ }));
+  await pressRadio(/Earlier cycle/);
   await pressButton('Share ZIP');
 
   const table = (await waitForArchive(device)).readText('entries.csv');
@@ -129,7 +132,7 @@ it('lets HR switch to the next person without leaving the screen', async () => {
   await renderApp(device, '/portfolio');
 
   await pressButton(/^Switch person/);
-  await userEvent.press(await screen.findByRole('radio', { name: /Igor Sokolov/ }));
+  await pressRadio(/Igor Sokolov/);
   await pressButton('Share ZIP');
 
   expect((await waitForArchive(device)).readText('entries.csv')).toContain('Suture Workshop');

@@ -3,24 +3,18 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { darkPalette } from '@/lib/theme/palettes';
 import { buildPerson } from '@test/builders';
 import { renderApp, setOnline } from '@test/renderApp';
+import { pressButton, pressRadio } from '@test/screenSteps';
+import { setUpSpecialist } from '@test/setUpSpecialist';
 import { startFakeServer } from '@test/startFakeServer';
 import { createTestDevice, type TestDevice } from '@test/testDevice';
 
 async function openSpecialistProfile() {
-  const server = await startFakeServer();
-  const device = await createTestDevice(
-    server,
-    await server.createSpecialist({ cycleStart: '2024-03-15' }),
-  );
+  const { device } = await setUpSpecialist({ cycleStart: '2024-03-15' });
 
   await renderApp(device, '/profile');
   await screen.findByText('Olga Lebedeva');
 
   return device;
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function renamePersonOffline(device: TestDevice) {
@@ -69,7 +63,7 @@ it('applies the dark theme', async () => {
   await openSpecialistProfile();
 
   await pressButton(/^Theme/);
-  await userEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+  await pressRadio('Dark');
 
   expect(await screen.findByText('Olga Lebedeva')).toHaveStyle({ color: darkPalette.colors.text });
 });

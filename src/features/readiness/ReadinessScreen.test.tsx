@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { getDateFromToday } from '@test/builders';
-import { pressButton } from '@test/formScreen';
 import { renderAsSpecialist } from '@test/renderAsSpecialist';
+import { pressButton } from '@test/screenSteps';
 
 it('states what each target lacks', async () => {
   await renderAsSpecialist('/readiness', [

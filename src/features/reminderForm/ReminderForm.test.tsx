@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns/addMinutes';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -7,13 +7,10 @@ import { buildPlanItemId } from '@/domain/planItems';
 import { buildCourse, getDateFromToday } from '@test/builders';
 import { createReminderFixture } from '@test/reminderSteps';
 import { renderApp, waitUntilSynced } from '@test/renderApp';
-
-async function pressControl(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
+import { pressButton, pressRadio } from '@test/screenSteps';
 
 async function submitForm(name = 'Set reminder') {
-  await pressControl('button', name);
+  await pressButton(name);
   await screen.findByRole('heading', { name: 'Settings' });
 }
 
@@ -49,11 +46,11 @@ describe('a new reminder', () => {
     const { device, scheduler } = await createReminderFixture();
     await renderApp(device, '/reminder/new');
 
-    await pressControl('radio', 'Study time');
-    await pressControl('radio', 'Thu');
-    await pressControl('button', 'Time: 19:00');
-    await pressControl('radio', 'Hours: 07');
-    await pressControl('button', 'Done');
+    await pressRadio('Study time');
+    await pressRadio('Thu');
+    await pressButton('Time: 19:00');
+    await pressRadio('Hours: 07');
+    await pressButton('Done');
     await submitForm();
 
     await waitFor(() => expect(scheduler.listPending()).toHaveLength(60));
@@ -66,7 +63,7 @@ describe('a new reminder', () => {
     const startedAt = new Date();
     await renderApp(device, '/reminder/new');
 
-    await pressControl('radio', 'Take a break');
+    await pressRadio('Take a break');
     await submitForm();
 
     await waitFor(() => expect(scheduler.listPending()).toHaveLength(1));
@@ -94,11 +91,11 @@ describe('a new reminder', () => {
   ])('rejects a break on %s', async (date, expected) => {
     const { device } = await createReminderFixture();
     await renderApp(device, '/reminder/new');
-    await pressControl('radio', 'Take a break');
-    await pressControl('radio', 'Once');
+    await pressRadio('Take a break');
+    await pressRadio('Once');
 
     fireEvent.changeText(screen.getByLabelText('Date'), date);
-    await pressControl('button', 'Set reminder');
+    await pressButton('Set reminder');
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
@@ -106,10 +103,10 @@ describe('a new reminder', () => {
   it('stays open with the error when device storage is full', async () => {
     const { device } = await createReminderFixture();
     await renderApp(device, '/reminder/new');
-    await pressControl('radio', 'Study time');
+    await pressRadio('Study time');
     device.services.storage.capacityBytes = 0;
 
-    await pressControl('button', 'Set reminder');
+    await pressButton('Set reminder');
 
     expect(await screen.findByText(/^Couldn't save on this phone/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Study time' })).toBeChecked();
@@ -151,9 +148,9 @@ describe('a course reminder', () => {
     });
     await renderApp(device, '/reminder/new');
 
-    await pressControl('radio', 'Upcoming course');
-    await pressControl('button', 'Course: Choose a course');
-    await pressControl('button', new RegExp(course.title));
+    await pressRadio('Upcoming course');
+    await pressButton('Course: Choose a course');
+    await pressButton(new RegExp(course.title));
     await submitForm();
     await waitUntilSynced(device);
 
@@ -164,8 +161,8 @@ describe('a course reminder', () => {
     const { device } = await createReminderFixture();
     await renderApp(device, '/reminder/new');
 
-    await pressControl('radio', 'Upcoming course');
-    await pressControl('button', 'Set reminder');
+    await pressRadio('Upcoming course');
+    await pressButton('Set reminder');
 
     expect(await screen.findByText('Choose the course to be reminded about')).toBeOnTheScreen();
   });
@@ -190,7 +187,7 @@ describe('a course reminder', () => {
     await user.putRecords('plan', [{ id, personId, courseId, position: 0, status: 'dropped' }]);
     await renderApp(device, `/reminder/new?courseId=${courseId}`);
 
-    await pressControl('button', 'Return to plan');
+    await pressButton('Return to plan');
 
     expect(await screen.findByText('Tomorrow, 09:00')).toBeOnTheScreen();
   });
@@ -202,7 +199,7 @@ describe('an existing reminder', () => {
     const { id } = await addReminder({ type: 'points', rule: '2026-01-31T10:00/P1M' });
     await renderApp(device, `/reminder/${id}`);
 
-    await pressControl('radio', 'Every 3 months');
+    await pressRadio('Every 3 months');
     await submitForm('Save');
     await waitUntilSynced(device);
 
@@ -216,8 +213,8 @@ describe('an existing reminder', () => {
     const { id } = await addReminder();
     await renderApp(device, `/reminder/${id}`);
 
-    await pressControl('button', 'Delete reminder');
-    await pressControl('button', 'Delete');
+    await pressButton('Delete reminder');
+    await pressButton('Delete');
     await screen.findByText('No reminders yet');
     await waitUntilSynced(device);
 

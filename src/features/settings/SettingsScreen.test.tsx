@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildCourse, buildPerson, getDateFromToday } from '@test/builders';
 import { createReminderFixture, returnToForeground } from '@test/reminderSteps';
 import { renderApp, setOnline, waitUntilSynced } from '@test/renderApp';
+import { pressButton, pressRadio } from '@test/screenSteps';
 import { startFakeServer } from '@test/startFakeServer';
 import { createTestDevice } from '@test/testDevice';
 
@@ -17,16 +18,26 @@ describe('reminders', () => {
     expect(screen.getByText('Tomorrow, 19:00')).toBeOnTheScreen();
   });
 
-  it('cancels and syncs a reminder that is switched off', async () => {
-    const { user, device, scheduler, addReminder } = await createReminderFixture();
+  it('cancels a reminder that is switched off', async () => {
+    const { device, scheduler, addReminder } = await createReminderFixture();
     await addReminder();
     await renderApp(device, '/settings');
     await waitFor(() => expect(scheduler.listPending()).toHaveLength(60));
 
-    await userEvent.press(screen.getByRole('switch', { name: 'Study time', checked: true }));
+    await userEvent.press(await screen.findByRole('switch', { name: 'Study time', checked: true }));
 
     await waitFor(() => expect(scheduler.listPending()).toEqual([]));
+  });
+
+  it('syncs a reminder that is switched off', async () => {
+    const { user, device, addReminder } = await createReminderFixture();
+    await addReminder();
+    await renderApp(device, '/settings');
+
+    await userEvent.press(await screen.findByRole('switch', { name: 'Study time', checked: true }));
+    await screen.findByText('Off');
     await waitUntilSynced(device);
+
     expect(await user.listRecords('reminders')).toMatchObject([{ enabled: false }]);
   });
 
@@ -92,8 +103,8 @@ describe('reminders', () => {
     await addReminder({ personId: colleague.id, type: 'points' });
     await renderApp(device, '/settings');
 
-    await userEvent.press(await screen.findByRole('button', { name: /^Switch person/ }));
-    await userEvent.press(await screen.findByRole('radio', { name: /Igor Sokolov/ }));
+    await pressButton(/^Switch person/);
+    await pressRadio(/Igor Sokolov/);
 
     expect(await screen.findByRole('switch', { name: 'Collect points' })).toBeOnTheScreen();
     expect(screen.queryByRole('switch', { name: 'Study time' })).toBeNull();
@@ -105,7 +116,7 @@ describe('permission', () => {
     const { device } = await createReminderFixture('denied');
     await renderApp(device, '/settings');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Open system settings' }));
+    await pressButton('Open system settings');
 
     expect(screen.getByText('Notifications off')).toBeOnTheScreen();
     expect(device.services.systemSettings.openCount).toBe(1);
@@ -129,7 +140,7 @@ describe('permission', () => {
     await addReminder();
     await renderApp(device, '/settings');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Allow notifications' }));
+    await pressButton('Allow notifications');
 
     await waitFor(() => expect(scheduler.listPending()).toHaveLength(60));
   });
@@ -153,8 +164,8 @@ describe('account', () => {
     await user.http.put('/account', { role });
     await renderApp(device, '/settings');
 
-    await userEvent.press(await screen.findByRole('button', { name }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Switch' }));
+    await pressButton(name);
+    await pressButton('Switch');
 
     await waitFor(async () => expect((await user.http.get('/account')).data.role).toBe(expected));
   });

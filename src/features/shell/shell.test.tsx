@@ -1,20 +1,15 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '@test/renderApp';
-import { startFakeServer } from '@test/startFakeServer';
+import { renderAsSpecialist } from '@test/renderAsSpecialist';
+import { pressButton } from '@test/screenSteps';
+import { setUpSpecialist } from '@test/setUpSpecialist';
 import { startSpecialistDevice } from '@test/startSpecialistDevice';
-import { createTestDevice } from '@test/testDevice';
 
 import { createDevClient } from '../../../dev/devClient';
 
-async function createSpecialistDevice() {
-  const server = await startFakeServer();
-
-  return createTestDevice(server, await server.createSpecialist());
-}
-
 it('does not send a returning user with an empty cache to Onboarding while offline', async () => {
-  const device = await createSpecialistDevice();
+  const { device } = await setUpSpecialist();
   device.setOnline(false);
 
   await renderApp(device);
@@ -23,12 +18,12 @@ it('does not send a returning user with an empty cache to Onboarding while offli
 });
 
 it('recovers when the device storage is unreadable at first', async () => {
-  const device = await createSpecialistDevice();
+  const { device } = await setUpSpecialist();
   jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   jest.spyOn(device.services.storage, 'getItem').mockRejectedValueOnce(new Error('I/O error'));
   await renderApp(device, '/sync');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByText('Everything is saved')).toBeOnTheScreen();
 });
@@ -45,7 +40,7 @@ it('offers a user who has become a consultant no action on their cached person',
 });
 
 it('opens a screen once after a double tap', async () => {
-  await renderApp(await createSpecialistDevice(), '/points');
+  await renderAsSpecialist('/points');
   const addButton = await screen.findByRole('button', { name: 'Add credit' });
 
   await act(async () => {

@@ -1,10 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildCourse, buildCreditEntry, buildPerson, getDateFromToday } from '@test/builders';
-import { pressButton } from '@test/formScreen';
 import { createHrUser } from '@test/hrAccount';
 import { buildPlanItems } from '@test/planBuilders';
 import { renderApp, setOnline, waitUntilSynced } from '@test/renderApp';
+import { pressButton } from '@test/screenSteps';
 import { startFakeServer } from '@test/startFakeServer';
 import { createTestDevice } from '@test/testDevice';
 

@@ -1,10 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { ImportKind } from '@/api/imports';
 import { buildCreditEntry, buildPerson } from '@test/builders';
-import { pressButton } from '@test/formScreen';
 import { createHrUser } from '@test/hrAccount';
 import { renderApp, setOnline, waitUntilSynced } from '@test/renderApp';
+import { pressButton, pressRadio } from '@test/screenSteps';
 import { startFakeServer } from '@test/startFakeServer';
 import { createTestDevice, startDataLayer } from '@test/testDevice';
 
@@ -37,10 +37,6 @@ async function setUpImportTest(kind: ImportKind = 'people', people = [anna]) {
   }
 
   return { user, device, openScreen, chooseFile, listSavedRecords };
-}
-
-async function chooseAnswer(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
 }
 
 it('names the row and column of an error', async () => {
@@ -95,7 +91,7 @@ it('starts a new cycle when that is the answer', async () => {
   const { chooseFile, listSavedRecords } = await setUpImportTest();
   await chooseFile(`${PEOPLE_HEADER}Anna Petrova,Cardiology,01.02.2026`);
 
-  await chooseAnswer('New cycle');
+  await pressRadio('New cycle');
   await pressButton('Import 1 row');
 
   expect(await listSavedRecords()).toMatchObject([

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import type { Article } from '@/domain/models';
 import { renderApp, waitUntilSynced } from '@test/renderApp';
+import { pressButton, pressRadio } from '@test/screenSteps';
 import { buildArticle, createConversation } from '@test/server/supportData';
 import { startFakeServer } from '@test/startFakeServer';
 import { createTestDevice } from '@test/testDevice';
@@ -53,20 +54,26 @@ describe('reading', () => {
     expect(screen.getByText('<script>alert(1)</script>')).toBeOnTheScreen();
   });
 
-  it('opens a web link, and makes no link of another scheme', async () => {
+  it('opens a web link', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await readArticle('[Portal](https://example.com/a)');
 
-    await readArticle('[Portal](https://example.com/a), [call](tel:112), [app](pentad://sync)');
     await userEvent.press(screen.getByRole('link'));
 
     expect(openUrl).toHaveBeenCalledWith('https://example.com/a');
+  });
+
+  it('makes no link of another scheme', async () => {
+    await readArticle('[call](tel:112), [app](pentad://sync)');
+
+    expect(screen.queryByRole('link')).toBeNull();
   });
 
   it('loads an image only when it is tapped', async () => {
     await readArticle('![A sample report](https://example.com/report.png)');
     expect(screen.queryByRole('img', { name: 'A sample report' })).toBeNull();
 
-    await userEvent.press(screen.getByRole('button', { name: /A sample report/ }));
+    await pressButton(/A sample report/);
 
     expect(screen.getByRole('img', { name: 'A sample report' })).toBeOnTheScreen();
   });
@@ -81,8 +88,8 @@ describe('the editor', () => {
 
   it('leaves the preview to show what is missing', async () => {
     await renderWithArticles('consultant', [], '/article-editor');
-    await userEvent.press(await screen.findByRole('radio', { name: 'Preview' }));
-    await userEvent.press(screen.getByRole('button', { name: 'Publish' }));
+    await pressRadio('Preview');
+    await pressButton('Publish');
 
     expect(await screen.findByText('Enter a title')).toBeOnTheScreen();
     expect(screen.getByText("Write the article's text")).toBeOnTheScreen();
@@ -95,7 +102,7 @@ describe('the editor', () => {
 
     await act(() => consultant.putRecords('articles', [{ ...article, body: 'A newer text' }]));
     fireEvent.changeText(screen.getByLabelText('Title'), 'A newer title');
-    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Save');
     await screen.findByText('Changes saved');
     await waitUntilSynced(device);
 
@@ -107,7 +114,7 @@ describe('the editor', () => {
   it('takes an unpublished article away from users', async () => {
     const { device, user } = await editArticle(buildArticle());
 
-    await userEvent.press(screen.getByRole('button', { name: 'Unpublish' }));
+    await pressButton('Unpublish');
     await screen.findByText('Saved as a draft');
     await waitUntilSynced(device);
 
@@ -117,9 +124,9 @@ describe('the editor', () => {
   it('deletes an article after a confirmation that names it', async () => {
     const { device, consultant } = await editArticle(buildArticle());
 
-    await userEvent.press(screen.getByRole('button', { name: 'Delete article' }));
+    await pressButton('Delete article');
     await screen.findByText(/“Filing a portfolio” will be removed/);
-    await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+    await pressButton('Delete');
     await screen.findByText('No articles yet');
     await waitUntilSynced(device);
 

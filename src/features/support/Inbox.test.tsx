@@ -1,7 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { fetchThreads } from '@/api/threads';
-import { renderApp } from '@test/renderApp';
+import { renderApp, setOnline } from '@test/renderApp';
+import { pressButton } from '@test/screenSteps';
 import {
   createConversation,
   createThread,
@@ -29,17 +30,29 @@ async function openOldestThread() {
   return inbox;
 }
 
-it('counts and filters the threads by status', async () => {
-  const { device, user, consultant } = await startInbox();
+it('starts with the open threads', async () => {
+  await renderApp((await startInbox()).device, '/support');
 
+  expect(await screen.findByRole('checkbox', { name: 'Open: 2' })).toBeChecked();
+});
+
+it('filters the threads by status', async () => {
+  const { device, user, consultant } = await startInbox();
   await postMessage(consultant, await createThread(user, 'Is it free?'), 'Yes.');
   await renderApp(device, '/support');
-  expect(await screen.findByRole('checkbox', { name: 'Open: 2' })).toBeChecked();
 
-  await userEvent.press(screen.getByRole('checkbox', { name: 'Answered: 1' }));
+  await userEvent.press(await screen.findByRole('checkbox', { name: 'Answered: 1' }));
 
   expect(await screen.findByText('Is it free?')).toBeOnTheScreen();
   expect(screen.queryByText(QUESTION_TEXT)).toBeNull();
+});
+
+it('cannot resolve a thread while offline', async () => {
+  const { device } = await openOldestThread();
+
+  await setOnline(device, false);
+
+  expect(screen.getByRole('button', { name: 'Resolve' })).toBeDisabled();
 });
 
 it('resolves a thread right after a reply that is still queued', async () => {
@@ -47,10 +60,10 @@ it('resolves a thread right after a reply that is still queued', async () => {
 
   device.setServerReachable(false);
   fireEvent.changeText(screen.getByLabelText('Message'), 'They do.');
-  await userEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await pressButton('Send');
   await screen.findByText('Pending');
   device.setServerReachable(true);
-  await userEvent.press(screen.getByRole('button', { name: 'Resolve' }));
+  await pressButton('Resolve');
   await screen.findByText('Resolved');
 
   expect((await fetchThreads(user.http)).find(({ id }) => id === threadId)).toMatchObject({
@@ -62,7 +75,7 @@ it('resolves a thread right after a reply that is still queued', async () => {
 it('goes on to the next open thread', async () => {
   await openOldestThread();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Next open question' }));
+  await pressButton('Next open question');
 
   expect(await screen.findByText('When do I file?')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 
 import { fetchThreads } from '@/api/threads';
 import { renderApp, restartApp, setOnline, waitUntilSynced } from '@test/renderApp';
+import { fillFields, pressButton, pressRadio } from '@test/screenSteps';
 import {
   createConversation,
   listMessageBodies,
@@ -33,7 +34,7 @@ async function openThread() {
 
 async function sendMessage(text: string) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
-  await userEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await pressButton('Send');
 }
 
 describe('a new question', () => {
@@ -41,10 +42,10 @@ describe('a new question', () => {
     const { device, user } = await startConversation();
 
     await renderApp(device, '/thread/new');
-    await userEvent.press(await screen.findByRole('radio', { name: 'Current orders' }));
+    await pressRadio('Current orders');
     await setOnline(device, false);
     fireEvent.changeText(screen.getByLabelText('Your question'), ' Which order applies? ');
-    await userEvent.press(screen.getByRole('button', { name: 'Send question' }));
+    await pressButton('Send question');
     await screen.findByText('Pending');
     await setOnline(device, true);
     await waitUntilSynced(device);
@@ -56,7 +57,7 @@ describe('a new question', () => {
 
   it('needs a topic and a text', async () => {
     await renderApp((await startConversation()).device, '/thread/new');
-    await userEvent.press(await screen.findByRole('button', { name: 'Send question' }));
+    await pressButton('Send question');
 
     expect(await screen.findByText('Choose a topic')).toBeOnTheScreen();
     expect(screen.getByText('Write your question')).toBeOnTheScreen();
@@ -65,10 +66,10 @@ describe('a new question', () => {
   it('returns to the list when it Failed and is discarded', async () => {
     await renderApp((await startConversation()).device, '/thread/new?topic=types');
     fireEvent.changeText(await screen.findByLabelText('Your question'), REJECTED_TEXT);
-    await userEvent.press(screen.getByRole('button', { name: 'Send question' }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+    await pressButton('Send question');
+    await pressButton('Discard');
     await screen.findByRole('button', { name: 'Cancel' });
-    await userEvent.press(screen.getByRole('button', { name: 'Discard' }));
+    await pressButton('Discard');
 
     expect(await screen.findByRole('radio', { name: 'My questions' })).toBeChecked();
   });
@@ -110,14 +111,20 @@ describe('a thread', () => {
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('It was in');
   });
 
-  it('counts the length in code points', async () => {
+  it('counts an emoji as one character', async () => {
     await openThread();
 
-    fireEvent.changeText(screen.getByLabelText('Message'), '😀'.repeat(2000));
+    fillFields({ Message: '😀'.repeat(2000) });
+
     expect(screen.getByText('2,000 / 2,000')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
+  });
 
-    fireEvent.changeText(screen.getByLabelText('Message'), 'a'.repeat(2001));
+  it('refuses a message over 2,000 characters', async () => {
+    await openThread();
+
+    fillFields({ Message: 'a'.repeat(2001) });
+
     expect(screen.getByText('Too long: 2,001 / 2,000')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
@@ -127,7 +134,7 @@ describe('a thread', () => {
 
     await sendMessage(REJECTED_TEXT);
     await screen.findByText('Failed');
-    await userEvent.press(screen.getByRole('button', { name: 'Edit' }));
+    await pressButton('Edit');
     await sendMessage('Corrected');
     await waitUntilSynced(device);
 
@@ -152,7 +159,7 @@ describe('a thread', () => {
     await renderApp(device, '/support');
     await screen.findByRole('tab', { name: 'Support, new: 1' });
     await userEvent.press(await screen.findByLabelText('Unread'));
-    await userEvent.press(await screen.findByRole('button', { name: 'Back' }));
+    await pressButton('Back');
 
     expect(await screen.findByRole('radio', { name: 'My questions' })).toBeChecked();
     expect(screen.queryByLabelText(/Unread|new: 1/)).toBeNull();

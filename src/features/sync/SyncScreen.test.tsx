@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildCreditEntry, buildPerson, getDateFromToday } from '@test/builders';
 import { renderApp, setOnline } from '@test/renderApp';
+import { pressButton } from '@test/screenSteps';
 import { startSpecialistDevice } from '@test/startSpecialistDevice';
 
 async function renderWithOfflineEntry() {
@@ -77,7 +78,7 @@ it('gives the reason for a Failed change', async () => {
 it('gives the count of blocked changes before discarding', async () => {
   await renderWithFailedPerson();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+  await pressButton('Discard');
 
   expect(await screen.findByText(/^1 later change depends on it/)).toBeOnTheScreen();
 });
@@ -103,7 +104,7 @@ it("disables Save in a deleted record's form", async () => {
 it('edits the record for which a batch was rejected', async () => {
   await renderWithFailedBatch();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Edit' }));
+  await pressButton('Edit');
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Future congress');
 });
@@ -111,7 +112,7 @@ it('edits the record for which a batch was rejected', async () => {
 it("gives the count of a batch's other records before discarding", async () => {
   await renderWithFailedBatch();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+  await pressButton('Discard');
 
   expect(await screen.findByText(/^This change also holds 2 other records/)).toBeOnTheScreen();
 });

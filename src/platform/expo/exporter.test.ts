@@ -87,17 +87,26 @@ it('leaves no second copy of a printed file', async () => {
   expect(listFileNames(Paths.cache)).toEqual(['portfolio.pdf']);
 });
 
-it('archives written and copied files, and keeps the source of a copy', async () => {
+it('archives written and copied files', async () => {
   const sourceFile = new File(Paths.document, 'photo.jpg');
   const directory = await exporter.createDirectory();
-
   sourceFile.write('photo');
-  await directory.writeText('entries.csv', 'Дата');
+
   await directory.copyFile('certificates/001.jpg', sourceFile.uri);
+  await directory.writeText('entries.csv', 'Дата');
   await directory.writeArchive('portfolio.zip', new AbortController().signal);
   await directory.shareFile('portfolio.zip', 'application/zip');
 
   expect(sharedFile).toMatchObject({ name: 'portfolio.zip', text: '001.jpg,entries.csv' });
+});
+
+it('keeps the source of a copy', async () => {
+  const sourceFile = new File(Paths.document, 'photo.jpg');
+  const directory = await exporter.createDirectory();
+  sourceFile.write('photo');
+
+  await directory.copyFile('certificates/001.jpg', sourceFile.uri);
+
   expect(sourceFile.exists).toBe(true);
 });
 
