@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +15,7 @@ import { CatalogPlaceholder } from './CatalogPlaceholder';
 import { CoursePlanBadge } from './CoursePlanBadge';
 import { CourseRow } from './CourseRow';
 import { NoMatchesState } from './ui/NoMatchesState';
+import { RecyclingList } from './ui/RecyclingList';
 import { useScrollReset } from './useScrollReset';
 
 interface CoursePickerProps {
@@ -67,7 +67,7 @@ function CoursePicker({ personId, onSelect }: CoursePickerProps): ReactElement {
       <View style={styles.search}>
         <SearchField value={query} onChangeText={setQuery} placeholder={t('searchPlaceholder')} />
       </View>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={courses}
         onEndReached={showMore}
@@ -80,8 +80,6 @@ function CoursePicker({ personId, onSelect }: CoursePickerProps): ReactElement {
           </View>
         )}
         ListEmptyComponent={isComplete ? <NoMatchesState /> : <CatalogPlaceholder />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
     </>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { Fragment, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { Divider } from './Divider';
 import { NoMatchesState } from './NoMatchesState';
 import { type OptionContent, OptionRow } from './OptionRow';
+import { RecyclingList } from './RecyclingList';
 import { SearchField } from './SearchField';
 
 export interface Option<Value extends string = string> extends OptionContent {
@@ -77,13 +77,11 @@ export function OptionList<Value extends string>({
       <View style={styles.search}>
         <SearchField value={query} onChangeText={setQuery} placeholder={searchPlaceholder} />
       </View>
-      <FlashList
+      <RecyclingList
         data={searchFilter(options, query, getSearchText)}
         keyExtractor={(option) => option.value}
         renderItem={({ item, index }) => renderOption(item, index)}
         ListEmptyComponent={<NoMatchesState />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.listContent}
       />
     </>

@@ -1,18 +1,28 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/lib/theme/tokens';
 
+import { Column } from './Column';
+import { RecyclingList, type RecyclingListProps } from './RecyclingList';
 import { type PullToRefresh, useScrollProps } from './useScrollProps';
 
-interface ScreenListProps<Item> extends FlashListProps<Item> {
-  ref?: Ref<FlashListRef<Item>>;
+interface ScreenListProps<Item> extends RecyclingListProps<Item> {
   /** Content that scrolls above the rows, spaced like a screen's. */
   header?: ReactNode;
   refresh?: PullToRefresh;
   /** Omits the gap between rows, for ListGroupItem rows. */
   isGrouped?: boolean;
+}
+
+// The last gap separates the header from the rows, and is absent when the header shows nothing.
+function ListHeader({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Column gap="md">
+      {children}
+      <View />
+    </Column>
+  );
 }
 
 function RowGap(): ReactElement {
@@ -29,18 +39,16 @@ export function ScreenList<Item>({
   const scrollProps = useScrollProps(refresh);
 
   return (
-    <FlashList
+    <RecyclingList
       {...scrollProps}
-      maintainVisibleContentPosition={{ disabled: true }}
       onScrollBeginDrag={Keyboard.dismiss}
       ItemSeparatorComponent={isGrouped ? undefined : RowGap}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
+      ListHeaderComponent={<ListHeader>{header}</ListHeader>}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingBottom: spacing.md },
   rowGap: { height: spacing.md },
 });
