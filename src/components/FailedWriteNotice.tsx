@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listBlockedWrites } from '@/data/queue/blockedWrites';
+import { useAccountScope } from '@/data/account/AccountScopeContext';
 import { isEditable, type QueuedWrite } from '@/data/queue/queuedWrite';
-import { useQueuedWrites } from '@/data/queue/useQueuedWrites';
-import { useRecordWriter } from '@/data/records/useRecordWriter';
+import { listRestorableRecords, restoreRecords } from '@/data/records/restoreRecords';
 
 import { Banner } from './ui/Banner';
-import { useConfirmation } from './ui/useConfirmation';
+import type { ButtonAction } from './ui/Button';
+import { useDiscardRequest } from './useDiscardRequest';
 import { useErrorToast } from './useErrorToast';
 
 // The fields that a form accepts and the server can still reject.
@@ -19,56 +19,50 @@ interface FailedWriteNoticeProps {
   onEdit?: () => void;
   /** True inside that form, where saving is the correction. */
   isInForm?: boolean;
-  onDiscarded?: () => void;
+  /** Called once the user has removed the write, by discarding it or restoring its record. */
+  onRemoved?: () => void;
 }
 
 export function FailedWriteNotice({
   write,
   onEdit,
   isInForm,
-  onDiscarded,
+  onRemoved,
 }: FailedWriteNoticeProps): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
-  const { discardWrite, retryWrite } = useRecordWriter();
-  const writes = useQueuedWrites();
-  const requestConfirmation = useConfirmation();
+  const scope = useAccountScope();
+  const requestDiscard = useDiscardRequest(write, onRemoved);
   const showErrorToast = useErrorToast();
   const reason = useFailureReason(write);
 
-  async function confirmDiscard(): Promise<void> {
-    const otherRecordCount = countChangedRecords([write]) - 1;
-    const count = countChangedRecords(listBlockedWrites(writes, [write]));
-    const sentences = [
-      otherRecordCount > 0 && t('discard.otherRecords', { count: otherRecordCount }),
-      count > 0 ? t('discard.messageWithBlocked', { count }) : t('discard.message'),
-    ];
+  function listCorrectiveActions(): ButtonAction[] {
+    const deletedRecords = listRestorableRecords(scope.recordReader, write);
 
-    const isConfirmed = await requestConfirmation({
-      title: t('discard.title'),
-      message: sentences.filter(Boolean).join(' '),
-      confirmLabel: t('common:actions.discard'),
-      isDestructive: true,
-    });
-
-    if (isConfirmed) {
-      await discardWrite(write).then(onDiscarded, showErrorToast);
+    if (deletedRecords.length > 0) {
+      return [
+        {
+          label: t('restore'),
+          onPress: () => restoreRecords(scope, deletedRecords).then(onRemoved, showErrorToast),
+        },
+      ];
     }
+
+    if (isInForm || !isEditable(write)) {
+      return [];
+    }
+
+    const retryWrite = (): Promise<void> =>
+      scope.recordWriter.retryWrite(write).catch(showErrorToast);
+
+    return onEdit
+      ? [{ label: t('common:actions.edit'), onPress: onEdit }]
+      : [{ label: t('common:actions.retry'), onPress: retryWrite }];
   }
 
-  const discardAction = { label: t('common:actions.discard'), onPress: confirmDiscard };
-  const correctAction = onEdit
-    ? { label: t('common:actions.edit'), onPress: onEdit }
-    : { label: t('common:actions.retry'), onPress: () => retryWrite(write).catch(showErrorToast) };
-  const actions = isEditable(write) && !isInForm ? [correctAction, discardAction] : [discardAction];
+  const discardAction = { label: t('common:actions.discard'), onPress: requestDiscard };
 
-  return <Banner tone="danger" title={reason} actions={actions} />;
-}
-
-// One write of an import or a bulk action holds up to 500 records.
-function countChangedRecords(writes: readonly QueuedWrite[]): number {
-  return writes.reduce(
-    (count, { operation }) => count + (operation.type === 'put' ? operation.items.length : 1),
-    0,
+  return (
+    <Banner tone="danger" title={reason} actions={[...listCorrectiveActions(), discardAction]} />
   );
 }
 

@@ -1,13 +1,10 @@
 import type { CourseSummary } from './courses';
-import {
-  buildCourseCredit,
-  createDuplicateCheck,
-  exceedsEntryLimit,
-  findCourseEntry,
-} from './credits';
+import { buildCourseCredit, findCourseEntry } from './credits';
 import type { DateString } from './dates';
+import { createDuplicateCheck } from './duplicateCredits';
 import { groupByPerson } from './grouping';
 import type { CreditEntry, Person } from './models';
+import { exceedsEntryLimit } from './splitGroups';
 
 /** The selected people, divided by whether an action on one course applies to them. */
 export interface BulkRecipients {

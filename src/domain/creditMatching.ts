@@ -1,10 +1,9 @@
-import { type CreditDraft, getUnsplitTitle, MAX_ENTRY_POINTS } from './credits';
-import { sortEntriesByDate } from './entryGroups';
+import { convertToDraft, type CreditDraft, MAX_ENTRY_POINTS } from './credits';
 import { MAX_LENGTHS } from './fieldLimits';
 import { groupBy } from './grouping';
 import { buildUpdate, type RecordChangeSet } from './importPlan';
 import type { CreditEntry } from './models';
-import { sumPoints } from './progress';
+import { groupParts, mergeParts, reuseEntryIds } from './splitGroups';
 import { splitSearchWords } from './textSearch';
 
 // Splitting shortens a long title to make room for the part label.
@@ -21,20 +20,13 @@ export function getCreditKey({ personId, completedOn, title }: CreditDraft): str
   return [personId, completedOn, ...splitSearchWords(title.slice(0, KEY_TITLE_LENGTH))].join(' ');
 }
 
-/** A split group is indexed as a whole and by each part, because an exported table lists the parts. */
 export function indexCredits(entries: readonly CreditEntry[]): Map<string, StoredCredit[]> {
-  const splitEntries = entries.filter((entry) => entry.splitGroupId);
-  const groups = groupBy(
-    sortEntriesByDate(splitEntries, 'ascending'),
-    (entry) => entry.splitGroupId,
-  );
+  const credits = groupParts(entries).map((parts) => ({
+    values: convertToDraft(mergeParts(parts)),
+    entries: parts,
+  }));
 
-  const credits = [
-    ...entries.map((entry) => ({ values: convertToDraft(entry), entries: [entry] })),
-    ...Array.from(groups.values(), mergeSplitGroup),
-  ];
-
-  return groupBy<StoredCredit, string>(credits, (credit) => getCreditKey(credit.values));
+  return groupBy(credits, (credit) => getCreditKey(credit.values));
 }
 
 /** Returns the changes that give `credit` the values of `next`, splitting it again if needed. */
@@ -46,7 +38,7 @@ export function buildCreditChanges(
   const { kind, provider, documentNumber } = next;
   const sharedChanges = buildUpdate(values, { kind, provider, documentNumber })?.changes;
   const nextEntries =
-    next.points === values.points ? entries : keepGroupId(entries, buildEntries(next));
+    next.points === values.points ? entries : reuseEntryIds(entries, buildEntries(next));
   const keepsGroup = entries.length === 1 && next.points <= MAX_ENTRY_POINTS;
 
   // Existing entries keep their ids, and with them their certificate and course.
@@ -68,27 +60,4 @@ export function buildCreditChanges(
     createdRecords: nextEntries.slice(entries.length),
     deletedIds: entries.slice(nextEntries.length).map(({ id }) => id),
   };
-}
-
-/** The parts may be saved in several writes, and must stay one group between them. */
-function keepGroupId(entries: readonly CreditEntry[], nextEntries: CreditEntry[]): CreditEntry[] {
-  return entries.length > 1 && nextEntries.length > 1
-    ? nextEntries.map((entry) => ({ ...entry, splitGroupId: entries[0]?.splitGroupId }))
-    : nextEntries;
-}
-
-function mergeSplitGroup(entries: [CreditEntry, ...CreditEntry[]]): StoredCredit {
-  const [firstEntry] = entries;
-  const title = getUnsplitTitle(firstEntry);
-
-  return {
-    entries,
-    values: { ...convertToDraft(firstEntry), title, points: sumPoints(entries).earnedPoints },
-  };
-}
-
-function convertToDraft(entry: CreditEntry): CreditDraft {
-  const { id, splitGroupId, createdAt, updatedAt, ...draft } = entry;
-
-  return draft;
 }

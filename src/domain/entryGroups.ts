@@ -1,6 +1,7 @@
 import { listCycles } from './cycle';
 import { type DateRange, isDateInRange } from './dates';
 import type { CreditEntry, Person } from './models';
+import { compareParts, getUnsplitTitle, mergeSplitGroups } from './splitGroups';
 import { compareCodeUnits } from './text';
 
 export function listEntriesInRange(
@@ -22,7 +23,7 @@ export function listUncountedEntries(
   );
 }
 
-/** Entries of one date are ordered by title, which keeps the parts of a split program in order. */
+/** Entries of one date are ordered by title, and the parts of a split group by their number. */
 export function sortEntriesByDate(
   entries: readonly CreditEntry[],
   order: 'ascending' | 'descending',
@@ -32,22 +33,15 @@ export function sortEntriesByDate(
   return [...entries].sort(
     (first, second) =>
       sign * compareCodeUnits(first.completedOn, second.completedOn) ||
-      compareCodeUnits(first.title, second.title) ||
+      compareCodeUnits(getUnsplitTitle(first), getUnsplitTitle(second)) ||
+      compareParts(first, second) ||
       compareCodeUnits(first.id, second.id),
   );
 }
 
-/** The parts of a split program share one certificate, so only the first part is listed. */
+/** The parts of a split group share one certificate, so the group is listed as one entry. */
 export function listEntriesWithoutCertificate(entries: readonly CreditEntry[]): CreditEntry[] {
-  const entriesByGroup = new Map<string, CreditEntry>();
-
-  for (const entry of sortEntriesByDate(entries, 'descending')) {
-    const groupId = entry.splitGroupId ?? entry.id;
-
-    if (!entry.certificateUri && !entriesByGroup.has(groupId)) {
-      entriesByGroup.set(groupId, entry);
-    }
-  }
-
-  return [...entriesByGroup.values()];
+  return sortEntriesByDate(mergeSplitGroups(entries), 'descending').filter(
+    (entry) => !entry.certificateUri,
+  );
 }

@@ -63,3 +63,15 @@ it('numbers certificates by date, and then education scans', () => {
     { fileNumber: 3, fileUri: '/files/diploma' },
   ]);
 });
+
+it('lists a split group as one entry, as on its certificate', () => {
+  const part = { completedOn: '2025-01-01', splitGroupId: 'group' };
+  const parts = [
+    buildCreditEntry({ ...part, title: 'ECG (1 of 2)', points: 50 }),
+    buildCreditEntry({ ...part, title: 'ECG (2 of 2)', points: 22 }),
+  ];
+
+  expect(
+    buildPortfolio(person, periods[0], { entries: parts, education: [] }).entries,
+  ).toMatchObject([{ title: 'ECG', points: 72 }]);
+});

@@ -4,6 +4,7 @@ import type { DateString } from './dates';
 import { listEntriesInRange, listUncountedEntries, sortEntriesByDate } from './entryGroups';
 import type { CreditEntry, EducationRecord, Person } from './models';
 import { type PointTotals, sumPoints } from './progress';
+import { mergeSplitGroups } from './splitGroups';
 import { compareCodeUnits } from './text';
 
 interface TargetedYear extends CycleYear {
@@ -30,7 +31,7 @@ export interface PortfolioAttachment {
   date: DateString;
 }
 
-/** Every list is ordered from oldest to newest. */
+/** Every list is ordered from oldest to newest. A split group is one entry, as on its certificate. */
 export interface Portfolio {
   person: Person;
   period: PortfolioPeriod;
@@ -69,7 +70,7 @@ export function buildPortfolio(
   period: PortfolioPeriod,
   records: { entries: readonly CreditEntry[]; education: readonly EducationRecord[] },
 ): Portfolio {
-  const sortedEntries = sortEntriesByDate(records.entries, 'ascending');
+  const sortedEntries = sortEntriesByDate(mergeSplitGroups(records.entries), 'ascending');
   const years = listPeriodYears(person, period).map((year): PortfolioYear => {
     const yearEntries = listEntriesInRange(sortedEntries, year);
 

@@ -35,6 +35,7 @@ export interface Attachments {
   /** Stores a picked photo on the device and returns its new `/files/<id>` URI. */
   importPhoto: (uri: string) => Promise<string>;
   importPdf: (file: LocalFile) => Promise<string>;
+  findFile: AttachmentFiles['findFile'];
   getFile: AttachmentFiles['getFile'];
   retryUpload: (fileUri: string) => Promise<void>;
   suspendCleanup: FileCleaner['suspendCleanup'];
@@ -79,6 +80,7 @@ export async function loadAttachments(dependencies: AttachmentDependencies): Pro
   return {
     importPhoto: async (uri) => addFile(await readPhoto(services, uri)),
     importPdf: async (file) => addFile(await readPdf(services, file)),
+    findFile: files.findFile,
     getFile: files.getFile,
     retryUpload,
     suspendCleanup: cleaner.suspendCleanup,

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { buildCreditEntries, type CreditDraft } from '@/domain/credits';
+import type { CreditDraft } from '@/domain/credits';
 import type { CreditEntry } from '@/domain/models';
+import { buildCreditEntries } from '@/domain/splitGroups';
 import { useServices } from '@/platform/ServicesContext';
 
 /** Returns a function that turns a draft into entries, with part labels in the app's language. */

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CoursePickerSheet } from '@/components/CoursePickerSheet';
+import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { PickerField } from '@/components/ui/PickerField';
 import { Row } from '@/components/ui/Row';
@@ -25,6 +27,8 @@ interface CreditCourseFieldProps {
   isEditing: boolean;
   /** Another entry for the linked course. */
   courseEntry: CreditEntry | undefined;
+  /** Offered when the form's certificate would otherwise be lost. */
+  onMoveCertificate: (() => void) | undefined;
 }
 
 export function CreditCourseField({
@@ -32,12 +36,17 @@ export function CreditCourseField({
   personId,
   isEditing,
   courseEntry,
+  onMoveCertificate,
 }: CreditCourseFieldProps): ReactElement {
   const { t } = useTranslation('credits');
   const today = useToday();
   const sheet = useSheet();
-  const courseId = useWatch({ control: form.control, name: 'courseId' });
+  const [courseId, certificateUri] = useWatch({
+    control: form.control,
+    name: ['courseId', 'certificateUri'],
+  });
   const linkedCourse = useCourse(courseId);
+  const canTakeCertificate = certificateUri !== null && courseEntry && !courseEntry.certificateUri;
 
   // A course fills only the fields that the user has neither typed nor saved before.
   function linkCourse(course: CourseSummary): void {
@@ -76,6 +85,14 @@ export function CreditCourseField({
             onPress={() => router.replace(`/credit/${courseEntry.id}`)}
           />
         </Row>
+      )}
+      {onMoveCertificate && canTakeCertificate && (
+        <Button
+          variant="tinted"
+          icon={Paperclip}
+          label={t('alreadyRecorded.moveCertificate')}
+          onPress={onMoveCertificate}
+        />
       )}
       <CoursePickerSheet {...sheet.props} personId={personId} onSelect={linkCourse} />
     </Column>

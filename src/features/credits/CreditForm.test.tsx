@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildCreditEntries } from '@/domain/credits';
+import { buildCreditEntries } from '@/domain/splitGroups';
+import { downloadFile } from '@test/attachments';
 import { buildCourse, buildCreditEntry, buildPerson, getDateFromToday } from '@test/builders';
+import { JPEG_CONTENT } from '@test/fakes/files';
 import { setUpFormTest } from '@test/formScreen';
-import { renderApp, waitUntilSynced } from '@test/renderApp';
+import { renderApp, setOnline, waitUntilSynced } from '@test/renderApp';
 import { fillFields, pressButton } from '@test/screenSteps';
 import { startFakeServer } from '@test/startFakeServer';
 import { createTestDevice, startDataLayer } from '@test/testDevice';
@@ -162,17 +164,19 @@ describe('a new entry', () => {
 });
 
 describe('an existing entry', () => {
-  it('cannot be raised over 50 points', async () => {
-    const { user, openForm } = await setUpFormTest();
-    const entry = buildCreditEntry({ personId: user.person.id });
+  it('is split when it is raised over 50 points', async () => {
+    const { user, openForm, listSavedRecords } = await setUpFormTest();
+    const entry = buildCreditEntry({ personId: user.person.id, title: 'Cardiology' });
     await user.putRecords('credits', [entry]);
     await openForm(`/credit/${entry.id}`);
 
     fillFields({ Points: '72' });
-    await pressButton('Save');
+    await pressButton('Record as 50 + 22');
 
-    expect(screen.getByText('Enter 1 to 50')).toBeOnTheScreen();
-    expect(screen.queryByText('Changes saved')).toBeNull();
+    expect(await listSavedRecords('credits', 'Changes saved')).toMatchObject([
+      { id: entry.id, title: 'Cardiology (1 of 2)', points: 50 },
+      { title: 'Cardiology (2 of 2)', points: 22 },
+    ]);
   });
 
   it('keeps a certificate that another device attached during the edit', async () => {
@@ -199,12 +203,33 @@ describe('an existing entry', () => {
 
     device.services.filePicker.selectPhotos();
     await pressButton('Camera');
-    fillFields({ Points: '49' });
     await pressButton('Save');
 
     const [first, second] = await listSavedRecords('credits', 'Changes saved');
-    expect(first).toMatchObject({ points: 49, certificateUri: expect.any(String) });
+    expect(first).toMatchObject({ points: 50, certificateUri: expect.any(String) });
     expect(second).toMatchObject({ points: 22, certificateUri: first?.certificateUri });
+  });
+
+  it.each<[Record<string, string>, object[]]>([
+    [
+      { Title: 'ECG' },
+      [
+        { title: 'ECG (1 of 2)', points: 50 },
+        { title: 'ECG (2 of 2)', points: 22 },
+      ],
+    ],
+    [{ Points: '36' }, [{ title: 'Cardiology', points: 36 }]],
+    [{ Points: '144' }, [{ title: 'Cardiology (1 of 3)' }, { points: 50 }, { points: 44 }]],
+  ])('applies %j to a whole split group', async (fields, expected) => {
+    const { user, openForm, listSavedRecords } = await setUpFormTest();
+    const parts = buildSplitEntries(user.person.id);
+    await user.putRecords('credits', parts);
+    await openForm(`/credit/${parts[1]?.id}`);
+
+    fillFields(fields);
+    await pressButton('Save');
+
+    expect(await listSavedRecords('credits', 'Changes saved')).toMatchObject(expected);
   });
 
   it('deletes the parts of a split group together', async () => {
@@ -218,6 +243,46 @@ describe('an existing entry', () => {
     await pressButton('Delete');
 
     expect(await listSavedRecords('credits', 'Entry deleted')).toEqual([]);
+  });
+});
+
+describe('an entry with a photo, whose course another device recorded first', () => {
+  async function openRejectedEntry() {
+    const context = await setUpFormTest();
+    const { server, user, device, openForm } = context;
+    const [course] = await server.importCourses([buildCourse()]);
+    const acceptedEntry = buildCreditEntry({ personId: user.person.id, courseId: course.id });
+
+    await openForm(`/credit/new?courseId=${course.id}`);
+    await setOnline(device, false);
+    device.services.filePicker.selectPhotos();
+    await pressButton('Camera');
+    await pressButton('Save');
+    await user.putRecords('credits', [acceptedEntry]);
+    await setOnline(device, true);
+    await pressButton(/Failed/);
+
+    return { ...context, acceptedEntry };
+  }
+
+  it('can give its photo to the accepted entry', async () => {
+    const { user, acceptedEntry, listSavedRecords } = await openRejectedEntry();
+
+    await pressButton('Attach certificate to it');
+
+    const entries = await listSavedRecords('credits', 'Certificate attached');
+    expect(entries).toMatchObject([{ id: acceptedEntry.id }]);
+    expect(await waitFor(() => downloadFile(user, entries[0]?.certificateUri))).toEqual(
+      JPEG_CONTENT,
+    );
+  });
+
+  it('names the photo before it is discarded', async () => {
+    await openRejectedEntry();
+
+    await pressButton('Discard');
+
+    expect(await screen.findByText(/attached file is only on this phone/)).toBeOnTheScreen();
   });
 });
 

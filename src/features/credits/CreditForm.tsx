@@ -1,12 +1,11 @@
 import Info from 'lucide-react-native/icons/info';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AttachmentField } from '@/components/attachments/AttachmentField';
 import { FailedWriteNotice } from '@/components/FailedWriteNotice';
+import { useFormScroll } from '@/components/ui/form/useFormScroll';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { canSaveRecord } from '@/data/queue/queuedWrite';
@@ -18,22 +17,17 @@ import { CreditFormFooter } from './CreditFormFooter';
 import { CreditMainFields } from './CreditMainFields';
 import { CreditNotices } from './CreditNotices';
 import { DeleteCreditButton } from './DeleteCreditButton';
-import { SplitGroupNotice } from './SplitGroupNotice';
 import { type CreditFormSubject, useCreditForm } from './useCreditForm';
 
 export function CreditForm(subject: CreditFormSubject): ReactElement {
   const { person, entry } = subject;
   const { t } = useTranslation(['credits', 'common']);
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { scrollRef, scrollToTop } = useFormScroll();
   const syncState = useSyncState('credits', entry?.id);
 
   const failedWrite = syncState?.status === 'failed' ? syncState.write : undefined;
   const isEditing = entry !== undefined;
-
-  function scrollToTop(): void {
-    Keyboard.dismiss();
-    scrollRef.current?.scrollTo({ y: 0 });
-  }
+  const isSplit = Boolean(entry?.splitGroupId);
 
   const model = useCreditForm(subject, scrollToTop);
   const { form, picker, courseEntry } = model;
@@ -46,7 +40,7 @@ export function CreditForm(subject: CreditFormSubject): ReactElement {
   const title = t(entry ? 'editTitle' : 'newTitle');
 
   // With several photos, the photo moves above the fields that the user copies from it.
-  useEffect(scrollToTop, [isBatch]);
+  useEffect(scrollToTop, [isBatch, scrollToTop]);
 
   const certificateField = (
     <AttachmentField
@@ -71,20 +65,20 @@ export function CreditForm(subject: CreditFormSubject): ReactElement {
           model={model}
           canSave={canSaveRecord(syncState)}
           isEditing={isEditing}
+          isSplit={isSplit}
           isBatch={isBatch}
           hasNextPhoto={queuedFileUris.length > 0}
         />
       }
     >
       {failedWrite && (
-        <FailedWriteNotice isInForm write={failedWrite} onDiscarded={model.closeForm} />
+        <FailedWriteNotice isInForm write={failedWrite} onRemoved={model.closeForm} />
       )}
-      {entry && <SplitGroupNotice entry={entry} />}
       {isBatch && certificateField}
-      <CreditMainFields form={form} />
+      <CreditMainFields form={form} isSplit={isSplit} />
       {!courseEntry && (
         <CreditNotices
-          isEditing={isEditing}
+          isSplit={isSplit}
           form={form}
           person={person}
           otherEntries={model.otherEntries}
@@ -96,6 +90,7 @@ export function CreditForm(subject: CreditFormSubject): ReactElement {
           personId={person.id}
           isEditing={isEditing}
           courseEntry={courseEntry}
+          onMoveCertificate={!isEditing || failedWrite ? model.moveCertificate : undefined}
         />
       )}
       {!isBatch && certificateField}

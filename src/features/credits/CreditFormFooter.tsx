@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { canSplitPoints, formatSplitPoints } from '@/domain/credits';
+import { canSplitPoints, formatSplitPoints } from '@/domain/splitGroups';
 
 import type { CreditFormModel } from './useCreditForm';
 
@@ -12,6 +12,8 @@ interface CreditFormFooterProps {
   model: CreditFormModel;
   canSave: boolean;
   isEditing: boolean;
+  /** True for a stored split group. */
+  isSplit: boolean;
   isBatch: boolean;
   hasNextPhoto: boolean;
 }
@@ -20,6 +22,7 @@ export function CreditFormFooter({
   model,
   canSave,
   isEditing,
+  isSplit,
   isBatch,
   hasNextPhoto,
 }: CreditFormFooterProps): ReactElement {
@@ -32,21 +35,14 @@ export function CreditFormFooter({
     ? { label: t('batch.skip'), onPress: finishEntry }
     : { label: t('saveAndAdd'), onPress: () => submitForm({ shouldAddAnother: true }) };
 
-  if (!isEditing && canSplitPoints(points)) {
-    return (
-      <Button
-        label={t('split.action', { parts: formatSplitPoints(points) })}
-        isDisabled={isDisabled}
-        onPress={() => submitForm({ shouldSplit: true })}
-      />
-    );
-  }
+  const saveLabel = t(hasNextPhoto ? 'batch.saveAndNext' : 'common:actions.save');
+  const offersSplit = !isSplit && canSplitPoints(points);
 
   return (
     <ButtonRow>
       {!isEditing && <Button variant="secondary" isDisabled={isDisabled} {...secondaryAction} />}
       <Button
-        label={t(hasNextPhoto ? 'batch.saveAndNext' : 'common:actions.save')}
+        label={offersSplit ? t('split.action', { parts: formatSplitPoints(points) }) : saveLabel}
         isDisabled={isDisabled}
         onPress={() => submitForm()}
       />

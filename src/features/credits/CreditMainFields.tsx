@@ -20,8 +20,14 @@ import type { CreditFormControls } from './creditFormValues';
 const POINTS_MIN_WIDTH = 100;
 const DATE_MIN_WIDTH = 172;
 
+interface CreditMainFieldsProps {
+  form: CreditFormControls;
+  /** True for a stored split group, whose total may exceed one entry's limit. */
+  isSplit: boolean;
+}
+
 /** Too many points and a future date show their error as they are typed; other errors on saving. */
-export function CreditMainFields({ form }: { form: CreditFormControls }): ReactElement {
+export function CreditMainFields({ form, isSplit }: CreditMainFieldsProps): ReactElement {
   const { t } = useTranslation(['credits', 'common']);
   const { fontScale } = useWindowDimensions();
   const today = useToday();
@@ -56,10 +62,14 @@ export function CreditMainFields({ form }: { form: CreditFormControls }): ReactE
               <TextField
                 ref={ref}
                 label={t('fields.points')}
-                hint={t('fields.pointsHint')}
+                hint={isSplit ? undefined : t('fields.pointsHint')}
                 value={value}
                 onChangeText={onChange}
-                error={Number(value) > MAX_ENTRY_POINTS ? t('errors.pointsRange') : error?.message}
+                error={
+                  !isSplit && Number(value) > MAX_ENTRY_POINTS
+                    ? t('errors.pointsRange')
+                    : error?.message
+                }
                 inputMode="numeric"
                 {...NEXT_INPUT_PROPS}
                 onSubmitEditing={() => form.setFocus('completedOn')}

@@ -8,9 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useToday } from '@/data/useToday';
-import { canSplitPoints, createDuplicateCheck } from '@/domain/credits';
 import { findCycle } from '@/domain/cycle';
+import { createDuplicateCheck } from '@/domain/duplicateCredits';
 import type { CreditEntry, Person } from '@/domain/models';
+import { canSplitPoints, formatSplitPoints } from '@/domain/splitGroups';
 import { parseTypedDate } from '@/lib/format/parseTypedDate';
 
 import type { CreditFormControls } from './creditFormValues';
@@ -18,7 +19,7 @@ import type { CreditFormControls } from './creditFormValues';
 interface CreditNoticesProps {
   form: CreditFormControls;
   person: Person;
-  isEditing: boolean;
+  isSplit: boolean;
   otherEntries: readonly CreditEntry[];
 }
 
@@ -26,7 +27,7 @@ interface CreditNoticesProps {
 export function CreditNotices({
   form,
   person,
-  isEditing,
+  isSplit,
   otherEntries,
 }: CreditNoticesProps): ReactElement {
   const { t } = useTranslation('credits');
@@ -51,8 +52,15 @@ export function CreditNotices({
 
   return (
     <>
-      {!isEditing && canSplitPoints(Number(points)) && (
-        <Banner tone="primary" icon={Layers} message={t('split.offer', { points })} />
+      {canSplitPoints(Number(points)) && (
+        <Banner
+          tone="primary"
+          icon={Layers}
+          message={t(isSplit ? 'split.stored' : 'split.offer', {
+            points,
+            parts: formatSplitPoints(Number(points)),
+          })}
+        />
       )}
       {isOutsideCycles && <Banner icon={CalendarOff} message={t('outsideCycle')} />}
       {isDuplicate && <Banner icon={Copy} message={t('duplicate')} />}

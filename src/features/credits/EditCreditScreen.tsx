@@ -1,9 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { NotFoundScreen } from '@/components/NotFoundScreen';
+import { useCollection } from '@/data/records/useCollection';
 import { useFormPerson } from '@/data/records/useFormPerson';
 import { useFormRecord } from '@/data/records/useFormRecord';
+import type { CreditEntry, Person } from '@/domain/models';
+import { listSplitGroup, mergeSplitGroups } from '@/domain/splitGroups';
 
 import { CreditForm } from './CreditForm';
 
@@ -13,8 +16,16 @@ export function EditCreditScreen(): ReactElement {
   const person = useFormPerson(entry?.personId);
 
   return entry && person ? (
-    <CreditForm key={id} person={person} entry={entry} />
+    <WholeCreditForm key={id} person={person} entry={entry} />
   ) : (
     <NotFoundScreen />
   );
+}
+
+/** Any part of a split group opens the whole group, with its total and without the part labels. */
+function WholeCreditForm({ person, entry }: { person: Person; entry: CreditEntry }): ReactElement {
+  const { listedRecords } = useCollection('credits');
+  const [credit] = useState(() => mergeSplitGroups(listSplitGroup(listedRecords, entry))[0]);
+
+  return <CreditForm person={person} entry={credit ?? entry} />;
 }

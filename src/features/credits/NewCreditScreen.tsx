@@ -12,7 +12,11 @@ import { CreditForm } from './CreditForm';
 
 export function NewCreditScreen(): ReactElement {
   const { t } = useTranslation('credits');
-  const { personId, courseId } = useLocalSearchParams<{ personId?: string; courseId?: string }>();
+  const { personId, courseId, earlier } = useLocalSearchParams<{
+    personId?: string;
+    courseId?: string;
+    earlier?: string;
+  }>();
   const person = useFormPerson(personId);
   const course = useCourse(courseId);
   const { isComplete } = useCatalog();
@@ -29,5 +33,12 @@ export function NewCreditScreen(): ReactElement {
     );
   }
 
-  return <CreditForm key={`${person.id} ${courseId}`} person={person} course={course} />;
+  return (
+    <CreditForm
+      key={`${person.id} ${courseId}`}
+      person={person}
+      course={course}
+      isEarlierTraining={earlier === 'true'}
+    />
+  );
 }

@@ -3,10 +3,7 @@ import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  type AttachmentPicker,
-  useAttachmentPicker,
-} from '@/components/attachments/useAttachmentPicker';
+import type { AttachmentPicker } from '@/components/attachments/useAttachmentPicker';
 import { useFormExit } from '@/components/ui/form/useFormExit';
 import { useToast } from '@/components/ui/useToast';
 import { useFormSave } from '@/components/useFormSave';
@@ -15,13 +12,9 @@ import { usePersonCollection } from '@/data/records/useCollection';
 import { useCreditEntryBuilder } from '@/data/records/useCreditEntryBuilder';
 import { useToday } from '@/data/useToday';
 import type { CourseSummary } from '@/domain/courses';
-import {
-  buildCourseCredit,
-  exceedsEntryLimit,
-  findCourseEntry,
-  MAX_ENTRY_POINTS,
-} from '@/domain/credits';
+import { buildCourseCredit, findCourseEntry } from '@/domain/credits';
 import type { CreditEntry, Person } from '@/domain/models';
+import { exceedsEntryLimit, isSameCredit } from '@/domain/splitGroups';
 import { playSuccessHaptic } from '@/lib/haptics';
 
 import {
@@ -30,21 +23,21 @@ import {
   type CreditFormControls,
   type ValidCreditFormValues,
 } from './creditFormValues';
-import { createCredit, updateCredit } from './saveCredit';
+import { createCredit, discardFailedCredit, updateCredit } from './saveCredit';
+import { useCertificatePicker } from './useCertificatePicker';
 import { useCreditSchema } from './useCreditSchema';
-
-const MAX_PHOTO_COUNT = 50;
 
 export interface CreditFormSubject {
   person: Person;
-  /** The entry to edit. */
+  /** The entry to edit. A split group is given merged. */
   entry?: CreditEntry;
   /** The course from which a new entry is prefilled. */
   course?: CourseSummary;
+  /** Leaves the date of a new entry empty. */
+  isEarlierTraining?: boolean;
 }
 
 export interface SubmitOptions {
-  shouldSplit?: boolean;
   shouldAddAnother?: boolean;
 }
 
@@ -63,10 +56,12 @@ export interface CreditFormModel {
   /** Moves to the next picked photo, or closes the form after the last. */
   finishEntry: () => void;
   closeForm: () => void;
+  /** Gives the form's certificate to `courseEntry`, and closes the form. */
+  moveCertificate: () => Promise<void>;
 }
 
 export function useCreditForm(
-  { person, entry, course }: CreditFormSubject,
+  { person, entry, course, isEarlierTraining }: CreditFormSubject,
   onNextEntry: () => void,
 ): CreditFormModel {
   const { t } = useTranslation(['credits', 'common', 'errors']);
@@ -75,29 +70,15 @@ export function useCreditForm(
   const buildEntries = useCreditEntryBuilder();
   const showToast = useToast();
 
-  const newCredit = course ? buildCourseCredit(course, person.id, today) : { completedOn: today };
+  const newCredit = course
+    ? buildCourseCredit(course, person.id, today)
+    : { completedOn: isEarlierTraining ? '' : today };
   const form = useForm({
     resolver: zodResolver(useCreditSchema()),
     defaultValues: buildFormValues(entry ?? newCredit),
   });
   const { isDirty, isSubmitting } = form.formState;
-
-  const picker = useAttachmentPicker({
-    form,
-    formHref: entry ? `/credit/${entry.id}` : `/credit/new?personId=${person.id}`,
-    maxPhotoCount: entry ? 1 : MAX_PHOTO_COUNT,
-    onPick: (fileUri, otherFileUris) => {
-      const queuedFileUris = [...otherFileUris, ...form.getValues('queuedFileUris')];
-
-      form.setValue('certificateUri', fileUri, { shouldDirty: true });
-      form.setValue('queuedFileUris', queuedFileUris, { shouldDirty: true });
-
-      // Today is a poor default for the first of several old certificates.
-      if (otherFileUris.length > 0 && form.getValues('completedOn') === today) {
-        form.setValue('completedOn', '');
-      }
-    },
-  });
+  const picker = useCertificatePicker(form, person.id, entry);
 
   const [courseId, photoNumber, typedPoints] = useWatch({
     control: form.control,
@@ -110,7 +91,7 @@ export function useCreditForm(
   const [ownEntries, setOwnEntries] = useState(entry ? [entry] : []);
   const { records } = usePersonCollection('credits', person.id);
   const otherEntries = useMemo(
-    () => records.filter((record) => !ownEntries.some(({ id }) => id === record.id)),
+    () => records.filter((record) => !ownEntries.some((own) => isSameCredit(own, record))),
     [records, ownEntries],
   );
   const courseEntry = courseId ? findCourseEntry(otherEntries, person.id, courseId) : undefined;
@@ -130,7 +111,7 @@ export function useCreditForm(
     const { queuedFileUris, photoNumber, ...credit } = values;
 
     if (entry) {
-      await updateCredit(scope, entry, credit);
+      await updateCredit(scope, entry, credit, buildEntries);
       showToast({ message: t('saved') });
 
       return;
@@ -146,7 +127,7 @@ export function useCreditForm(
   }
 
   function startNextEntry(): void {
-    form.reset(buildNextFormValues(form.getValues()));
+    form.reset(buildNextFormValues(form.getValues()), { keepFieldsRef: true });
     setOwnEntries([]);
     allowNextSave();
     onNextEntry();
@@ -164,26 +145,30 @@ export function useCreditForm(
     values: ValidCreditFormValues,
     options: SubmitOptions,
   ): Promise<void> {
-    if (values.points > MAX_ENTRY_POINTS && !options.shouldSplit) {
-      form.setFocus('points');
+    await saveValues(values);
 
-      return;
+    if (options.shouldAddAnother) {
+      startNextEntry();
+      form.setFocus('title');
+    } else {
+      finishEntry();
     }
+  }
 
-    await attemptSave(async () => {
-      await saveValues(values);
+  async function moveCertificate(): Promise<void> {
+    const certificateUri = form.getValues('certificateUri');
 
-      if (options.shouldAddAnother) {
-        startNextEntry();
-      } else {
-        finishEntry();
-      }
-    });
+    if (courseEntry) {
+      await updateCredit(scope, courseEntry, { certificateUri }, buildEntries);
+      await discardFailedCredit(scope, entry);
+      showToast({ message: t('alreadyRecorded.certificateMoved') });
+      finishEntry();
+    }
   }
 
   function submitForm(options: SubmitOptions = {}): void {
     if (!isSubmitting && !picker.isBusy && !refusalMessage) {
-      void form.handleSubmit((values) => submitValues(values, options))();
+      void form.handleSubmit((values) => attemptSave(() => submitValues(values, options)))();
     }
   }
 
@@ -197,5 +182,6 @@ export function useCreditForm(
     submitForm,
     finishEntry,
     closeForm,
+    moveCertificate: () => attemptSave(moveCertificate),
   };
 }

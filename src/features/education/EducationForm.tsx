@@ -60,7 +60,7 @@ export function EducationForm({ person, record }: EducationFormProps): ReactElem
       }
     >
       {syncState?.status === 'failed' && (
-        <FailedWriteNotice isInForm write={syncState.write} onDiscarded={closeForm} />
+        <FailedWriteNotice isInForm write={syncState.write} onRemoved={closeForm} />
       )}
       <EducationFields form={form} />
       <AttachmentField

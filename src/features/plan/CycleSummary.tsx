@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { openCreditForm } from '@/components/navigation/openCreditForm';
+import { openEarlierCreditForm } from '@/components/navigation/openCreditForm';
 import { PersonStatusBadge } from '@/components/PersonStatusBadge';
 import { Banner } from '@/components/ui/Banner';
 import { Column } from '@/components/ui/Column';
@@ -85,7 +85,9 @@ export function CycleSummary({ person, progress }: CycleSummaryProps): ReactElem
         <Banner
           tone="primary"
           message={t('cycle.noRecords')}
-          actions={[{ label: t('cycle.addEarlier'), onPress: () => openCreditForm(person.id) }]}
+          actions={[
+            { label: t('cycle.addEarlier'), onPress: () => openEarlierCreditForm(person.id) },
+          ]}
         />
       )}
     </Column>

@@ -40,12 +40,12 @@ it('lists further entries without a certificate on request', async () => {
   expect(screen.getAllByText('Webinar')).toHaveLength(5);
 });
 
-it('invites a person without records to enter them', async () => {
+it('opens the form of earlier training without a date', async () => {
   await renderAsSpecialist('/readiness', [], { cycleStart: getDateFromToday(-800) });
 
-  await pressButton('Record past training');
+  await pressButton('Add earlier training');
 
-  expect(await screen.findByLabelText('Completed on')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Completed on')).toHaveDisplayValue('');
 });
 
 it('says to file now after the filing date', async () => {

@@ -5,7 +5,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CyclePhaseBanner } from '@/components/CyclePhaseBanner';
-import { openCreditForm } from '@/components/navigation/openCreditForm';
+import { openEarlierCreditForm } from '@/components/navigation/openCreditForm';
 import { NoPersonState } from '@/components/NoPersonState';
 import { PersonSwitcher } from '@/components/PersonSwitcher';
 import { SyncBanner } from '@/components/SyncBanner';
@@ -50,7 +50,7 @@ function PersonReadiness({ person }: { person: Person }): ReactElement {
     [person, entries, today],
   );
   const { phase } = readiness.progress;
-  const addEntry = (): void => openCreditForm(person.id);
+  const addEntry = (): void => openEarlierCreditForm(person.id);
 
   return (
     <StackScreen

@@ -90,7 +90,7 @@ export function ReminderForm({ person, reminder, courseId }: ReminderFormProps):
       }
     >
       {syncState?.status === 'failed' && (
-        <FailedWriteNotice isInForm write={syncState.write} onDiscarded={closeForm} />
+        <FailedWriteNotice isInForm write={syncState.write} onRemoved={closeForm} />
       )}
       {permission === 'denied' && <NotificationsOffBanner />}
       {!isTypeFixed && <TypePicker form={form} />}

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FailedWriteNotice } from '@/components/FailedWriteNotice';
-import { openCreditForm } from '@/components/navigation/openCreditForm';
+import { openEarlierCreditForm } from '@/components/navigation/openCreditForm';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import type { SheetVisibility } from '@/components/ui/useSheet';
 import { useCycleDescription } from '@/components/useCycleDescription';
@@ -42,7 +42,7 @@ export function MemberSheet({
 
   function addCredit(): void {
     sheet.onClose();
-    openCreditForm(person.id);
+    openEarlierCreditForm(person.id);
   }
 
   const screenActions: SheetAction[] = [

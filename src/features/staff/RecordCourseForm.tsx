@@ -17,10 +17,11 @@ import { useRecordWriter } from '@/data/records/useRecordWriter';
 import { useToday } from '@/data/useToday';
 import { type BulkRecipients, classifyCreditRecipients } from '@/domain/bulkCredits';
 import type { CourseSummary } from '@/domain/courses';
-import { buildCourseCredit, canSplitPoints, formatSplitPoints } from '@/domain/credits';
+import { buildCourseCredit } from '@/domain/credits';
 import { findCycle } from '@/domain/cycle';
 import type { DateString } from '@/domain/dates';
 import type { Person } from '@/domain/models';
+import { canSplitPoints, formatSplitPoints } from '@/domain/splitGroups';
 import { joinDetails } from '@/lib/format/joinDetails';
 import { playSuccessHaptic } from '@/lib/haptics';
 

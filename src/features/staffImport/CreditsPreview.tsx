@@ -7,15 +7,11 @@ import { useCollection } from '@/data/records/useCollection';
 import { useCreditEntryBuilder } from '@/data/records/useCreditEntryBuilder';
 import { useRecordWriter } from '@/data/records/useRecordWriter';
 import { useToday } from '@/data/useToday';
-import {
-  canSplitPoints,
-  type CreditDraft,
-  formatSplitPoints,
-  MAX_PERSON_ENTRY_COUNT,
-} from '@/domain/credits';
+import { type CreditDraft, MAX_PERSON_ENTRY_COUNT } from '@/domain/credits';
 import { planCreditsImport } from '@/domain/creditsImport';
 import type { RowResult } from '@/domain/importPlan';
 import type { Person } from '@/domain/models';
+import { canSplitPoints, formatSplitPoints } from '@/domain/splitGroups';
 import { joinDetails } from '@/lib/format/joinDetails';
 import { useFormatters } from '@/lib/format/useFormatters';
 

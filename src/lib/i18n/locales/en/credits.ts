@@ -24,14 +24,15 @@ export const credits = {
   alreadyRecorded: {
     message: 'A course counts once for each person.',
     action: 'Open the entry',
+    moveCertificate: 'Attach certificate to it',
+    certificateMoved: 'Certificate attached',
   },
   split: {
     partLabel: '({{partNumber}} of {{partCount}})',
     offer:
       'One entry holds up to 50 points. Record all {{points}} as entries that share one certificate.',
     action: 'Record as {{parts}}',
-    member:
-      'One of {{partCount}} parts, {{points}} in all. The parts share their kind, date and certificate.',
+    stored: 'Recorded as {{parts}}, because one entry holds up to 50 points.',
   },
   outsideCycle: "This date is outside every cycle, so the points won't count.",
   duplicate: 'An entry with this title, date and points already exists. You can still save.',

@@ -13,7 +13,7 @@ export const readiness = {
     firstYear: 'The cycle runs until {{date}}.',
     expected: '{{expectedPoints}} expected by now. The cycle runs until {{date}}.',
   },
-  recordTraining: 'Record past training',
+  recordTraining: 'Add earlier training',
   checklist: {
     title: 'Checklist',
     cyclePoints: 'Cycle points',

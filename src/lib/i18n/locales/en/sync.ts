@@ -2,6 +2,7 @@ export const sync = {
   title: 'Sync',
   pending: 'Pending',
   failed: 'Failed',
+  restore: 'Restore',
   syncNow: 'Sync now',
   lastSync: 'Last synced {{time}}',
   firstSyncFailed: "Couldn't load your account",
@@ -25,6 +26,7 @@ export const sync = {
   discard: {
     title: 'Discard this change?',
     message: "It never reached the server and can't be restored.",
+    unsentFile: 'Its attached file is only on this phone, and goes with it.',
     otherRecords_one: 'This change also holds {{count}} other record.',
     otherRecords_other: 'This change also holds {{count}} other records.',
     messageWithBlocked_one:

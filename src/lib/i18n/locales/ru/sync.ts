@@ -5,6 +5,7 @@ export const sync: Translation<typeof source> = {
   title: 'Синхронизация',
   pending: 'В очереди',
   failed: 'Не принято',
+  restore: 'Восстановить',
   syncNow: 'Синхронизировать',
   lastSync: 'Последняя: {{time}}',
   firstSyncFailed: 'Не удалось загрузить аккаунт',
@@ -32,6 +33,7 @@ export const sync: Translation<typeof source> = {
   discard: {
     title: 'Отказаться от изменения?',
     message: 'Оно не попало на сервер, восстановить его не получится.',
+    unsentFile: 'Приложенный файл есть только на этом телефоне и тоже пропадёт.',
     otherRecords_one: 'В это изменение входит ещё {{count}} запись.',
     otherRecords_few: 'В это изменение входят ещё {{count}} записи.',
     otherRecords_many: 'В это изменение входят ещё {{count}} записей.',
