@@ -47,7 +47,7 @@ test.describe('with sample data', () => {
   test('download in progress', async ({ device, page, captureScene }) => {
     await page.route('**/courses?*updatedSince*', () => undefined);
     await device.openAs({ email: 'hr@pentad.example' }, '/catalog');
-    await expect(page.getByText(/^500 /)).toBeVisible();
+    await expect(page.getByRole('heading', { name: /^500 / })).toBeVisible();
     await captureScene('catalog-downloading');
   });
 });

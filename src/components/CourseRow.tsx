@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { useToday } from '@/data/useToday';
 import { type CourseSummary, getCoursePhase } from '@/domain/courses';
+import { joinDetails } from '@/lib/format/joinDetails';
 import { useFormatters } from '@/lib/format/useFormatters';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 
@@ -49,7 +50,13 @@ export function CourseRow({ course, isCompact, children, ...row }: CourseRowProp
         <Row wrap style={styles.details}>
           <IconLabel icon={Calendar} label={formatDateRange(course.startDate, course.endDate)} />
           {!isCompact && (
-            <IconLabel icon={FORMAT_ICONS[course.format]} label={t(`format.${course.format}`)} />
+            <IconLabel
+              icon={FORMAT_ICONS[course.format]}
+              label={joinDetails([
+                t(`format.${course.format}`),
+                course.format !== 'online' && course.city,
+              ])}
+            />
           )}
           {!isCompact && !isArchived && phase !== 'upcoming' && (
             <Badge label={t(`phase.${phase}`)} tone={phase === 'running' ? 'success' : 'neutral'} />

@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Card } from '@/components/ui/Card';
@@ -18,6 +18,9 @@ import { useTheme } from '@/lib/theme/useTheme';
 import { AttachmentCard } from './AttachmentCard';
 import { PickerFailureNotice } from './PickerFailureNotice';
 import type { AttachmentPicker } from './useAttachmentPicker';
+
+// At a large text size the three tiles no longer fit side by side, and wrap.
+const MIN_TILE_WIDTH = 84;
 
 const SOURCES = [
   { source: 'camera', icon: Camera },
@@ -45,6 +48,7 @@ export function AttachmentField({
   const { colors } = useTheme();
   const styles = useStyles();
   const sheet = useSheet();
+  const { fontScale } = useWindowDimensions();
 
   const actions = SOURCES.map(({ source, icon }) => ({
     icon,
@@ -71,7 +75,11 @@ export function AttachmentField({
     return (
       <Row gap="md" align="stretch" wrap>
         {actions.map((action) => (
-          <Card key={action.label} onPress={action.onPress} style={styles.tile}>
+          <Card
+            key={action.label}
+            onPress={action.onPress}
+            style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+          >
             <Icon icon={action.icon} size={22} color="primary" />
             <Text variant="label" color="primary">
               {action.label}
@@ -96,7 +104,7 @@ export function AttachmentField({
 const useStyles = createThemedStyles(() => ({
   tile: {
     flexGrow: 1,
-    minWidth: '28%',
+
     minHeight: 92,
     alignItems: 'center',
     justifyContent: 'center',

@@ -9,7 +9,7 @@ import { useSpecialtyOptions } from '@/components/useSpecialtyOptions';
 import { useSpecialties, useSpecialtyName } from '@/data/specialties/useSpecialties';
 import type { EducationLevel } from '@/domain/models';
 import { EDUCATION_LEVELS, getDefaultTargets } from '@/domain/people';
-import { filterByText } from '@/domain/textSearch';
+import { filterSpecialties } from '@/domain/specialtySearch';
 
 import type { PersonForm } from './usePersonForm';
 
@@ -70,7 +70,8 @@ export function SpecialtyFields({ form }: { form: PersonForm }): ReactElement {
         label={t('specialty.label')}
         placeholder={t('specialty.placeholder')}
         options={specialtyOptions}
-        searchFilter={filterByText}
+        searchFilter={filterSpecialties}
+        noMatchesMessage={t('specialty.noMatches')}
         value={specialtyField.value}
         onChange={selectSpecialty}
         error={fieldState.error?.message}

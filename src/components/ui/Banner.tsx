@@ -102,7 +102,7 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     columnGap: spacing.sm,
   },
   message: { flexShrink: 1, paddingVertical: 1 },

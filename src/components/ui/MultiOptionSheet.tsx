@@ -18,6 +18,7 @@ export function MultiOptionSheet<Value extends string>({
   onChange,
   searchFilter,
   searchPlaceholder,
+  noMatchesMessage,
   ...sheet
 }: MultiOptionSheetProps<Value>): ReactElement {
   const { t } = useTranslation();
@@ -45,6 +46,7 @@ export function MultiOptionSheet<Value extends string>({
         onSelect={toggleOption}
         searchFilter={searchFilter}
         searchPlaceholder={searchPlaceholder}
+        noMatchesMessage={noMatchesMessage}
       />
     </Sheet>
   );

@@ -23,6 +23,7 @@ export interface OptionSearchProps {
     getText: (item: Item) => string,
   ) => Item[];
   searchPlaceholder?: string;
+  noMatchesMessage?: string;
 }
 
 interface OptionListProps<Value extends string> extends OptionSearchProps {
@@ -44,6 +45,7 @@ export function OptionList<Value extends string>({
   onSelect,
   searchFilter,
   searchPlaceholder,
+  noMatchesMessage,
 }: OptionListProps<Value>): ReactElement {
   const styles = useStyles();
   const [query, setQuery] = useState('');
@@ -81,7 +83,7 @@ export function OptionList<Value extends string>({
         data={searchFilter(options, query, getSearchText)}
         keyExtractor={(option) => option.value}
         renderItem={({ item, index }) => renderOption(item, index)}
-        ListEmptyComponent={<NoMatchesState />}
+        ListEmptyComponent={<NoMatchesState message={noMatchesMessage} />}
         contentContainerStyle={styles.listContent}
       />
     </>

@@ -21,6 +21,7 @@ export function OptionSheet<Value extends string>({
   onChange,
   searchFilter,
   searchPlaceholder,
+  noMatchesMessage,
   ...sheet
 }: OptionSheetProps<Value>): ReactElement {
   function selectOption(selectedValue: Value): void {
@@ -37,6 +38,7 @@ export function OptionSheet<Value extends string>({
         onSelect={selectOption}
         searchFilter={searchFilter}
         searchPlaceholder={searchPlaceholder}
+        noMatchesMessage={noMatchesMessage}
       />
     </Sheet>
   );

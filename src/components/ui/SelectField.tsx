@@ -8,7 +8,7 @@ import { PickerField } from './PickerField';
 import { useSheet } from './useSheet';
 
 export interface SelectFieldProps<Value extends string>
-  extends FieldProps, Pick<OptionSearchProps, 'searchFilter'> {
+  extends FieldProps, Pick<OptionSearchProps, 'searchFilter' | 'noMatchesMessage'> {
   options: readonly Option<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
@@ -20,6 +20,7 @@ export function SelectField<Value extends string>({
   value,
   onChange,
   searchFilter,
+  noMatchesMessage,
   ...props
 }: SelectFieldProps<Value>): ReactElement {
   const sheet = useSheet();
@@ -40,6 +41,7 @@ export function SelectField<Value extends string>({
         value={value}
         onChange={onChange}
         searchFilter={searchFilter}
+        noMatchesMessage={noMatchesMessage}
       />
     </>
   );

@@ -73,6 +73,8 @@ export function AccountDeletionScreen(): ReactElement {
           message={t('deletion.offlineMessage')}
         />
       )}
+      <Text color="secondary">{t('deletion.consequences')}</Text>
+
       {role === 'consultant' ? (
         <ConsultantDataSummary />
       ) : (
@@ -81,9 +83,6 @@ export function AccountDeletionScreen(): ReactElement {
           <RecordCounts />
         </>
       )}
-      <Text variant="caption" color="secondary">
-        {t('deletion.consequences')}
-      </Text>
     </FormScreen>
   );
 }

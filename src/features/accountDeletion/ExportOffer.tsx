@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import FolderArchive from 'lucide-react-native/icons/folder-archive';
+import FileArchive from 'lucide-react-native/icons/file-archive';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +22,7 @@ export function ExportOffer(): ReactElement | null {
   return (
     <Card variant="summary">
       <Row gap="md" align="flex-start">
-        <IconTile icon={FolderArchive} size={48} />
+        <IconTile icon={FileArchive} size={48} />
         <Column flex={1} gap="xs">
           <Text role="heading" variant="section">
             {t('deletion.export.title')}

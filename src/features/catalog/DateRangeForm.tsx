@@ -6,9 +6,9 @@ import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FormDateField } from '@/components/ui/form/FormDateField';
 import { useFieldSchemas } from '@/components/ui/form/useFieldSchemas';
-import { Row } from '@/components/ui/Row';
 import { useToday } from '@/data/useToday';
 import { getCurrentCycle, listCycleYears } from '@/domain/cycle';
 import { addDaysToDate, type DateRange, type DateString, isDateInRange } from '@/domain/dates';
@@ -50,7 +50,7 @@ export function DateRangeForm({ person, dateRange, onChange }: DateRangeFormProp
 
   return (
     <>
-      <Row wrap>
+      <ChipGroup>
         {listDatePresets(person, today).map(({ name, endDate }) => (
           <Chip
             key={name}
@@ -59,7 +59,7 @@ export function DateRangeForm({ person, dateRange, onChange }: DateRangeFormProp
             onPress={() => onChange({ startDate: today, endDate })}
           />
         ))}
-      </Row>
+      </ChipGroup>
       <FormDateField control={control} name="startDate" label={t('filters.from')} />
       <FormDateField control={control} name="endDate" label={t('filters.until')} />
       <Button label={t('common:actions.apply')} onPress={handleSubmit(onChange)} />

@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { useAccount } from '@/data/account/useAccount';
 import type { Person } from '@/domain/models';
-import { filterByText } from '@/domain/textSearch';
+import { filterSpecialties } from '@/domain/specialtySearch';
 
 import { ChoiceFilterChip } from './ChoiceFilterChip';
 import { DateFilterChip } from './DateFilterChip';
@@ -49,7 +49,7 @@ export function FilterChips({
         values={selection.specialtyIds}
         matchCount={matchCount}
         onChange={(specialtyIds) => onChange({ specialtyIds })}
-        searchFilter={filterByText}
+        searchFilter={filterSpecialties}
         searchPlaceholder={t('filters.specialtySearch')}
       />
       <ChoiceFilterChip

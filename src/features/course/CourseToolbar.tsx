@@ -1,16 +1,12 @@
-import { router } from 'expo-router';
-import BellPlus from 'lucide-react-native/icons/bell-plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCourseReminderAction } from '@/components/reminders/useCourseReminderAction';
 import { BackButton } from '@/components/ui/BackButton';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
-import { useCourseStatuses } from '@/data/plan/useCourseStatuses';
 import type { CourseSummary } from '@/domain/courses';
-import { findCourseReminderTime } from '@/domain/reminderTimes';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -28,37 +24,18 @@ export function CourseToolbar({
   personId,
   scrollOffset,
 }: CourseToolbarProps): ReactElement {
-  const { t } = useTranslation('catalog');
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const status = useCourseStatuses(personId).get(course.id);
+  const reminderAction = useCourseReminderAction(course, personId);
   const backgroundStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, scrollOffset.get() / OPAQUE_SCROLL_OFFSET),
   }));
-
-  const canRemind =
-    course.status === 'active' &&
-    status !== 'done' &&
-    status !== 'dropped' &&
-    findCourseReminderTime(course.startDate, new Date()) !== undefined;
-
-  function openReminderForm(): void {
-    router.navigate({ pathname: '/reminder/new', params: { personId, courseId: course.id } });
-  }
 
   return (
     <Row justify="space-between" style={[styles.toolbar, { paddingTop: top + spacing.md }]}>
       <Animated.View style={[styles.background, backgroundStyle]} />
       <BackButton variant="onGradient" fallbackHref="/catalog" />
-      {personId && canRemind && (
-        <Button
-          variant="onGradient"
-          size="compact"
-          icon={BellPlus}
-          label={t('course.remind')}
-          onPress={openReminderForm}
-        />
-      )}
+      {reminderAction && <Button variant="onGradient" size="compact" {...reminderAction} />}
     </Row>
   );
 }

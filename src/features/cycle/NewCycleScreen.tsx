@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { NotFoundScreen } from '@/components/NotFoundScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/StackScreen';
+import { useGoBack } from '@/components/ui/useGoBack';
 import { useFormPerson } from '@/data/records/useFormPerson';
 import { MAX_ITEM_COUNTS } from '@/domain/fieldLimits';
 import { hasReachedCycleLimit } from '@/domain/newCycle';
@@ -13,7 +14,8 @@ import { hasReachedCycleLimit } from '@/domain/newCycle';
 import { NewCycleForm } from './NewCycleForm';
 
 export function NewCycleScreen(): ReactElement {
-  const { t } = useTranslation('cycle');
+  const { t } = useTranslation(['cycle', 'errors']);
+  const goBack = useGoBack();
   const { personId } = useLocalSearchParams<{ personId?: string }>();
   const currentPerson = useFormPerson(personId);
 
@@ -32,6 +34,7 @@ export function NewCycleScreen(): ReactElement {
           tone="warning"
           title={t('form.limitTitle')}
           message={t('form.limitMessage', { max: MAX_ITEM_COUNTS.previousCycles })}
+          action={{ label: t('errors:notFound.action'), onPress: goBack }}
         />
       </StackScreen>
     );

@@ -11,6 +11,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCourseReminderAction } from '@/components/reminders/useCourseReminderAction';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import type { SheetVisibility } from '@/components/ui/useSheet';
 import { usePlanEditor } from '@/components/usePlanEditor';
@@ -31,6 +32,8 @@ export function PlanItemSheet({ row, rows, onMove, ...sheet }: PlanItemSheetProp
   const { t } = useTranslation('plan');
   const { addCourses, removeItem, setItemStatus } = usePlanEditor(item.personId);
   const completeCourse = useCompleteCourse(item.personId);
+  const reminderAction = useCourseReminderAction(course, item.personId);
+
   const index = rows.indexOf(row);
   const isOpen = isOpenStatus(status);
   const canComplete = isOpen && course !== undefined;
@@ -69,6 +72,7 @@ export function PlanItemSheet({ row, rows, onMove, ...sheet }: PlanItemSheetProp
       label: t('actions.markDone'),
       onPress: () => completeCourse(course),
     },
+    reminderAction,
     index > 0 && {
       icon: ArrowUp,
       tone: 'neutral',

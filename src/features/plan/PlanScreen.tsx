@@ -10,6 +10,7 @@ import { SyncBanner } from '@/components/SyncBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { useIsNarrowLayout } from '@/components/useIsNarrowLayout';
 import { useActivePerson } from '@/data/account/useActivePerson';
 import { useCycleProgress } from '@/data/plan/useCycleProgress';
 import { useSpecialtyName } from '@/data/specialties/useSpecialties';
@@ -45,12 +46,13 @@ export function PlanScreen(): ReactElement {
 function PersonPlan({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation('plan');
   const getSpecialtyName = useSpecialtyName();
+  const isNarrow = useIsNarrowLayout();
   const progress = useCycleProgress(person);
   const year = progress.currentYear;
 
   const subtitleParts = [
     person.displayLabel,
-    getSpecialtyName(person.specialtyId),
+    !isNarrow && getSpecialtyName(person.specialtyId),
     year && t('yearOfCycle', { yearNumber: year.yearNumber, yearCount: CYCLE_YEAR_COUNT }),
   ];
 

@@ -16,7 +16,7 @@ import { useServices } from '@/platform/ServicesContext';
 
 /** Returns a function that records a course's entry, or opens the form if it needs the user. */
 export function useCompleteCourse(personId: string): (course: CourseSummary) => Promise<void> {
-  const { t } = useTranslation(['plan', 'common']);
+  const { t } = useTranslation(['credits', 'common']);
   const { createId } = useServices();
   const { createRecords, deleteRecords } = useRecordWriter();
   const entries = usePersonCollection('credits', personId).records;
@@ -34,7 +34,7 @@ export function useCompleteCourse(personId: string): (course: CourseSummary) => 
 
     playSuccessHaptic();
     showToast({
-      message: t('toast.recorded', { count: entry.points }),
+      message: t('recorded', { points: t('common:points', { count: entry.points }) }),
       action: {
         label: t('common:actions.undo'),
         onPress: () => deleteRecords('credits', [entry.id]).catch(showErrorToast),

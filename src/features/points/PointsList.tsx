@@ -63,19 +63,6 @@ export function PointsList({
             </Text>
           </Card>
         );
-      case 'emptyCycle':
-        return (
-          <EmptyState
-            icon={Award}
-            title={t('emptyCycle.title')}
-            message={t('emptyCycle.message')}
-            action={{
-              label: t('emptyCycle.action'),
-              icon: Plus,
-              onPress: () => openCreditForm(person.id),
-            }}
-          />
-        );
     }
   }
 
@@ -88,6 +75,18 @@ export function PointsList({
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       refresh={refresh}
+      ListEmptyComponent={
+        <EmptyState
+          icon={Award}
+          title={t('emptyCycle.title')}
+          message={t('emptyCycle.message')}
+          action={{
+            label: t('emptyCycle.action'),
+            icon: Plus,
+            onPress: () => openCreditForm(person.id),
+          }}
+        />
+      }
     />
   );
 }

@@ -15,7 +15,7 @@ export interface EntryItem {
 export type PointsListItem =
   | EntryItem
   | { type: 'yearHeader'; key: string; year: YearProgress }
-  | { type: 'emptyYear' | 'emptyCycle' | 'uncountedHeader'; key: string };
+  | { type: 'emptyYear' | 'uncountedHeader'; key: string };
 
 /** Lists one cycle's entries by year, newest first, and then the entries outside every cycle. */
 export function buildPointsListItems(
@@ -26,9 +26,16 @@ export function buildPointsListItems(
 ): PointsListItem[] {
   const sortedEntries = sortEntriesByDate(entries, 'descending');
 
+  const cycleEntries = listEntriesInRange(sortedEntries, progress);
+  const uncountedEntries = listUncountedEntries(sortedEntries, person);
+
+  if (cycleEntries.length + uncountedEntries.length === 0) {
+    return [];
+  }
+
   return [
-    ...buildCycleItems(progress, listEntriesInRange(sortedEntries, progress), today),
-    ...buildUncountedItems(listUncountedEntries(sortedEntries, person)),
+    ...buildCycleItems(progress, cycleEntries, today),
+    ...buildUncountedItems(uncountedEntries),
   ];
 }
 
@@ -37,10 +44,6 @@ function buildCycleItems(
   entries: CreditEntry[],
   today: DateString,
 ): PointsListItem[] {
-  if (entries.length === 0) {
-    return [{ type: 'emptyCycle', key: 'emptyCycle' }];
-  }
-
   return [...progress.years].reverse().flatMap((year): PointsListItem[] => {
     const header: PointsListItem = { type: 'yearHeader', key: `year:${year.startDate}`, year };
     const yearEntries = listEntriesInRange(entries, year);

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import School from 'lucide-react-native/icons/school';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +41,7 @@ export function ArchiveContents({ portfolio }: { portfolio: Portfolio }): ReactE
         )}
       </ListRow>
       <ListRow
-        icon={School}
+        icon={GraduationCap}
         tone="event"
         title={t('document.education')}
         subtitle={t('documentCount', { count: portfolio.education.length })}

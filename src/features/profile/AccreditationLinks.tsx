@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import FolderArchive from 'lucide-react-native/icons/folder-archive';
+import FileArchive from 'lucide-react-native/icons/file-archive';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +15,10 @@ export function AccreditationLinks({ personId }: { personId: string }): ReactEle
   const links = [
     { key: 'readiness', icon: ClipboardCheck, tone: 'success', href: '/readiness' },
     { key: 'education', icon: GraduationCap, tone: 'primary', href: '/education' },
-    { key: 'portfolio', icon: FolderArchive, tone: 'event', href: '/portfolio' },
+    { key: 'portfolio', icon: FileArchive, tone: 'event', href: '/portfolio' },
     {
       key: 'newCycle',
-      icon: CalendarPlus,
+      icon: CalendarSync,
       tone: 'warning',
       href: `/cycle/new?personId=${personId}`,
     },

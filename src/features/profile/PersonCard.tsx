@@ -14,6 +14,7 @@ import { Row } from '@/components/ui/Row';
 import { StatisticStrip } from '@/components/ui/StatisticStrip';
 import { Text } from '@/components/ui/Text';
 import { useCycleDescription } from '@/components/useCycleDescription';
+import { useIsNarrowLayout } from '@/components/useIsNarrowLayout';
 import { useAccount } from '@/data/account/useAccount';
 import { useSyncState } from '@/data/records/useCollection';
 import { useSpecialtyName } from '@/data/specialties/useSpecialties';
@@ -24,7 +25,8 @@ import { SwitchPersonButton } from './SwitchPersonButton';
 
 export function PersonCard({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation(['person', 'profile', 'common']);
-  const { role } = useAccount();
+  const canSwitch = useAccount().role === 'hr';
+  const isNarrow = useIsNarrowLayout();
   const { formatFullDate } = useFormatters();
   const getSpecialtyName = useSpecialtyName();
   const cycle = useCycleDescription(person.cycleStart);
@@ -33,7 +35,7 @@ export function PersonCard({ person }: { person: Person }): ReactElement {
   return (
     <Card variant="summary">
       <Row gap="md">
-        <Avatar name={person.displayLabel} size={60} />
+        {!(canSwitch && isNarrow) && <Avatar name={person.displayLabel} size={60} />}
         <Column flex={1}>
           <Text variant="section" numberOfLines={3}>
             {person.displayLabel}
@@ -46,7 +48,7 @@ export function PersonCard({ person }: { person: Person }): ReactElement {
             <SyncBadge state={syncState} />
           </Row>
         </Column>
-        {role === 'hr' && <SwitchPersonButton person={person} />}
+        {canSwitch && <SwitchPersonButton person={person} />}
       </Row>
       <Divider />
       <StatisticStrip

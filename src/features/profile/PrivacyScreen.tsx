@@ -1,5 +1,5 @@
 import Cloud from 'lucide-react-native/icons/cloud';
-import FolderArchive from 'lucide-react-native/icons/folder-archive';
+import FileArchive from 'lucide-react-native/icons/file-archive';
 import Headset from 'lucide-react-native/icons/headset';
 import Image from 'lucide-react-native/icons/image';
 import Server from 'lucide-react-native/icons/server';
@@ -38,7 +38,7 @@ const SECTIONS = [
     key: 'control',
     tone: 'success',
     topics: [
-      { key: 'export', icon: FolderArchive },
+      { key: 'export', icon: FileArchive },
       { key: 'deletion', icon: Trash },
     ],
   },

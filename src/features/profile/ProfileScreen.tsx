@@ -48,17 +48,6 @@ export function ProfileScreen(): ReactElement {
       }
     >
       <SyncBanner />
-      {role === 'consultant' ? (
-        <ListGroup>
-          <ListRow
-            leading={<IconTile icon={Headset} tone="success" size={56} />}
-            title={t('consultant.title')}
-            subtitle={t('consultant.description')}
-          />
-        </ListGroup>
-      ) : (
-        <ActivePersonSection person={person} />
-      )}
       {role === 'hr' && (
         <ListGroup>
           <ListRow
@@ -72,6 +61,18 @@ export function ProfileScreen(): ReactElement {
             onPress={() => router.navigate('/staff')}
           />
         </ListGroup>
+      )}
+
+      {role === 'consultant' ? (
+        <ListGroup>
+          <ListRow
+            leading={<IconTile icon={Headset} tone="success" size={56} />}
+            title={t('consultant.title')}
+            subtitle={t('consultant.description')}
+          />
+        </ListGroup>
+      ) : (
+        <ActivePersonSection person={person} />
       )}
       <AppLinks />
       <ListGroup>

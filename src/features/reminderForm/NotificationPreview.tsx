@@ -19,7 +19,7 @@ interface NotificationPreviewProps {
   occurrences: readonly ReminderOccurrence[];
 }
 
-/** Shows the next notification as it will read, and when the following ones come. */
+/** Shows the next notification as it will read, and the next few times. */
 export function NotificationPreview({
   person,
   occurrences,
@@ -27,7 +27,7 @@ export function NotificationPreview({
   const { t } = useTranslation('reminders');
   const { formatDate, formatTime } = useFormatters();
   const options = useContentOptions();
-  const [next, ...later] = occurrences;
+  const [next] = occurrences;
 
   if (!next) {
     return null;
@@ -35,11 +35,14 @@ export function NotificationPreview({
 
   const { title, body, firesAt } = buildNotification(next, person, options);
   const dates = occurrences.map((occurrence) => formatDate(occurrence.firesAt));
-  const formatLaterTime = new Set(dates).size === dates.length ? formatDate : formatTime;
-  const times = later.map((occurrence) => formatLaterTime(occurrence.firesAt)).join(', ');
+  const formatFiringTime = new Set(dates).size === dates.length ? formatDate : formatTime;
+  const times = occurrences.map((occurrence) => formatFiringTime(occurrence.firesAt)).join(', ');
 
   return (
-    <Field label={t('form.preview')} hint={times && t('form.later', { times })}>
+    <Field
+      label={t('form.preview')}
+      hint={occurrences.length > 1 ? t('form.upcoming', { times }) : undefined}
+    >
       <Card>
         <Row gap="md" align="flex-start">
           <Tile size={40}>

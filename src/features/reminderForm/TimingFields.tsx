@@ -5,9 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useReminderLabels } from '@/components/reminders/useReminderLabels';
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
-import { Row } from '@/components/ui/Row';
 import { TimeField } from '@/components/ui/TimeField';
 import { useToday } from '@/data/useToday';
 import {
@@ -52,7 +52,7 @@ export function TimingFields({ form }: { form: ReminderFormApi }): ReactElement 
   return (
     <>
       <Field label={t('form.preset')}>
-        <Row wrap role="radiogroup" aria-label={t('form.preset')}>
+        <ChipGroup role="radiogroup" aria-label={t('form.preset')}>
           {presets.map((preset) => (
             <Chip
               key={preset}
@@ -62,7 +62,7 @@ export function TimingFields({ form }: { form: ReminderFormApi }): ReactElement 
               onPress={() => updateTiming(applyPreset(timing, preset, new Date()))}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </Field>
       {dateInputKind === 'weekday' && (
         <WeekdayPicker value={timing.date} onChange={(date) => updateTiming({ date })} />

@@ -15,6 +15,7 @@ import { useCycleDescription } from '@/components/useCycleDescription';
 import { useDeletionRequest } from '@/components/useDeletionRequest';
 import { usePersonDeletion } from '@/components/usePersonDeletion';
 import { useSelectPerson } from '@/data/account/useActivePerson';
+import { canSaveRecord } from '@/data/queue/queuedWrite';
 import { joinDetails } from '@/lib/format/joinDetails';
 
 import { MemberSummary } from './MemberSummary';
@@ -65,7 +66,10 @@ export function MemberSheet({
       {...sheet}
       title={person.displayLabel}
       subtitle={joinDetails([person.department, cycleDescription.text])}
-      actions={isRejected ? profileActions : [...screenActions, ...profileActions]}
+      actions={[
+        ...(isRejected ? [] : screenActions),
+        ...(canSaveRecord(syncState) ? profileActions : []),
+      ]}
     >
       {syncState?.status === 'failed' && <FailedWriteNotice write={syncState.write} />}
       {!isRejected && <MemberSummary member={member} onAddCredit={addCredit} />}

@@ -68,7 +68,7 @@ export function StaffRow({
             >
               {person.displayLabel}
             </Text>
-            <PersonStatusBadge status={status} />
+            {!member.isRejected && <PersonStatusBadge status={status} />}
           </Row>
           {/* Without the key, a recycled row would animate from another person's value. */}
           <ProgressBar

@@ -1,5 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { type ReactElement, useState } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DeleteButton } from '@/components/DeleteButton';
@@ -7,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useFormExit } from '@/components/ui/form/useFormExit';
+import { useFormScroll } from '@/components/ui/form/useFormScroll';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { Deletion } from '@/components/useDeletionRequest';
@@ -26,6 +28,7 @@ export function ArticleEditor({ article }: { article: Article | undefined }): Re
   const form = useArticleForm(article);
   const { closeForm, closeFormTo } = useFormExit(form.formState.isDirty, ARTICLES_HREF);
   const { isSaving, errorMessage, attemptSave } = useFormSave();
+  const { scrollRef, scrollToTop } = useFormScroll();
   const saveArticle = useSaveArticle(article);
   const [mode, setMode] = useState<(typeof MODES)[number]>('write');
   const isPublished = article !== undefined && !article.isDraft;
@@ -38,10 +41,18 @@ export function ArticleEditor({ article }: { article: Article | undefined }): Re
     successMessage: t('editor.deleted'),
   };
 
+  function showErrors(errors: FieldErrors<ArticleValues>): void {
+    setMode('write');
+
+    if (errors.topic) {
+      scrollToTop();
+    }
+  }
+
   function submitForm(isDraft: boolean): Promise<void> {
     return form.handleSubmit(
       (values) => attemptSave(() => saveArticle(values, isDraft).then(closeForm)),
-      () => setMode('write'),
+      showErrors,
     )();
   }
 
@@ -50,6 +61,7 @@ export function ArticleEditor({ article }: { article: Article | undefined }): Re
       title={t(article ? 'editor.editTitle' : 'editor.newTitle')}
       subtitle={t(isPublished ? 'editor.published' : 'draft')}
       fallbackHref={ARTICLES_HREF}
+      scrollRef={scrollRef}
       error={errorMessage}
       actions={
         deletion && (

@@ -111,6 +111,14 @@ describe('the editor', () => {
     ]);
   });
 
+  it('refuses a link without an address', async () => {
+    await editArticle(buildArticle({ body: 'Open [the portal](https://)' }));
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^A link has no address/)).toBeOnTheScreen();
+  });
+
   it('takes an unpublished article away from users', async () => {
     const { device, user } = await editArticle(buildArticle());
 

@@ -10,20 +10,36 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useErrorMessage } from '@/components/useErrorMessage';
 import type { ListedThread } from '@/data/support/queuedMessages';
+import { useMessageDraft } from '@/data/support/useMessageDraft';
 import { useResolveThread } from '@/data/support/useResolveThread';
 import { useThreads } from '@/data/support/useThreads';
 import { useIsOnline } from '@/data/sync/useIsOnline';
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
 import { findNextOpenThread } from '@/domain/threads';
+import { countCodePoints } from '@/lib/countCodePoints';
+
+import { useSendDraft } from './useSendDraft';
 
 export function ConsultantActions({ thread }: { thread: ListedThread }): ReactElement | null {
   const { t } = useTranslation(['support', 'common']);
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
-  const resolution = useResolveThread();
+  const resolution = useResolveThread(thread.id);
+  const sendDraft = useSendDraft(thread);
+  const [draft] = useMessageDraft(thread.id);
+  const draftLength = countCodePoints(draft.trim());
   const nextThread = findNextOpenThread(useThreads(), thread.id);
   const isResolved = thread.status === 'resolved';
 
   useAnnouncement(resolution.isSuccess ? t('inbox.resolved') : undefined);
+
+  async function sendAndResolve(): Promise<void> {
+    const lastMessageId = draftLength > 0 ? await sendDraft() : thread.lastMessage.id;
+
+    if (lastMessageId) {
+      resolution.mutate(lastMessageId);
+    }
+  }
 
   if (isResolved && !nextThread) {
     return null;
@@ -44,13 +60,13 @@ export function ConsultantActions({ thread }: { thread: ListedThread }): ReactEl
             variant="secondary"
             size="compact"
             icon={Check}
-            label={t('inbox.resolve')}
-            isDisabled={!isOnline}
+            label={t(draftLength > 0 ? 'inbox.sendAndResolve' : 'inbox.resolve')}
+            isDisabled={!isOnline || draftLength > MAX_LENGTHS.messageBody}
             isLoading={resolution.isPending}
-            onPress={() => resolution.mutate(thread)}
+            onPress={sendAndResolve}
           />
         )}
-        {nextThread && (
+        {nextThread && (isResolved || draftLength === 0) && (
           <Button
             variant={thread.status === 'open' ? 'secondary' : 'primary'}
             size="compact"

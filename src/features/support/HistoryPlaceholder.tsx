@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
 import { Column } from '@/components/ui/Column';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { TextButton } from '@/components/ui/TextButton';
 import { useErrorMessage } from '@/components/useErrorMessage';
 import type { ThreadMessages } from '@/data/support/useThreadMessages';
 import { useIsOnline } from '@/data/sync/useIsOnline';
@@ -22,11 +22,10 @@ export function HistoryPlaceholder({ history }: { history: ThreadMessages }): Re
 
   if (history.error) {
     return (
-      <Banner
-        title={t('chat.historyFailed')}
-        message={getErrorMessage(history.error)}
-        actions={[{ label: t('common:actions.retry'), onPress: history.retryLoad }]}
-      />
+      <Column>
+        <ChatNote text={`${t('chat.historyFailed')}. ${getErrorMessage(history.error)}`} />
+        <TextButton label={t('common:actions.retry')} onPress={history.retryLoad} />
+      </Column>
     );
   }
 

@@ -2,10 +2,11 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { fetchThreads } from '@/api/threads';
 import { renderApp, setOnline } from '@test/renderApp';
-import { pressButton } from '@test/screenSteps';
+import { fillFields, pressButton } from '@test/screenSteps';
 import {
   createConversation,
   createThread,
+  listMessageBodies,
   postMessage,
   QUESTION_TEXT,
 } from '@test/server/supportData';
@@ -70,6 +71,27 @@ it('resolves a thread right after a reply that is still queued', async () => {
     status: 'resolved',
     lastMessage: { body: 'They do.' },
   });
+});
+
+it('counts the matches of a search under every status', async () => {
+  const { device, user, consultant } = await startInbox();
+  await postMessage(consultant, await createThread(user, 'Is it free?'), 'Yes.');
+  await renderApp(device, '/support');
+
+  fireEvent.changeText(await screen.findByRole('searchbox'), 'free');
+
+  expect(screen.getByRole('checkbox', { name: 'Open: 0' })).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Answered: 1' })).toBeOnTheScreen();
+});
+
+it('sends a typed reply before it resolves the thread', async () => {
+  const { user, threadId } = await openOldestThread();
+
+  fillFields({ Message: 'They do.' });
+  await pressButton('Send and resolve');
+  await screen.findByText('Resolved');
+
+  expect(await listMessageBodies(user, threadId)).toEqual([QUESTION_TEXT, 'They do.']);
 });
 
 it('goes on to the next open thread', async () => {

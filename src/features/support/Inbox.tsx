@@ -26,15 +26,15 @@ export function Inbox(): ReactElement {
   const [selectedStatus, setSelectedStatus] = useState<ThreadStatus>('open');
   const [query, setQuery] = useState('');
 
-  const selectedThreads = listInboxThreads(threads, selectedStatus);
-  const matchingThreads = filterByText(
-    selectedThreads,
+  const foundThreads = filterByText(
+    threads,
     query,
     (thread) => `${t(`topics.${thread.topic}`)} ${thread.subject} ${thread.lastMessage.body}`,
   );
+  const listedThreads = listInboxThreads(foundThreads, selectedStatus);
 
   const filters = THREAD_STATUSES.map((status) => ({
-    value: formatThreadCount(threads, status),
+    value: formatThreadCount(foundThreads, status),
     label: t(`inbox.filters.${status}`),
     tone: STATUS_TONES[status],
     isSelected: status === selectedStatus,
@@ -42,19 +42,19 @@ export function Inbox(): ReactElement {
   }));
 
   const emptyState =
-    selectedThreads.length === 0 ? (
+    query === '' ? (
       <EmptyState
         icon={InboxIcon}
         title={t(`inbox.empty.${selectedStatus}.title`)}
         message={t(`inbox.empty.${selectedStatus}.message`)}
       />
     ) : (
-      <NoMatchesState />
+      <NoMatchesState message={foundThreads.length > 0 ? t('inbox.foundElsewhere') : undefined} />
     );
 
   return (
     <ScreenList
-      data={matchingThreads}
+      data={listedThreads}
       keyExtractor={(thread) => thread.id}
       renderItem={({ item }) => <ThreadRow thread={item} />}
       refresh={refresh}
@@ -66,7 +66,7 @@ export function Inbox(): ReactElement {
             <StatisticStrip items={filters} />
           </Card>
           <SearchField value={query} onChangeText={setQuery} placeholder={t('inbox.search')} />
-          {matchingThreads.length > 0 && (
+          {listedThreads.length > 0 && (
             <SectionHeader
               variant="overline"
               title={t(selectedStatus === 'open' ? 'inbox.oldestFirst' : 'inbox.newestFirst')}

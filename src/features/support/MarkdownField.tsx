@@ -16,7 +16,13 @@ import { Row } from '@/components/ui/Row';
 import { MAX_LENGTHS } from '@/domain/fieldLimits';
 
 import { CharacterCounter } from './CharacterCounter';
-import { MARKDOWN_FORMATS, type MarkdownFormat, type TextSelection } from './markdownFormats';
+import { continueList } from './continueList';
+import {
+  type EditorState,
+  MARKDOWN_FORMATS,
+  type MarkdownFormat,
+  type TextSelection,
+} from './markdownFormats';
 
 const TOOLBAR_ITEMS: { format: MarkdownFormat; icon: IconComponent }[] = [
   { format: 'heading', icon: Heading },
@@ -41,13 +47,25 @@ export function MarkdownField({ value, error, onChange }: MarkdownFieldProps): R
   // The input's selection is set only after a format, since setting it while typing moves the cursor.
   const [formattedSelection, setFormattedSelection] = useState<TextSelection>();
 
-  function applyFormat(format: MarkdownFormat): void {
-    const result = MARKDOWN_FORMATS[format]({ text: value, selection: selectionRef.current });
+  function applyState({ text, selection }: EditorState): void {
+    selectionRef.current = selection;
+    setFormattedSelection(selection);
+    onChange(text);
+  }
 
+  function applyFormat(format: MarkdownFormat): void {
     inputRef.current?.focus();
-    selectionRef.current = result.selection;
-    setFormattedSelection(result.selection);
-    onChange(result.text);
+    applyState(MARKDOWN_FORMATS[format]({ text: value, selection: selectionRef.current }));
+  }
+
+  function handleChangeText(text: string): void {
+    const listState = continueList(value, text);
+
+    if (listState) {
+      applyState(listState);
+    } else {
+      onChange(text);
+    }
   }
 
   return (
@@ -71,7 +89,7 @@ export function MarkdownField({ value, error, onChange }: MarkdownFieldProps): R
         isInvalid={Boolean(error)}
         value={value}
         selection={formattedSelection}
-        onChangeText={onChange}
+        onChangeText={handleChangeText}
         onSelectionChange={(event) => {
           selectionRef.current = event.nativeEvent.selection;
           setFormattedSelection(undefined);

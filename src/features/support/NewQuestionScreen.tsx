@@ -13,6 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { FormTextField } from '@/components/ui/form/FormTextField';
 import { useFieldSchemas } from '@/components/ui/form/useFieldSchemas';
+import { useFormScroll } from '@/components/ui/form/useFormScroll';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { useFormSave } from '@/components/useFormSave';
 import { useAccountScope } from '@/data/account/AccountScopeContext';
@@ -31,6 +32,7 @@ export function NewQuestionScreen(): ReactElement {
   const { createId } = useServices();
   const { recordWriter, support } = useAccountScope();
   const { createTextSchema } = useFieldSchemas();
+  const { scrollRef, scrollToTop } = useFormScroll();
   const { isSaving, errorMessage, attemptSave } = useFormSave();
 
   const schema = z.object({
@@ -55,13 +57,17 @@ export function NewQuestionScreen(): ReactElement {
     router.replace(`/thread/${threadId}`);
   }
 
-  const submitForm = handleSubmit((question) => attemptSave(() => sendQuestion(question)));
+  const submitForm = handleSubmit(
+    (question) => attemptSave(() => sendQuestion(question)),
+    scrollToTop,
+  );
 
   return (
     <FormScreen
       title={t('newQuestion.title')}
       subtitle={t('subtitle')}
       fallbackHref="/support"
+      scrollRef={scrollRef}
       error={errorMessage}
       footer={<Button label={t('newQuestion.send')} isLoading={isSaving} onPress={submitForm} />}
     >

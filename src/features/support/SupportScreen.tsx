@@ -23,16 +23,22 @@ export function SupportScreen(): ReactElement {
   const [initialSection] = useState(isConsultant || unreadCount > 0 ? 'threads' : 'articles');
   const { section = initialSection } = useLocalSearchParams<{ section?: string }>();
 
-  const questionsLabel =
-    unreadCount > 0 ? t('sections.questionsWithCount', { unreadCount }) : t('sections.questions');
   const articlesOption = { value: 'articles', label: t('sections.articles') };
   const options = isConsultant
     ? [{ value: 'threads', label: t('sections.inbox') }, articlesOption]
-    : [articlesOption, { value: 'threads', label: questionsLabel }];
+    : [articlesOption, { value: 'threads', label: t('sections.questions') }];
 
   const action = isConsultant
-    ? { icon: Plus, label: t('editor.newTitle'), onPress: () => router.navigate('/article-editor') }
-    : { icon: SquarePen, label: t('ask.action'), onPress: () => router.navigate('/thread/new') };
+    ? {
+        icon: Plus,
+        label: t('editor.newTitle'),
+        onPress: () => openForm('/article-editor', 'articles'),
+      }
+    : {
+        icon: SquarePen,
+        label: t('ask.action'),
+        onPress: () => openForm('/thread/new', 'threads'),
+      };
   const ThreadList = isConsultant ? Inbox : QuestionList;
 
   return (
@@ -53,6 +59,12 @@ export function SupportScreen(): ReactElement {
       {section === 'threads' ? <ThreadList /> : <ArticleList />}
     </TabScreen>
   );
+}
+
+/** Also selects the section that will list the form's result. */
+function openForm(href: string, section: string): void {
+  router.setParams({ section });
+  router.navigate(href);
 }
 
 const styles = StyleSheet.create({

@@ -6,28 +6,16 @@ import { IconLabel } from '@/components/ui/IconLabel';
 import { Row } from '@/components/ui/Row';
 import { TextButton } from '@/components/ui/TextButton';
 import { useErrorToast } from '@/components/useErrorToast';
-import { useRecordWriter } from '@/data/records/useRecordWriter';
 import { useMessageDraft } from '@/data/support/useMessageDraft';
 import type { Message, Thread } from '@/domain/models';
-import { useServices } from '@/platform/ServicesContext';
 
 import { Composer } from './Composer';
-import { useIsConsultant } from './useIsConsultant';
+import { useSendDraft } from './useSendDraft';
+import { useSendMessage } from './useSendMessage';
 
 export function DraftComposer({ thread }: { thread: Thread }): ReactElement {
-  const { createId } = useServices();
-  const sendMessage = useSendMessage(thread);
-  const showErrorToast = useErrorToast();
   const [draft, setDraft] = useMessageDraft(thread.id);
-
-  // The field is cleared at once, so a second tap sends nothing and typing can go on.
-  function sendDraft(body: string): void {
-    setDraft('');
-    sendMessage(createId(), body).catch((error: unknown) => {
-      setDraft(body);
-      showErrorToast(error);
-    });
-  }
+  const sendDraft = useSendDraft(thread);
 
   return <Composer text={draft} onChangeText={setDraft} onSend={sendDraft} />;
 }
@@ -63,13 +51,4 @@ export function FailedMessageComposer({
       />
     </>
   );
-}
-
-function useSendMessage(thread: Thread): (id: string, body: string) => Promise<void> {
-  const { sendMessage } = useRecordWriter();
-
-  // Each of a user's messages can create the thread, in case an earlier one was discarded.
-  const topic = useIsConsultant() ? undefined : thread.topic;
-
-  return (id, body) => sendMessage(thread.id, { id, body, topic });
 }

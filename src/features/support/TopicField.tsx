@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
-import { Row } from '@/components/ui/Row';
 import type { ThreadTopic } from '@/domain/models';
 
 import { TOPIC_APPEARANCES } from './topicAppearance';
@@ -20,7 +20,7 @@ export function TopicField({ topics, value, error, onChange }: TopicFieldProps):
 
   return (
     <Field label={t('topic')} error={error}>
-      <Row wrap role="radiogroup" aria-label={t('topic')} style={{ rowGap: 0 }}>
+      <ChipGroup role="radiogroup" aria-label={t('topic')}>
         {topics.map((topic) => (
           <Chip
             key={topic}
@@ -31,7 +31,7 @@ export function TopicField({ topics, value, error, onChange }: TopicFieldProps):
             onPress={() => onChange(topic)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Field>
   );
 }

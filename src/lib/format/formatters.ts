@@ -79,7 +79,7 @@ export function formatTime(value: DateValue): string {
 
 /** "14 Mar, 09:15". */
 export function formatDateTime(value: DateValue, language: Language, now: DateValue): string {
-  return `${formatDate(value, language, now)}, ${formatTime(value)}`;
+  return `${formatDate(value, language, now)},\u00a0${formatTime(value)}`;
 }
 
 /** "5 minutes ago" or "in 3 days". */

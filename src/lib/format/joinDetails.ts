@@ -1,4 +1,4 @@
-/** "Cardiology · Year 3". Omits the absent details. No line starts with the dot. */
+/** "Cardiology · Year 3". Omits absent and repeated details. No line starts with the dot. */
 export function joinDetails(details: readonly (string | false | undefined)[]): string {
-  return details.filter(Boolean).join('\u00a0· ');
+  return [...new Set(details)].filter(Boolean).join('\u00a0· ');
 }

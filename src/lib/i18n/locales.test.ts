@@ -49,10 +49,10 @@ it.each([
 });
 
 it.each([
-  [1, '1 балл'],
-  [3, '3 балла'],
-  [12, '12 баллов'],
-  [21, '21 балл'],
+  [1, '1\u00a0балл'],
+  [3, '3\u00a0балла'],
+  [12, '12\u00a0баллов'],
+  [21, '21\u00a0балл'],
 ])('selects the Russian plural form for %i', (count, expected) => {
   expect(createI18n('ru').t('points', { count })).toBe(expected);
 });

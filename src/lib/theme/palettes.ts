@@ -71,7 +71,7 @@ export const darkPalette: Palette = {
     onPrimary: '#071628',
     accent: '#2DA8FF',
     planned: '#22679A',
-    track: '#1C3850',
+    track: '#22435F',
     inputOutline: '#5F7F9F',
     cardBorder: 'rgba(125, 175, 225, 0.18)',
     divider: 'rgba(125, 175, 225, 0.14)',

@@ -75,6 +75,7 @@ export const catalog = {
     newSpecialty: 'New specialty',
     forPerson: 'For {{name}}',
     remind: 'Remind me',
+    reminderSet: 'Reminder on',
     addToPlan: 'Add to plan',
     removeFromPlan: 'Remove from plan',
     markCompleted: 'Mark completed',

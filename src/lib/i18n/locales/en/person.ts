@@ -5,6 +5,7 @@ export const person = {
     label: 'Specialty',
     placeholder: 'Choose from the list',
     required: 'Choose a specialty',
+    noMatches: 'Check the spelling, or the education level: each has its own specialties.',
   },
   cycleStart: {
     label: 'Cycle start',

@@ -59,8 +59,6 @@ export const plan = {
     addedMany_one: '{{count}} course added to plan',
     addedMany_other: '{{count}} courses added to plan',
     removed: 'Removed from plan',
-    recorded_one: '{{count}} point recorded',
-    recorded_other: '{{count}} points recorded',
   },
   recommended: {
     title: 'Recommended',

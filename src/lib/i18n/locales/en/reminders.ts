@@ -85,7 +85,7 @@ export const reminders = {
     courseRequired: 'Choose the course to be reminded about',
     pastTime: 'Choose a time in the future',
     preview: 'Preview',
-    later: 'Then {{times}}',
+    upcoming: 'Comes {{times}} and so on',
     next: 'Next reminder',
     incomplete: 'Not set yet',
     create: 'Set reminder',

@@ -38,7 +38,7 @@ export const catalog: Translation<typeof source> = {
     offlineMessage: 'Подключитесь к интернету один раз. Потом каталог работает без сети.',
   },
   filters: {
-    mySpecialty: 'Моя специальность',
+    mySpecialty: 'По моей специальности',
     personSpecialty: 'Для: {{name}}',
     specialty: 'Специальность',
     kindDescription: {
@@ -86,6 +86,7 @@ export const catalog: Translation<typeof source> = {
     newSpecialty: 'Новая специальность',
     forPerson: 'Сотрудник: {{name}}',
     remind: 'Напомнить',
+    reminderSet: 'Напоминание есть',
     addToPlan: 'В план',
     removeFromPlan: 'Убрать из плана',
     markCompleted: 'Уже пройден',

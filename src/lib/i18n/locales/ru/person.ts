@@ -3,9 +3,10 @@ import type { Translation } from '@/lib/i18n/translation';
 import type { person as source } from '../en/person';
 
 export const person: Translation<typeof source> = {
-  name: { label: 'Имя и фамилия', required: 'Укажите имя' },
+  name: { label: 'ФИО', required: 'Укажите имя' },
   educationLevel: 'Образование',
   specialty: {
+    noMatches: 'Проверьте написание и уровень образования: у каждого свои специальности.',
     label: 'Специальность',
     placeholder: 'Выберите из списка',
     required: 'Выберите специальность',
@@ -65,7 +66,7 @@ export const person: Translation<typeof source> = {
   switcher: {
     label: 'Сменить сотрудника: {{name}}',
     title: 'Выберите сотрудника',
-    search: 'Имя, специальность или отделение',
+    search: 'ФИО или отделение',
     allStaff: 'Все сотрудники',
   },
   deletion: {

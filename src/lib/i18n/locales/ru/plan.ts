@@ -69,10 +69,6 @@ export const plan: Translation<typeof source> = {
     addedMany_many: 'В план добавлено {{count}} курсов',
     addedMany_other: 'В план добавлено {{count}} курса',
     removed: 'Убрано из плана',
-    recorded_one: 'Записан {{count}} балл',
-    recorded_few: 'Записано {{count}} балла',
-    recorded_many: 'Записано {{count}} баллов',
-    recorded_other: 'Записано {{count}} балла',
   },
   recommended: {
     title: 'Рекомендуем',

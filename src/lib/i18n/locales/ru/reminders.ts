@@ -98,7 +98,7 @@ export const reminders: Translation<typeof source> = {
     courseRequired: 'Выберите курс, о котором напомнить',
     pastTime: 'Выберите время в будущем',
     preview: 'Как это выглядит',
-    later: 'Затем {{times}}',
+    upcoming: 'Расписание: {{times}} и далее',
     next: 'Ближайшее',
     incomplete: 'Пока не задано',
     create: 'Напомнить',

@@ -116,7 +116,7 @@ export const staffImport: Translation<typeof source> = {
     added: 'Добавятся',
     unchanged: 'Без изменений',
   },
-  ignoredColumns: 'Пропущены столбцы: {{columns}}',
+  ignoredColumns: 'Не загружаем столбцы: {{columns}}',
   overLimit: 'Превышен предел',
   row: 'Строка {{row}}',
   cellValue: '«{{value}}»',
