@@ -149,6 +149,20 @@ describe('finding the person', () => {
     expect(plan.errors).toMatchObject([{ code: 'namesakes' }, { code: 'namesakes' }]);
   });
 
+  it('finds a person by surname and initial', () => {
+    expect(planImport([{ displayLabel: 'Королёва А.' }]).createdRecords).toMatchObject([
+      { personId: person.id },
+    ]);
+  });
+
+  it('reports an initial that fits two people', () => {
+    const people = [person, buildPerson({ displayLabel: 'Королёва Алла' })];
+
+    expect(planImport([{ displayLabel: 'Королёва А.' }], [], people).errors).toMatchObject([
+      { code: 'namesakes' },
+    ]);
+  });
+
   it('reports an unknown person', () => {
     expect(planImport([{ displayLabel: 'Орлов Павел' }]).errors).toMatchObject([
       { code: 'unknown_person', row: 2, value: 'Орлов Павел' },

@@ -4,18 +4,13 @@ import {
   indexCredits,
   type StoredCredit,
 } from './creditMatching';
+import { createPersonResolver } from './creditRowMatching';
 import { type CreditDraft, MAX_PERSON_ENTRY_COUNT } from './credits';
 import { listCycles } from './cycle';
 import { type DateString, isDateInRange } from './dates';
-import { groupBy, groupByPerson } from './grouping';
-import {
-  createEmptyPlan,
-  type CreditImportRow,
-  type ImportError,
-  type ImportPlan,
-} from './importPlan';
+import { groupByPerson } from './grouping';
+import { createEmptyPlan, type CreditImportRow, type ImportPlan } from './importPlan';
 import type { CreditEntry, Person } from './models';
-import { buildAmbiguityError, createPersonMatcher, getNumberKey } from './personMatching';
 
 export interface CreditsImportContext {
   people: readonly Person[];
@@ -75,41 +70,6 @@ export function planCreditsImport(
     ...plan,
     overLimitPeople: listOverLimitPeople(plan, context),
     uncountedCreditCount: countUncountedCredits(plan, context.people),
-  };
-}
-
-function createPersonResolver(
-  rows: readonly CreditImportRow[],
-  people: readonly Person[],
-): (row: CreditImportRow) => Person | ImportError {
-  const matchPerson = createPersonMatcher(people);
-
-  // Rows with different numbers are namesakes, even if only one of them has a profile.
-  const numberedRows = rows.filter((row) => row.employeeNumber);
-  const ambiguousPeople = new Set(
-    [...groupBy(numberedRows, (row) => matchPerson(row).candidates[0])]
-      .filter(([, personRows]) => new Set(personRows.map(getNumberKey)).size > 1)
-      .map(([person]) => person),
-  );
-
-  return (row) => {
-    const { candidates, matchedField } = matchPerson(row);
-    const [person] = candidates;
-
-    if (!person) {
-      const field = row.employeeNumber ? 'employeeNumber' : 'displayLabel';
-
-      return { code: 'unknown_person', row: row.row, field, value: row[field] };
-    }
-    if (candidates.length > 1 || ambiguousPeople.has(person)) {
-      return buildAmbiguityError(row, matchedField);
-    }
-
-    const nameMatches = matchPerson({ displayLabel: row.displayLabel }).candidates;
-
-    return nameMatches.length > 0 && !nameMatches.includes(person)
-      ? { code: 'name_mismatch', row: row.row, field: 'employeeNumber', value: row.employeeNumber }
-      : person;
   };
 }
 

@@ -7,6 +7,7 @@ export type CreditImportRow = Schemas['CreditImportRow'];
 type MatchErrorCode =
   | 'namesakes'
   | 'shared_number'
+  | 'several_specialties'
   | 'unknown_person'
   | 'name_mismatch'
   | 'repeated_credit'

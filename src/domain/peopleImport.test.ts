@@ -141,6 +141,76 @@ describe('matching', () => {
   });
 });
 
+describe('short names', () => {
+  const FULL_NAME = 'Королёва Анна Сергеевна';
+
+  it('completes the name of a person with the same specialty and cycle start', () => {
+    expect(listChanges(planImport([{ displayLabel: FULL_NAME }], [buildAnna()]))).toEqual([
+      { displayLabel: FULL_NAME },
+    ]);
+  });
+
+  it('adds a person whose cycle start differs', () => {
+    const plan = planImport([{ displayLabel: FULL_NAME, cycleStart: '2024-01-01' }], [buildAnna()]);
+
+    expect(plan.results).toMatchObject([{ outcome: 'added' }]);
+  });
+
+  it('keeps a full name when the file has initials', () => {
+    const plan = planImport(
+      [{ displayLabel: 'Королёва А.С.' }],
+      [buildAnna({ displayLabel: FULL_NAME })],
+    );
+
+    expect(plan.results).toMatchObject([{ outcome: 'unchanged' }]);
+  });
+
+  it('tells apart initials in another order', () => {
+    const plan = planImport([
+      { displayLabel: 'Королёва А. С.' },
+      { displayLabel: 'Королёва С. А.' },
+    ]);
+
+    expect(plan.createdRecords).toHaveLength(2);
+  });
+});
+
+describe('an employee with two specialties', () => {
+  const cells = [{ employeeNumber: '7' }, { employeeNumber: '7', specialtyIds: ['pharmacy'] }];
+
+  it('gets a profile for each', () => {
+    expect(planImport(cells).createdRecords).toMatchObject([
+      { specialtyId: 'cardiology' },
+      { specialtyId: 'pharmacy' },
+    ]);
+  });
+
+  it('is unchanged by a second import', () => {
+    expect(planImport(cells, planImport(cells).createdRecords).results).toMatchObject([
+      { outcome: 'unchanged' },
+      { outcome: 'unchanged' },
+    ]);
+  });
+
+  it.each(['7', ''])(
+    'keeps the first profile, with number "%s", and gains the second',
+    (employeeNumber) => {
+      const person = buildAnna({ employeeNumber });
+
+      expect(planImport(cells, [person]).results).toMatchObject([
+        { next: { id: person.id, specialtyId: 'cardiology' } },
+        { outcome: 'added' },
+      ]);
+    },
+  );
+
+  it("is reported when neither row has the profile's specialty", () => {
+    const plan = planImport(cells, [buildAnna({ employeeNumber: '7', specialtyId: 'surgery' })]);
+
+    expect(plan.errors).toMatchObject([{ code: 'shared_number' }, { code: 'shared_number' }]);
+  });
+});
+
 describe('education level', () => {
   const cells = [
     { specialtyIds: PHARMACY_IDS },

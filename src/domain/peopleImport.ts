@@ -10,14 +10,9 @@ import {
 import type { EducationLevel, Person, Specialty } from './models';
 import { buildCycleChange, getNewCycleStartRange, hasReachedCycleLimit } from './newCycle';
 import { getDefaultTargets, PERSON_LIMITS } from './people';
-import {
-  buildAmbiguityError,
-  createPersonMatcher,
-  getNameKey,
-  getNumberKey,
-  type IdentityField,
-  type PersonMatch,
-} from './personMatching';
+import { buildAmbiguityError, getNameKey } from './personMatching';
+import { type MatchedRow, matchPersonRows } from './personRowMatching';
+import { isShortNameOf } from './shortNames';
 
 export type CycleAnswer = 'correction' | 'newCycle';
 
@@ -52,18 +47,12 @@ export interface PeopleImportPlan extends ImportPlan<Person> {
   excessCount: number;
 }
 
-interface MatchedRow {
-  row: PersonImportRow;
-  person: Person | undefined;
-  ambiguousField: IdentityField | undefined;
-}
-
 export function planPeopleImport(
   rows: readonly PersonImportRow[],
   context: PeopleImportContext,
 ): PeopleImportPlan {
   const plan = createEmptyPlan<Person>();
-  const matchedRows = matchRows(rows, context.people);
+  const matchedRows = matchPersonRows(rows, context.people);
 
   for (const matchedRow of matchedRows) {
     addRowToPlan(plan, matchedRow, context);
@@ -80,44 +69,6 @@ export function planPeopleImport(
     ),
     excessCount: Math.max(0, personCount - PERSON_LIMITS.hr),
   };
-}
-
-function matchRows(rows: readonly PersonImportRow[], people: readonly Person[]): MatchedRow[] {
-  const matchPerson = createPersonMatcher(people);
-  const isNumberRepeated = createRepeatCheck(rows, getNumberKey);
-  const isNameRepeated = createRepeatCheck(rows, getNameKey);
-  const isPersonRepeated = createRepeatCheck(rows, (row) => matchPerson(row).candidates[0]?.id);
-
-  function findAmbiguousField(row: PersonImportRow, match: PersonMatch): IdentityField | undefined {
-    if (isNumberRepeated(row)) {
-      return 'employeeNumber';
-    }
-    if (match.candidates.length > 1) {
-      return match.matchedField;
-    }
-
-    const hasNamesake = isPersonRepeated(row) || (!row.employeeNumber && isNameRepeated(row));
-
-    return hasNamesake && match.matchedField === 'displayLabel' ? 'displayLabel' : undefined;
-  }
-
-  return rows.map((row) => {
-    const match = matchPerson(row);
-
-    return { row, person: match.candidates[0], ambiguousField: findAmbiguousField(row, match) };
-  });
-}
-
-/** Returns a function that tells whether another of `rows` has the same non-empty key. */
-function createRepeatCheck(
-  rows: readonly PersonImportRow[],
-  getKey: (row: PersonImportRow) => string | undefined,
-): (row: PersonImportRow) => boolean {
-  const repeatedRows = new Set(
-    [...groupBy(rows, getKey)].flatMap(([key, group]) => (key && group.length > 1 ? group : [])),
-  );
-
-  return (row) => repeatedRows.has(row);
 }
 
 function addRowToPlan(
@@ -156,6 +107,7 @@ function addRowToPlan(
   const update = buildUpdate(person, {
     ...values,
     ...getCycleValues(row, person, context),
+    displayLabel: selectName(row, person),
     // A matched number can differ only in its form, such as leading zeros that Excel dropped.
     employeeNumber: person.employeeNumber || row.employeeNumber,
   });
@@ -170,6 +122,14 @@ function addRowToPlan(
     previous: person,
     next: { ...person, ...update?.changes },
   });
+}
+
+/** A short name does not replace the full one. */
+function selectName(row: PersonImportRow, person: Person): string {
+  const isShortened =
+    getNameKey(row) !== getNameKey(person) && isShortNameOf(row.displayLabel, person.displayLabel);
+
+  return isShortened ? person.displayLabel : row.displayLabel;
 }
 
 /** A row without a level keeps an existing person's. */

@@ -1,4 +1,6 @@
-import { filterSpecialties } from './specialtySearch';
+import { buildSpecialty } from '@test/builders';
+
+import { filterSpecialties, findSimilarSpecialty } from './specialtySearch';
 
 const NAMES = [
   'Cardiology Кардиология',
@@ -23,4 +25,18 @@ it.each([
 
 it('finds nothing for an unrelated word', () => {
   expect(filterSpecialties(NAMES, 'astrologer', String)).toEqual([]);
+});
+
+describe('findSimilarSpecialty', () => {
+  const specialties = ['Детская кардиология', 'Кардиология', 'Терапия'].map((nameRu) =>
+    buildSpecialty({ name: nameRu, nameRu }),
+  );
+
+  it('prefers the general specialty', () => {
+    expect(findSimilarSpecialty(specialties, 'Врач-кардиолог')?.nameRu).toBe('Кардиология');
+  });
+
+  it.each(['Врач', 'Бухгалтер'])('suggests nothing for "%s"', (query) => {
+    expect(findSimilarSpecialty(specialties, query)).toBeUndefined();
+  });
 });

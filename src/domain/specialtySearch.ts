@@ -1,3 +1,4 @@
+import type { Specialty } from './models';
 import { filterByText, splitSearchWords } from './textSearch';
 
 const MIN_STEM_LENGTH = 4;
@@ -35,6 +36,19 @@ export function filterSpecialties<Item>(
 
   // "Терапия" comes before "Психотерапия".
   return [...matches.filter(startsWithStems), ...matches.filter((item) => !startsWithStems(item))];
+}
+
+/** Returns the match with the shortest name: "Кардиология" rather than "Детская кардиология". */
+export function findSimilarSpecialty(
+  specialties: readonly Specialty[],
+  query: string,
+): Specialty | undefined {
+  const matches = filterSpecialties(specialties, query, ({ name, nameRu }) => `${name} ${nameRu}`);
+  const isSpecific = matches.length < specialties.length;
+
+  return isSpecific
+    ? matches.sort((first, second) => first.nameRu.length - second.nameRu.length)[0]
+    : undefined;
 }
 
 function getStem(word: string): string {

@@ -2,7 +2,7 @@ import { zipSync } from 'fflate';
 
 import type { ExportDirectory, Exporter, ExportMimeType } from '@/platform/exporter';
 
-import { FakeFileStore } from './fileStore';
+import type { FakeFileStore } from './fileStore';
 
 export interface SharedFile {
   name: string;

@@ -1,7 +1,7 @@
 import { CameraPermissionError, type FilePicker, type LocalFile } from '@/platform/files';
 
 import { JPEG_CONTENT } from './files';
-import { FakeFileStore } from './fileStore';
+import type { FakeFileStore } from './fileStore';
 
 /** Each picker returns what the test selected beforehand, once. Otherwise it is cancelled. */
 export class FakeFilePicker implements FilePicker {

@@ -6,7 +6,7 @@ import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
 import { useSpecialtyOptions } from '@/components/useSpecialtyOptions';
-import { useSpecialties, useSpecialtyName } from '@/data/specialties/useSpecialties';
+import { useSpecialties } from '@/data/specialties/useSpecialties';
 import type { EducationLevel } from '@/domain/models';
 import { EDUCATION_LEVELS, getDefaultTargets } from '@/domain/people';
 import { filterSpecialties } from '@/domain/specialtySearch';
@@ -19,7 +19,7 @@ const SPECIALTY_TARGET_FIELDS = ['yearlyTarget', 'cycleTarget'] as const;
 export function SpecialtyFields({ form }: { form: PersonForm }): ReactElement {
   const { t } = useTranslation(['person', 'common']);
   const specialties = useSpecialties();
-  const getSpecialtyName = useSpecialtyName();
+
   const { field: levelField } = useController({ control: form.control, name: 'educationLevel' });
   const { field: specialtyField, fieldState } = useController({
     control: form.control,

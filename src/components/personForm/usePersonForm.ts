@@ -8,7 +8,7 @@ import { useCollection } from '@/data/records/useCollection';
 import { INTEGER_RANGES, MAX_LENGTHS } from '@/domain/fieldLimits';
 import type { Person } from '@/domain/models';
 import { EDUCATION_LEVELS, getDefaultTargets, type Targets } from '@/domain/people';
-import { getNumberKey } from '@/domain/personMatching';
+import { getNumberKey, isOneEmployee } from '@/domain/personMatching';
 import { useFormatters } from '@/lib/format/useFormatters';
 
 export type PersonValues = Required<
@@ -60,14 +60,23 @@ export function usePersonForm(person?: Person): PersonForm {
   }
 
   // The staff import identifies a person by this number.
-  function checkEmployeeNumber(employeeNumber: string, context: z.RefinementCtx): void {
+  function checkEmployeeNumber(values: PersonValues, context: z.RefinementCtx): void {
+    const numberKey = getNumberKey(values);
+
+    if (numberKey === '' || (person && numberKey === getNumberKey(person))) {
+      return;
+    }
+
     const duplicate = people.find(
       (other) =>
-        other.id !== person?.id && getNumberKey(other) === getNumberKey({ employeeNumber }),
+        getNumberKey(other) === numberKey &&
+        (other.specialtyId === values.specialtyId || !isOneEmployee([other, values])),
     );
 
-    if (employeeNumber !== '' && duplicate) {
-      context.addIssue(t('employeeNumber.duplicate', { name: duplicate.displayLabel }));
+    if (duplicate) {
+      const message = t('employeeNumber.duplicate', { name: duplicate.displayLabel });
+
+      context.addIssue({ code: 'custom', path: ['employeeNumber'], message });
     }
   }
 
@@ -77,11 +86,14 @@ export function usePersonForm(person?: Person): PersonForm {
     specialtyId: z.string().min(1, t('specialty.required')),
     cycleStart: createDateSchema().superRefine(checkCycleOverlap),
     department: createTextSchema(MAX_LENGTHS.department),
-    employeeNumber: createTextSchema(MAX_LENGTHS.employeeNumber).superRefine(checkEmployeeNumber),
+    employeeNumber: createTextSchema(MAX_LENGTHS.employeeNumber),
     yearlyTarget: createIntegerSchema(INTEGER_RANGES.yearlyTarget),
     cycleTarget: createIntegerSchema(INTEGER_RANGES.cycleTarget),
     programTarget: createIntegerSchema(INTEGER_RANGES.programTarget),
   });
 
-  return useForm({ resolver: zodResolver(schema), defaultValues: buildDefaultValues(person) });
+  return useForm({
+    resolver: zodResolver(schema.superRefine(checkEmployeeNumber)),
+    defaultValues: buildDefaultValues(person),
+  });
 }

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSpecialties, useSpecialtyName } from '@/data/specialties/useSpecialties';
 import type { ImportError } from '@/domain/importPlan';
+import { findSimilarSpecialty } from '@/domain/specialtySearch';
 
 // The server's names for the columns that a file must have.
 const REQUIRED_COLUMNS = [
@@ -16,6 +18,16 @@ const REQUIRED_COLUMNS = [
 /** Returns a function that says what is wrong and how to correct it, in the user's language. */
 export function useImportErrorMessage(): (error: ImportError) => string {
   const { t } = useTranslation('staffImport');
+  const specialties = useSpecialties();
+  const getSpecialtyName = useSpecialtyName();
+
+  function describeUnknownSpecialty(value: string): string {
+    const similar = findSimilarSpecialty(specialties, value);
+
+    return similar
+      ? t('errors.similar_specialty', { name: getSpecialtyName(similar.id) })
+      : t('errors.unknown_specialty');
+  }
 
   return (error) => {
     const {
@@ -32,6 +44,10 @@ export function useImportErrorMessage(): (error: ImportError) => string {
 
     if (code === 'missing_column' && requiredColumn) {
       return t('errors.missing_column', { column: t(`requiredColumns.${requiredColumn}`) });
+    }
+
+    if (code === 'unknown_specialty' && value) {
+      return describeUnknownSpecialty(value);
     }
 
     // A newer server may send a code that this version has no text for.

@@ -30,7 +30,7 @@ export function usePeopleQuestions(
     return {
       id: `level-${specialtyId}`,
       title: t('level.title', { specialty: getSpecialtyName(specialtyId) }),
-      message: t('level.message', { count: rowCount }),
+      message: t('level.message', { total: rowCount }),
       options: EDUCATION_LEVELS.map((level) => ({
         label: t(`common:educationLevel.${level}`),
         isSelected: levelAnswers[specialtyId] === level,

@@ -87,8 +87,7 @@ export const staffImport = {
   },
   level: {
     title: '{{specialty}}: which education level?',
-    message_one: "This specialty exists at both levels, and {{count}} row doesn't say which.",
-    message_other: "This specialty exists at both levels, and {{count}} rows don't say which.",
+    message: 'This specialty exists at both levels. Rows without a level: {{total}}.',
   },
   cycle: {
     message:
@@ -156,11 +155,14 @@ export const staffImport = {
     conflicting_values:
       'This disagrees with another cell: the level must fit the specialty, and a cycle lasts five years.',
     unknown_specialty: "This specialty isn't in the list. Check its official name.",
+    similar_specialty: "This specialty isn't in the list. Did you mean “{{name}}”?",
     ambiguous_specialty: 'Name one specialty.',
     unknown_value: "This value isn't recognized. The template shows what the column takes.",
     namesakes:
       'Several people or rows have this name. Give each person an employee number, in the file and in their profile.',
     shared_number: 'Several people or rows have this employee number.',
+    several_specialties:
+      'This person has a profile for each specialty. Name one of them in a “Specialty” column.',
     unknown_person: "This person isn't in your staff list. Check the cell, or add them first.",
     name_mismatch: 'The number and the name belong to different people.',
     repeated_credit: 'Row {{firstRow}} has the same person, title and date.',

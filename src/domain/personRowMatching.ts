@@ -1,0 +1,104 @@
+import { groupBy } from './grouping';
+import type { PersonImportRow } from './importPlan';
+import type { Person } from './models';
+import {
+  buildNameMatch,
+  createPersonMatcher,
+  getNameKey,
+  getNumberKey,
+  type IdentityField,
+  isOneEmployee,
+  type PersonMatch,
+} from './personMatching';
+import { isShortNameOf } from './shortNames';
+
+export interface MatchedRow {
+  row: PersonImportRow;
+  /** Undefined for a new person. */
+  person: Person | undefined;
+  ambiguousField: IdentityField | undefined;
+}
+
+type RowMatch = PersonMatch & { row: PersonImportRow };
+
+/** Finds the profile that each row of a staff file is about. */
+export function matchPersonRows(
+  rows: readonly PersonImportRow[],
+  people: readonly Person[],
+): MatchedRow[] {
+  const matchPerson = createPersonMatcher(people);
+  const rowsByNumber = groupBy(rows, getNumberKey);
+  const rowsByName = groupBy(rows, getNameKey);
+
+  function listRowsWithSameNumber(row: PersonImportRow): PersonImportRow[] {
+    const group = row.employeeNumber ? rowsByNumber.get(getNumberKey(row)) : undefined;
+
+    return (group ?? []).filter((other) => other !== row);
+  }
+
+  function matchRow(row: PersonImportRow): RowMatch {
+    const exactMatch = matchPerson(row);
+    const match = exactMatch.candidates.length > 0 ? exactMatch : matchShortName(row, people);
+
+    // The profile of an employee's other specialty belongs to that specialty's row.
+    const otherIds = listRowsWithSameNumber(row).flatMap(({ specialtyIds }) => specialtyIds);
+    const candidates = match.candidates.filter(
+      ({ specialtyId }) => !otherIds.includes(specialtyId),
+    );
+
+    return { ...match, row, candidates };
+  }
+
+  const matches = rows.map(matchRow);
+  const matchesByPerson = groupBy(matches, ({ candidates }) => candidates[0]);
+
+  function findAmbiguousField({
+    row,
+    candidates,
+    matchedField,
+  }: RowMatch): IdentityField | undefined {
+    const [person] = candidates;
+
+    if (!listRowsWithSameNumber(row).every((other) => isAnotherSpecialty(other, row))) {
+      return 'employeeNumber';
+    }
+    if (!row.employeeNumber && rowsByName.get(getNameKey(row))?.length !== 1) {
+      return 'displayLabel';
+    }
+
+    // A match by number takes precedence over another row's match by name.
+    const hasCompetingRow = (person ? matchesByPerson.get(person) : undefined)?.some(
+      (other) =>
+        other.row !== row &&
+        (matchedField === 'displayLabel' || other.matchedField === 'employeeNumber'),
+    );
+
+    return candidates.length > 1 || hasCompetingRow ? matchedField : undefined;
+  }
+
+  return matches.map((match) => ({
+    row: match.row,
+    person: match.candidates[0],
+    ambiguousField: findAmbiguousField(match),
+  }));
+}
+
+function isAnotherSpecialty(first: PersonImportRow, second: PersonImportRow): boolean {
+  return (
+    !first.specialtyIds.some((id) => second.specialtyIds.includes(id)) &&
+    isOneEmployee([first, second])
+  );
+}
+
+/** A short and a full name are one person only if the specialty and the cycle start agree too. */
+function matchShortName(row: PersonImportRow, people: readonly Person[]): PersonMatch {
+  const namesakes = people.filter(
+    ({ displayLabel, specialtyId, cycleStart }) =>
+      cycleStart === row.cycleStart &&
+      row.specialtyIds.includes(specialtyId) &&
+      (isShortNameOf(displayLabel, row.displayLabel) ||
+        isShortNameOf(row.displayLabel, displayLabel)),
+  );
+
+  return buildNameMatch(namesakes, row);
+}
