@@ -19,6 +19,7 @@ test('acceptance check 9: a question sent offline gets a live reply', async ({
 }) => {
   const user = await server.createSpecialist();
   const consultantPage = secondDevice.page;
+  const pendingBadge = page.getByRole('log').getByText('Pending', EXACT);
   const receivedFrames: string[] = [];
 
   page.on('websocket', (socket) =>
@@ -33,18 +34,18 @@ test('acceptance check 9: a question sent offline gets a live reply', async ({
   await page.getByRole('radio', { name: 'Requirements' }).click();
   await page.getByLabel('Your question').fill(QUESTION_TEXT);
   await page.getByRole('button', { name: 'Send question' }).click();
-  await expect(page.getByText('Pending', EXACT)).toBeVisible();
+  await expect(pendingBadge).toBeVisible();
 
   await page.reload();
-  await expect(page.getByText('Pending', EXACT)).toBeVisible();
+  await expect(pendingBadge).toBeVisible();
 
   await device.setOnline(true);
   await expect(page.getByText('Open', EXACT)).toBeVisible();
-  await expect(page.getByText('Pending', EXACT)).toBeHidden();
+  await expect(pendingBadge).toBeHidden();
 
   await consultantPage.getByRole('button', { name: QUESTION_TEXT }).click();
   await consultantPage.getByRole('textbox', { name: 'Message' }).fill('They do.');
-  await consultantPage.getByRole('button', { name: 'Send' }).click();
+  await consultantPage.getByRole('button', { name: 'Send', ...EXACT }).click();
 
   await expect(page.getByText('They do.')).toBeVisible();
   await expect(page.getByText('Answered', EXACT)).toBeVisible();
@@ -84,8 +85,7 @@ test('a consultant works through the inbox, oldest first', async ({ server, devi
 
   await rows.first().click();
   await page.getByRole('textbox', { name: 'Message' }).fill('They do.');
-  await page.getByRole('button', { name: 'Send' }).click();
-  await page.getByRole('button', { name: 'Resolve' }).click();
+  await page.getByRole('button', { name: 'Send and resolve' }).click();
   await expect(page.getByRole('log').getByText('Question resolved')).toBeVisible();
 
   await page.getByRole('button', { name: 'Next open question' }).click();

@@ -66,6 +66,10 @@ test('credit conflicts', async ({ server, device, page, captureScene }) => {
   await page.getByText(t('catalog:course.alreadyRecorded')).waitFor();
   await captureScene('credit-already-recorded');
 
+  await pickFiles(page, t('attachments:sources.pdf'), [PDF_FILE]);
+  await page.getByText(t('credits:alreadyRecorded.moveCertificate')).scrollIntoViewIfNeeded();
+  await captureScene('credit-move-certificate');
+
   await clickButton(page, t('common:field.clear', { label: t('credits:fields.course') }));
   await fillFields(page, {
     [t('credits:fields.title')]: entry.title,

@@ -44,6 +44,7 @@ test('staff import: from the start to the result', async ({
     'Anna Petrova,Neurology,15.03.2022,Stroke unit,101',
     'Igor Sokolov,Cardiology,15.03.2022,,102',
     'Pavel Orlov,Surgery,31.02.2024,,103',
+    'Olga Lebedeva,Cardiologist,01.02.2024,,105',
     'Elena Volkova,Pediatrics,08.11.2023,Outpatients,104',
   );
 

@@ -71,8 +71,7 @@ test.describe('with sample data', () => {
       );
     await captureScene('inbox-thread');
 
-    await page.getByRole('button', { name: t('support:chat.send') }).click();
-    await page.getByRole('button', { name: t('support:inbox.resolve') }).click();
+    await page.getByRole('button', { name: t('support:inbox.sendAndResolve') }).click();
     await page.getByText(t('support:inbox.resolved')).waitFor();
     await captureScene('inbox-thread-resolved');
 
