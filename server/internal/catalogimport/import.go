@@ -6,22 +6,16 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"slices"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"pentad/server/internal/changefeed"
 	"pentad/server/internal/model"
 	"pentad/server/internal/spreadsheet"
 )
 
-const (
-	// batchSize keeps a statement under the parameter limits of PostgreSQL and SQLite.
-	batchSize = 500
-	// An import may archive one in bulkArchiveDivisor of the courses that have not ended.
-	bulkArchiveDivisor = 5
-)
+// An import may archive one in bulkArchiveDivisor of the courses that have not ended.
+const bulkArchiveDivisor = 5
 
 var (
 	// ErrInvalidRows means that nothing was written because of the errors in Summary.RowErrors.
@@ -44,7 +38,7 @@ type Options struct {
 	// AllowBulkArchive disables ErrBulkArchive.
 	AllowBulkArchive bool
 	// ReportProgress, if set, is called after each batch is written.
-	ReportProgress func(writtenCount, totalCount int)
+	ReportProgress changefeed.ProgressFunc
 }
 
 // Summary reports an import. The counts are of records, except for SkippedRowCount.
@@ -61,9 +55,9 @@ type Summary struct {
 // ImportCourses makes the catalog match file, in one transaction.
 // The summary's IgnoredColumns and RowErrors are valid even when it returns an error.
 func ImportCourses(ctx context.Context, db *gorm.DB, file spreadsheet.File, options Options) (Summary, error) {
-	var specialties []model.Specialty
-	if err := db.WithContext(ctx).Find(&specialties).Error; err != nil {
-		return Summary{}, fmt.Errorf("load specialties: %w", err)
+	specialties, err := loadSpecialties(db.WithContext(ctx))
+	if err != nil {
+		return Summary{}, err
 	}
 
 	list, err := parseCourseList(file, options.Spreadsheet, specialties)
@@ -100,13 +94,6 @@ func ImportCourses(ctx context.Context, db *gorm.DB, file spreadsheet.File, opti
 	return summary, err
 }
 
-// updateCatalog runs write in a transaction that holds the catalog's lock.
-func updateCatalog(ctx context.Context, db *gorm.DB, write func(tx *gorm.DB, clock *changefeed.Clock) error) error {
-	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		return changefeed.WithCatalogLock(tx, func(clock *changefeed.Clock) error { return write(tx, clock) })
-	})
-}
-
 func checkBulkArchive(archived, storedCourses []*model.Course, options Options) error {
 	archivedCount := countNotEnded(archived, model.CourseStatusArchived, options.Today)
 	activeCount := countNotEnded(storedCourses, model.CourseStatusActive, options.Today)
@@ -129,37 +116,4 @@ func countNotEnded(courses []*model.Course, status model.CourseStatus, today mod
 	}
 
 	return courseCount
-}
-
-func writeChanges(
-	tx *gorm.DB, clock *changefeed.Clock, changes changeSet, reportProgress func(writtenCount, totalCount int),
-) error {
-	updated := slices.Concat(changes.changed, changes.archived)
-	writtenCount, totalCount := 0, len(changes.added)+len(updated)
-
-	writeCourses := func(courses []*model.Course, clauses ...clause.Expression) error {
-		for batch := range slices.Chunk(courses, batchSize) {
-			for _, course := range batch {
-				course.UpdatedAt = clock.Next()
-			}
-
-			if err := tx.Clauses(clauses...).Create(batch).Error; err != nil {
-				return fmt.Errorf("write courses: %w", err)
-			}
-
-			writtenCount += len(batch)
-			if reportProgress != nil {
-				reportProgress(writtenCount, totalCount)
-			}
-		}
-
-		return nil
-	}
-
-	// A plain INSERT is cheaper than an upsert, so new courses are written apart.
-	if err := writeCourses(changes.added); err != nil {
-		return err
-	}
-
-	return writeCourses(updated, clause.OnConflict{UpdateAll: true})
 }

@@ -65,9 +65,9 @@ func ImportSpecialties(
 	summary := Summary{IgnoredColumns: table.IgnoredColumns}
 
 	err = updateCatalog(ctx, db, func(tx *gorm.DB, _ *changefeed.Clock) error {
-		var storedSpecialties []model.Specialty
-		if err := tx.Find(&storedSpecialties).Error; err != nil {
-			return fmt.Errorf("load specialties: %w", err)
+		storedSpecialties, err := loadSpecialties(tx)
+		if err != nil {
+			return err
 		}
 
 		var updates []model.Specialty

@@ -23,7 +23,8 @@ func FindStoredRows[T Row](scope *gorm.DB, items []T) (map[string]T, error) {
 		ids = append(ids, id)
 	}
 
-	var rows []T
+	// GORM allocates 20 rows for a slice without capacity, and most writes have one item.
+	rows := make([]T, 0, len(ids))
 
 	if err := scope.Where("id IN ?", ids).Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("find stored rows: %w", err)

@@ -6,6 +6,8 @@ import (
 	"slices"
 	"strings"
 
+	"gorm.io/gorm/clause"
+
 	"pentad/server/internal/apperror"
 	"pentad/server/internal/model"
 )
@@ -14,8 +16,8 @@ import (
 const maxRecordsPerPerson = 2000
 
 // checkPeople requires that each record belongs to a live person of the account, stays with that person,
-// and does not take the person past maxRecordsPerPerson.
-func checkPeople[T any](w *accountWrite, changes []change[T], getPersonID func(*T) string) error {
+// and does not take the person past maxRecordsPerPerson rows in tableName.
+func checkPeople[T any](w *accountWrite, tableName string, changes []change[T], getPersonID func(*T) string) error {
 	addedCounts := map[string]int{}
 
 	for index, change := range changes {
@@ -33,23 +35,24 @@ func checkPeople[T any](w *accountWrite, changes []change[T], getPersonID func(*
 		return nil
 	}
 
-	return checkAddedRecords[T](w, addedCounts)
+	return checkAddedRecords(w, tableName, addedCounts)
 }
 
-// checkAddedRecords takes the number of new records of T by person id.
-func checkAddedRecords[T any](w *accountWrite, addedCounts map[string]int) error {
+// checkAddedRecords takes the number of new records in tableName by person id.
+func checkAddedRecords(w *accountWrite, tableName string, addedCounts map[string]int) error {
 	var people []struct {
 		ID          string
 		IsDeleted   bool
 		RecordCount int
 	}
 
-	recordCount := w.queryLive().Model(new(T)).Select("count(*)").Where("person_id = people.id")
-
-	err := w.queryOwned().Model(&model.Person{}).
-		Select("id, is_deleted, (?) AS record_count", recordCount).
-		Where("id IN ?", slices.Collect(maps.Keys(addedCounts))).
-		Find(&people).Error
+	err := w.tx.Raw(`
+		SELECT id, is_deleted, (
+			SELECT count(*) FROM ? WHERE owner_user_id = people.owner_user_id AND person_id = people.id AND NOT is_deleted
+		) AS record_count
+		FROM people WHERE owner_user_id = ? AND id IN ?`,
+		clause.Table{Name: tableName}, w.owner.ID, slices.Collect(maps.Keys(addedCounts)),
+	).Find(&people).Error
 	if err != nil {
 		return fmt.Errorf("count records by person: %w", err)
 	}

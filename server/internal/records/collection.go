@@ -11,7 +11,7 @@ import (
 	"pentad/server/internal/updatemask"
 )
 
-const upsertBatchSize = 100
+const writeBatchSize = 100
 
 // Upsert is the content of a PUT. With an UpdateMask, an existing record takes only the named fields of its item.
 type Upsert[T any] struct {
@@ -83,19 +83,20 @@ func deleteRows[T any, P recordPointer[T]](w *accountWrite, column, value string
 
 // saveRows is the only writer of owned rows. It gives each row its owner and its own position in the feed.
 func saveRows[T any, P recordPointer[T]](w *accountWrite, rows []T) error {
-	for index := range rows {
-		record := P(&rows[index]).Base()
+	var newRows, changedRows []T
+
+	for _, row := range rows {
+		record := P(&row).Base()
 		record.OwnerUserID = w.owner.ID
 		record.UpdatedAt = w.clock.Next()
 
 		if record.CreatedAt.IsZero() {
 			record.CreatedAt = record.UpdatedAt
+			newRows = append(newRows, row)
+		} else {
+			changedRows = append(changedRows, row)
 		}
 	}
 
-	if err := w.tx.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(rows, upsertBatchSize).Error; err != nil {
-		return fmt.Errorf("upsert %d rows: %w", len(rows), err)
-	}
-
-	return nil
+	return changefeed.WriteRows(w.tx, newRows, changedRows, writeBatchSize, nil)
 }

@@ -96,7 +96,8 @@ func checkCreditEntries(w *accountWrite, changes []change[model.CreditEntry], la
 		}
 	}
 
-	if err := checkPeople(w, changes, func(entry *model.CreditEntry) string { return entry.PersonID }); err != nil {
+	err := checkPeople(w, "credit_entries", changes, func(entry *model.CreditEntry) string { return entry.PersonID })
+	if err != nil {
 		return err
 	}
 

@@ -38,7 +38,7 @@ func (s *Service) PutEducationRecords(
 			}
 		}
 
-		err = checkPeople(w, changes, func(record *model.EducationRecord) string { return record.PersonID })
+		err = checkPeople(w, "education_records", changes, func(record *model.EducationRecord) string { return record.PersonID })
 		if err != nil {
 			return err
 		}

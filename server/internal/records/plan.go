@@ -36,7 +36,8 @@ func (s *Service) PutPlanItems(ctx context.Context, request idempotency.Request,
 			return err
 		}
 
-		if err := checkPeople(w, changes, func(item *model.PlanItem) string { return item.PersonID }); err != nil {
+		err = checkPeople(w, "plan_items", changes, func(item *model.PlanItem) string { return item.PersonID })
+		if err != nil {
 			return err
 		}
 

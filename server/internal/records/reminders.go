@@ -35,7 +35,8 @@ func (s *Service) PutReminders(ctx context.Context, request idempotency.Request,
 			}
 		}
 
-		if err := checkPeople(w, changes, func(reminder *model.Reminder) string { return reminder.PersonID }); err != nil {
+		err = checkPeople(w, "reminders", changes, func(reminder *model.Reminder) string { return reminder.PersonID })
+		if err != nil {
 			return err
 		}
 
