@@ -37,8 +37,8 @@ func (s *Service) DeleteAccount(ctx context.Context, userID string) error {
 			return fmt.Errorf("delete sign-in attempt: %w", err)
 		}
 
-		return changefeed.WithAccountLock(tx, userID, func(user model.User, _ *changefeed.Clock) error {
-			return s.markDeleted(tx, user)
+		return changefeed.WithAccountLock(tx, userID, func(model.Role, *changefeed.Clock) error {
+			return s.markDeleted(tx, userID)
 		})
 	})
 	if err != nil {
@@ -50,16 +50,17 @@ func (s *Service) DeleteAccount(ctx context.Context, userID string) error {
 	return nil
 }
 
-func (s *Service) markDeleted(tx *gorm.DB, user model.User) error {
-	if err := tx.Where("user_id = ?", user.ID).Delete(&model.AuthSession{}).Error; err != nil {
+func (s *Service) markDeleted(tx *gorm.DB, userID string) error {
+	if err := tx.Where("user_id = ?", userID).Delete(&model.AuthSession{}).Error; err != nil {
 		return fmt.Errorf("delete auth sessions: %w", err)
 	}
 
-	if err := tx.Model(&user).Updates(map[string]any{"email": "", "is_deleted": true}).Error; err != nil {
+	err := tx.Model(&model.User{ID: userID}).Updates(map[string]any{"email": "", "is_deleted": true}).Error
+	if err != nil {
 		return fmt.Errorf("mark user deleted: %w", err)
 	}
 
-	return tx.Create(&model.ErasureRequest{UserID: user.ID, RequestedAt: s.Now()}).Error
+	return tx.Create(&model.ErasureRequest{UserID: userID, RequestedAt: s.Now()}).Error
 }
 
 // EraseDeletedAccounts erases the rows and files of every deleted user. One failure does not hold up the others.

@@ -39,12 +39,12 @@ func (s *Service) GetAccount(ctx context.Context, userID string) (Account, error
 // ChangeOwnRole is a user's own switch between the specialist and HR roles.
 func (s *Service) ChangeOwnRole(ctx context.Context, request idempotency.Request, role model.Role) error {
 	return idempotency.RunTransaction(ctx, s.DB, request, func(tx *gorm.DB) error {
-		return changefeed.WithAccountLock(tx, request.UserID, func(user model.User, _ *changefeed.Clock) error {
-			if user.Role == model.RoleConsultant || role == model.RoleConsultant {
+		return changefeed.WithAccountLock(tx, request.UserID, func(currentRole model.Role, _ *changefeed.Clock) error {
+			if currentRole == model.RoleConsultant || role == model.RoleConsultant {
 				return apperror.New(apperror.Forbidden, "only the operator grants or revokes the consultant role")
 			}
 
-			return updateRole(tx, user, role)
+			return updateRole(tx, request.UserID, role)
 		})
 	})
 }
@@ -63,8 +63,8 @@ func (s *Service) SetRole(ctx context.Context, email string, role model.Role) (m
 			return err
 		}
 
-		return changefeed.WithAccountLock(tx, user.ID, func(lockedUser model.User, _ *changefeed.Clock) error {
-			return updateRole(tx, lockedUser, role)
+		return changefeed.WithAccountLock(tx, user.ID, func(model.Role, *changefeed.Clock) error {
+			return updateRole(tx, user.ID, role)
 		})
 	})
 	if err != nil {
@@ -80,10 +80,10 @@ func (s *Service) SetRole(ctx context.Context, email string, role model.Role) (m
 }
 
 // updateRole needs the account lock, so that no person is added between the count and the update.
-func updateRole(tx *gorm.DB, user model.User, role model.Role) error {
+func updateRole(tx *gorm.DB, userID string, role model.Role) error {
 	var personCount int64
 
-	err := tx.Model(&model.Person{}).Where("owner_user_id = ? AND NOT is_deleted", user.ID).Count(&personCount).Error
+	err := tx.Model(&model.Person{}).Where("owner_user_id = ? AND NOT is_deleted", userID).Count(&personCount).Error
 	if err != nil {
 		return fmt.Errorf("count people: %w", err)
 	}
@@ -92,7 +92,7 @@ func updateRole(tx *gorm.DB, user model.User, role model.Role) error {
 		return apperror.New(apperror.RoleChangeBlocked, "a specialist has one person, but the account has %d", personCount)
 	}
 
-	return tx.Model(&user).Update("role", role).Error
+	return tx.Model(&model.User{ID: userID}).Update("role", role).Error
 }
 
 func (s *Service) findOrCreateUser(db *gorm.DB, email string) (model.User, error) {

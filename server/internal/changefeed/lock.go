@@ -5,6 +5,7 @@
 package changefeed
 
 import (
+	"database/sql"
 	"errors"
 	"fmt"
 	"time"
@@ -21,7 +22,8 @@ var rowLock = clause.Locking{Strength: "NO KEY UPDATE"}
 
 // Clock allocates the updatedAt values of one write.
 type Clock struct {
-	last time.Time
+	last        time.Time
+	hasAdvanced bool
 }
 
 // Next returns the updatedAt for one changed row: the current time, or a microsecond after the previous value.
@@ -33,16 +35,24 @@ func (c *Clock) Next() time.Time {
 		c.last = c.last.Add(time.Microsecond)
 	}
 
+	c.hasAdvanced = true
+
 	return c.last
 }
 
 // WithAccountLock runs write while the transaction tx holds the lock of the user's feeds.
-// It passes the user as of that moment, and fails with AccountDeleted for a deleted user.
-func WithAccountLock(tx *gorm.DB, userID string, write func(user model.User, clock *Clock) error) error {
-	var user model.User
+// It passes the user's role as of that moment, and fails with AccountDeleted for a deleted user.
+func WithAccountLock(tx *gorm.DB, userID string, write func(role model.Role, clock *Clock) error) error {
+	var (
+		role         model.Role
+		lastChangeAt time.Time
+	)
 
-	err := tx.Clauses(rowLock).Where("id = ? AND NOT is_deleted", userID).Take(&user).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
+	err := tx.Table("users").Clauses(rowLock).
+		Select("role, last_change_at").
+		Where("id = ? AND NOT is_deleted", userID).
+		Row().Scan(&role, &lastChangeAt)
+	if errors.Is(err, sql.ErrNoRows) {
 		return apperror.New(apperror.AccountDeleted, "the account is deleted")
 	}
 
@@ -50,12 +60,12 @@ func WithAccountLock(tx *gorm.DB, userID string, write func(user model.User, clo
 		return fmt.Errorf("lock user %s: %w", userID, err)
 	}
 
-	clock := &Clock{last: user.LastChangeAt.UTC()}
-	if err := write(user, clock); err != nil {
+	clock := &Clock{last: lastChangeAt.UTC()}
+	if err := write(role, clock); err != nil {
 		return err
 	}
 
-	return saveClock(tx.Model(&user), user.LastChangeAt, clock)
+	return saveClock(tx, clock, "users", userID)
 }
 
 // WithCatalogLock runs write while the transaction tx holds the lock of the course and article feeds.
@@ -71,16 +81,17 @@ func WithCatalogLock(tx *gorm.DB, write func(clock *Clock) error) error {
 		return err
 	}
 
-	return saveClock(tx.Model(&row), row.LastChangeAt, clock)
+	return saveClock(tx, clock, "catalog_clocks", row.ID)
 }
 
-func saveClock(lockedRow *gorm.DB, storedValue time.Time, clock *Clock) error {
-	if clock.last.Equal(storedValue) {
+func saveClock(tx *gorm.DB, clock *Clock, tableName string, rowID any) error {
+	if !clock.hasAdvanced {
 		return nil
 	}
 
-	if err := lockedRow.UpdateColumn("last_change_at", clock.last).Error; err != nil {
-		return fmt.Errorf("update last_change_at: %w", err)
+	err := tx.Exec("UPDATE ? SET last_change_at = ? WHERE id = ?", clause.Table{Name: tableName}, clock.last, rowID).Error
+	if err != nil {
+		return fmt.Errorf("update %s.last_change_at: %w", tableName, err)
 	}
 
 	return nil

@@ -31,7 +31,7 @@ const unreferencedCondition = `
 // RemoveUnreferenced removes the user's files that no live record refers to.
 func (s *Service) RemoveUnreferenced(ctx context.Context, userID string) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		return changefeed.WithAccountLock(tx, userID, func(model.User, *changefeed.Clock) error {
+		return changefeed.WithAccountLock(tx, userID, func(model.Role, *changefeed.Clock) error {
 			var files []model.File
 
 			if err := tx.Where("owner_user_id = ?", userID).Where(unreferencedCondition).Find(&files).Error; err != nil {

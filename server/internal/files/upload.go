@@ -45,7 +45,7 @@ func (s *Service) Upload(ctx context.Context, userID, fileID string, content io.
 
 	// A client that disconnects now must not roll back the row of content that is already in place.
 	return s.DB.WithContext(context.WithoutCancel(ctx)).Transaction(func(tx *gorm.DB) error {
-		return changefeed.WithAccountLock(tx, userID, func(model.User, *changefeed.Clock) error {
+		return changefeed.WithAccountLock(tx, userID, func(model.Role, *changefeed.Clock) error {
 			return s.addFile(tx, file, temporaryFile.Name())
 		})
 	})

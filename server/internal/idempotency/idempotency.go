@@ -7,7 +7,6 @@ import (
 	"fmt"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"pentad/server/internal/apperror"
 	"pentad/server/internal/model"
@@ -32,7 +31,8 @@ func RunTransaction(ctx context.Context, db *gorm.DB, request Request, write fun
 
 	err := db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// This insert waits for a concurrent transaction that holds the same key.
-		insert := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&key)
+		insert := tx.Exec(
+			"INSERT INTO idempotency_keys (user_id, id) VALUES (?, ?) ON CONFLICT DO NOTHING", key.UserID, key.ID)
 		if insert.Error != nil {
 			return fmt.Errorf("insert idempotency key: %w", insert.Error)
 		}

@@ -51,7 +51,7 @@ func checkAddedRecords(w *accountWrite, tableName string, addedCounts map[string
 			SELECT count(*) FROM ? WHERE owner_user_id = people.owner_user_id AND person_id = people.id AND NOT is_deleted
 		) AS record_count
 		FROM people WHERE owner_user_id = ? AND id IN ?`,
-		clause.Table{Name: tableName}, w.owner.ID, slices.Collect(maps.Keys(addedCounts)),
+		clause.Table{Name: tableName}, w.ownerID, slices.Collect(maps.Keys(addedCounts)),
 	).Find(&people).Error
 	if err != nil {
 		return fmt.Errorf("count records by person: %w", err)

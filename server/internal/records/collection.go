@@ -87,7 +87,7 @@ func saveRows[T any, P recordPointer[T]](w *accountWrite, rows []T) error {
 
 	for _, row := range rows {
 		record := P(&row).Base()
-		record.OwnerUserID = w.owner.ID
+		record.OwnerUserID = w.ownerID
 		record.UpdatedAt = w.clock.Next()
 
 		if record.CreatedAt.IsZero() {

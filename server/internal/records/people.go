@@ -148,8 +148,8 @@ func checkPersonLimit(w *accountWrite, changes []change[model.Person]) error {
 		}
 	}
 
-	if limit := personLimits[w.owner.Role]; int(personCount) > limit {
-		return apperror.New(apperror.PersonLimitReached, "the person limit of role %s is %d", w.owner.Role, limit)
+	if limit := personLimits[w.ownerRole]; int(personCount) > limit {
+		return apperror.New(apperror.PersonLimitReached, "the person limit of role %s is %d", w.ownerRole, limit)
 	}
 
 	return nil

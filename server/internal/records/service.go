@@ -40,16 +40,17 @@ func ReadPage[T changefeed.Row](
 
 // accountWrite is a transaction that holds the lock of one account.
 type accountWrite struct {
-	tx    *gorm.DB
-	owner model.User
-	clock *changefeed.Clock
+	tx        *gorm.DB
+	ownerID   string
+	ownerRole model.Role
+	clock     *changefeed.Clock
 	// hasReleasedFile is set when a record stops referring to a file.
 	hasReleasedFile bool
 }
 
 // queryOwned starts a query over the account's rows, deleted ones included.
 func (w *accountWrite) queryOwned() *gorm.DB {
-	return w.tx.Where("owner_user_id = ?", w.owner.ID)
+	return w.tx.Where("owner_user_id = ?", w.ownerID)
 }
 
 // queryLive starts a query over the account's rows that are not deleted.
@@ -69,8 +70,8 @@ func (s *Service) runWrite(ctx context.Context, request idempotency.Request, app
 	var write accountWrite
 
 	err := idempotency.RunTransaction(ctx, s.DB, request, func(tx *gorm.DB) error {
-		return changefeed.WithAccountLock(tx, request.UserID, func(owner model.User, clock *changefeed.Clock) error {
-			write = accountWrite{tx: tx, owner: owner, clock: clock}
+		return changefeed.WithAccountLock(tx, request.UserID, func(role model.Role, clock *changefeed.Clock) error {
+			write = accountWrite{tx: tx, ownerID: request.UserID, ownerRole: role, clock: clock}
 
 			return apply(&write)
 		})

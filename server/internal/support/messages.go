@@ -58,8 +58,8 @@ func (s *Service) PostMessage(ctx context.Context, request idempotency.Request, 
 
 	err := idempotency.RunTransaction(ctx, s.DB, request, func(tx *gorm.DB) error {
 		// The lock keeps a message from being added while its author's account is being deleted.
-		return changefeed.WithAccountLock(tx, request.UserID, func(author model.User, _ *changefeed.Clock) (err error) {
-			threadEvents, err = s.addMessage(tx, Caller{UserID: author.ID, Role: author.Role}, message)
+		return changefeed.WithAccountLock(tx, request.UserID, func(role model.Role, _ *changefeed.Clock) (err error) {
+			threadEvents, err = s.addMessage(tx, Caller{UserID: request.UserID, Role: role}, message)
 
 			return err
 		})
