@@ -12,7 +12,6 @@ import (
 	"gorm.io/gorm"
 
 	"pentad/server/internal/apperror"
-	"pentad/server/internal/changefeed"
 	"pentad/server/internal/model"
 )
 
@@ -30,28 +29,26 @@ const unreferencedCondition = `
 
 // RemoveUnreferenced removes the user's files that no live record refers to.
 func (s *Service) RemoveUnreferenced(ctx context.Context, userID string) error {
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		return changefeed.WithAccountLock(tx, userID, func(model.Role, *changefeed.Clock) error {
-			var files []model.File
+	return s.withAccountLock(ctx, userID, func(tx *gorm.DB) error {
+		var files []model.File
 
-			if err := tx.Where("owner_user_id = ?", userID).Where(unreferencedCondition).Find(&files).Error; err != nil {
-				return fmt.Errorf("find unreferenced files: %w", err)
+		if err := tx.Where("owner_user_id = ?", userID).Where(unreferencedCondition).Find(&files).Error; err != nil {
+			return fmt.Errorf("find unreferenced files: %w", err)
+		}
+
+		for _, file := range files {
+			if err := s.removeFile(tx, file); err != nil {
+				return fmt.Errorf("remove file %s: %w", file.ID, err)
 			}
+		}
 
-			for _, file := range files {
-				if err := s.removeFile(tx, file); err != nil {
-					return fmt.Errorf("remove file %s: %w", file.ID, err)
-				}
-			}
-
-			return nil
-		})
+		return nil
 	})
 }
 
 // Prune removes what a server left behind when it stopped during an upload, or between a write and RemoveUnreferenced.
 func (s *Service) Prune(ctx context.Context) error {
-	return errors.Join(s.removeStaleUploads(), s.RemoveAllUnreferenced(ctx))
+	return errors.Join(s.removeStaleUploads(), s.removeAllUnreferenced(ctx))
 }
 
 func (s *Service) removeStaleUploads() error {
@@ -74,8 +71,8 @@ func (s *Service) removeStaleUploads() error {
 	return errors.Join(failures...)
 }
 
-// RemoveAllUnreferenced runs RemoveUnreferenced for every user who has such a file.
-func (s *Service) RemoveAllUnreferenced(ctx context.Context) error {
+// removeAllUnreferenced runs RemoveUnreferenced for every user who has such a file.
+func (s *Service) removeAllUnreferenced(ctx context.Context) error {
 	var userIDs []string
 
 	err := s.DB.WithContext(ctx).Model(&model.File{}).

@@ -2,18 +2,30 @@
 package files
 
 import (
+	"context"
 	"path/filepath"
 
 	"gorm.io/gorm"
+
+	"pentad/server/internal/changefeed"
+	"pentad/server/internal/model"
 )
 
 // Service keeps each file's metadata in the database and its content at Directory/<user id>/<file id>.
 // Both change only under the owner's account lock.
 //
-// A row may lack its content after an interrupted removal or a restore from backup. That file counts as absent.
+// A row may lack its content during an upload, after an interrupted upload or removal, or after a restore from backup.
+// That file counts as absent.
 type Service struct {
 	DB        *gorm.DB
 	Directory string
+}
+
+// withAccountLock runs change in a transaction that holds the lock of the user's account.
+func (s *Service) withAccountLock(ctx context.Context, userID string, change func(tx *gorm.DB) error) error {
+	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		return changefeed.WithAccountLock(tx, userID, func(model.Role, *changefeed.Clock) error { return change(tx) })
+	})
 }
 
 func (s *Service) getUserDirectory(userID string) string {

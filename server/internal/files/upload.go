@@ -11,7 +11,6 @@ import (
 	"gorm.io/gorm"
 
 	"pentad/server/internal/apperror"
-	"pentad/server/internal/changefeed"
 	"pentad/server/internal/model"
 )
 
@@ -43,12 +42,8 @@ func (s *Service) Upload(ctx context.Context, userID, fileID string, content io.
 		return fmt.Errorf("flush file %s: %w", fileID, err)
 	}
 
-	// A client that disconnects now must not roll back the row of content that is already in place.
-	return s.DB.WithContext(context.WithoutCancel(ctx)).Transaction(func(tx *gorm.DB) error {
-		return changefeed.WithAccountLock(tx, userID, func(model.Role, *changefeed.Clock) error {
-			return s.addFile(tx, file, temporaryFile.Name())
-		})
-	})
+	// The content is complete, so a client that disconnects now does not cancel its storage.
+	return s.storeFile(context.WithoutCancel(ctx), file, temporaryFile.Name())
 }
 
 // describeCopyError separates a disk failure, which the app retries, from a malformed body, which it must not.
@@ -60,8 +55,21 @@ func describeCopyError(err error) error {
 	return apperror.New(apperror.InvalidRequest, `the multipart field "file" is incomplete`)
 }
 
-// addFile moves the content into place before the row commits, so an acknowledged upload is on disk.
-func (s *Service) addFile(tx *gorm.DB, file model.File, temporaryPath string) error {
+// storeFile commits the row before it moves the content. A crash can then leave a row without content, which counts
+// as absent, but not content without a row, which no removal would find.
+func (s *Service) storeFile(ctx context.Context, file model.File, temporaryPath string) error {
+	err := s.withAccountLock(ctx, file.OwnerUserID, func(tx *gorm.DB) error { return s.insertRow(tx, file) })
+	if err != nil {
+		return err
+	}
+
+	return s.withAccountLock(ctx, file.OwnerUserID, func(tx *gorm.DB) error {
+		return s.attachContent(tx, file, temporaryPath)
+	})
+}
+
+// insertRow does nothing for a stored file.
+func (s *Service) insertRow(tx *gorm.DB, file model.File) error {
 	personID, err := findReferringPerson(tx, file)
 	if err != nil {
 		return err
@@ -83,6 +91,25 @@ func (s *Service) addFile(tx *gorm.DB, file model.File, temporaryPath string) er
 
 	if err := tx.Create(&file).Error; err != nil {
 		return fmt.Errorf("insert file %s: %w", file.ID, err)
+	}
+
+	return nil
+}
+
+// attachContent does nothing for a stored file.
+func (s *Service) attachContent(tx *gorm.DB, file model.File, temporaryPath string) error {
+	if isStored, err := s.isStored(tx, file); err != nil || isStored {
+		return err
+	}
+
+	// Since insertRow, a concurrent upload may have replaced the row, or a write may have removed it.
+	update := tx.Select("content_type", "size_bytes").Updates(&file)
+	if update.Error != nil {
+		return fmt.Errorf("update file %s: %w", file.ID, update.Error)
+	}
+
+	if update.RowsAffected == 0 {
+		return newUnreferencedError(file.ID)
 	}
 
 	if err := s.moveContent(temporaryPath, file); err != nil {
@@ -122,7 +149,7 @@ func findReferringPerson(tx *gorm.DB, file model.File) (string, error) {
 	}
 
 	if len(personIDs) == 0 {
-		return "", apperror.New(apperror.RecordDeleted, "no record refers to file %s", file.ID)
+		return "", newUnreferencedError(file.ID)
 	}
 
 	return personIDs[0], nil
@@ -144,4 +171,8 @@ func checkQuota(tx *gorm.DB, file model.File) error {
 	}
 
 	return nil
+}
+
+func newUnreferencedError(fileID string) error {
+	return apperror.New(apperror.RecordDeleted, "no record refers to file %s", fileID)
 }
