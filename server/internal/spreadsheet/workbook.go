@@ -10,10 +10,15 @@ import (
 	"strings"
 
 	"github.com/xuri/excelize/v2"
+	"golang.org/x/sync/errgroup"
 )
 
-// maxSheets bounds the search for the table, which opens every visible sheet.
-const maxSheets = 255
+const (
+	// maxSheets bounds the search for the table, which opens every visible sheet.
+	maxSheets = 255
+	// maxInMemoryPartBytes is the size above which excelize streams a part from a temporary file.
+	maxInMemoryPartBytes = 16 << 20
+)
 
 // workbook is an open XLSX file.
 type workbook struct {
@@ -55,7 +60,10 @@ func openWorkbook(content io.Reader, matcher *headerMatcher) (*workbook, error) 
 		return nil, err
 	}
 
-	options := excelize.Options{UnzipSizeLimit: matcher.schema.MaxUnzippedBytes}
+	options := excelize.Options{
+		UnzipSizeLimit:    matcher.schema.MaxUnzippedBytes,
+		UnzipXMLSizeLimit: min(maxInMemoryPartBytes, matcher.schema.MaxUnzippedBytes),
+	}
 
 	file, err := excelize.OpenReader(bytes.NewReader(data), options)
 	if err != nil {
@@ -92,6 +100,10 @@ func (w *workbook) selectSheet() (string, error) {
 		}
 
 		return name, nil
+	}
+
+	if len(sheetNames) == 1 {
+		return sheetNames[0], nil
 	}
 
 	if len(sheetNames) > maxSheets {
@@ -160,9 +172,9 @@ func (w *workbook) readSheet(name string) (*Table, error) {
 		return nil, newUnreadableError(err)
 	}
 
-	merges, err := readVerticalMerges(w.archive, name)
+	merges, err := w.prepareSheet(name)
 	if err != nil {
-		return nil, newUnreadableError(err)
+		return nil, err
 	}
 
 	stored, err := w.openSheet(name, merges, storedValues)
@@ -185,4 +197,29 @@ func (w *workbook) readSheet(name string) (*Table, error) {
 	table.uses1904 = properties.Date1904 != nil && *properties.Date1904
 
 	return table, nil
+}
+
+// prepareSheet runs the three XML passes that precede the first row. They are independent and each takes
+// seconds on a large catalog, so they run concurrently.
+func (w *workbook) prepareSheet(name string) (verticalMerges, error) {
+	var (
+		group  errgroup.Group
+		merges verticalMerges
+	)
+
+	group.Go(func() error { return checkStreamedSharedStrings(w.archive) })
+	group.Go(func() (err error) {
+		merges, err = readVerticalMerges(w.archive, name)
+
+		return err
+	})
+
+	// excelize loads the shared strings when it reads a first row.
+	_, previewErr := w.previewSheet(name)
+
+	if err := group.Wait(); err != nil {
+		return nil, newUnreadableError(err)
+	}
+
+	return merges, previewErr
 }

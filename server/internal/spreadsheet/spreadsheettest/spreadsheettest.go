@@ -20,8 +20,9 @@ const FirstSheet = "Sheet1"
 
 // The paths of parts in a file from EncodeWorkbook.
 const (
-	FirstSheetPath = "xl/worksheets/sheet1.xml"
-	StylesPath     = "xl/styles.xml"
+	FirstSheetPath    = "xl/worksheets/sheet1.xml"
+	SharedStringsPath = "xl/sharedStrings.xml"
+	StylesPath        = "xl/styles.xml"
 )
 
 // NewFile returns content as an open file.
