@@ -87,7 +87,7 @@ func readSeparator(text *bufio.Reader, matcher *headerMatcher) (string, error) {
 func rejectExtraCells(row *Row, record []string) error {
 	columnCount := len(row.table.header.labels)
 
-	if len(record) > columnCount && countFilledCells(record[columnCount:]) > 0 {
+	if len(record) > columnCount && hasFilledCell(record[columnCount:]) {
 		row.layoutError = &Error{
 			Code: CodeExtraCells,
 			Row:  row.Number,

@@ -89,7 +89,7 @@ func readLeadingRecords(records recordReader) ([][]string, error) {
 }
 
 func newTable(tableHeader header, schema Schema, options Options) (*Table, error) {
-	if countFilledCells(tableHeader.labels) == 0 {
+	if !hasFilledCell(tableHeader.labels) {
 		return nil, newNoRowsError()
 	}
 
@@ -114,7 +114,7 @@ func newTable(tableHeader header, schema Schema, options Options) (*Table, error
 
 func (t *Table) addRow(rowNumber int, record []string, finishRow rowHook) error {
 	cells := t.header.selectCells(record)
-	if countFilledCells(cells) == 0 || isLayoutRow(record, t.header) {
+	if !hasFilledCell(cells) || isLayoutRow(record, t.header) {
 		return nil
 	}
 

@@ -48,6 +48,10 @@ func isOverflowMarker(cell string) bool {
 	return strings.HasPrefix(cell, "###") && strings.Trim(cell, "#") == ""
 }
 
+func hasFilledCell(cells []string) bool {
+	return slices.ContainsFunc(cells, func(cell string) bool { return !isBlank(cell) })
+}
+
 func countFilledCells(cells []string) int {
 	filledCount := 0
 

@@ -121,7 +121,7 @@ func (w *workbook) selectSheet() (string, error) {
 		}
 
 		sheetHeader, dataIndex := w.matcher.findHeader(records)
-		hasData := countFilledCells(slices.Concat(records[dataIndex:]...)) > 0
+		hasData := slices.ContainsFunc(records[dataIndex:], hasFilledCell)
 
 		if hasData && sheetHeader.checkMissingColumns(w.matcher.schema, w.matcher.options) == nil {
 			tableSheets = append(tableSheets, name)
