@@ -17,8 +17,8 @@ import (
 	"pentad/server/internal/spreadsheet"
 )
 
-// ArchivedCourseCode is an upcoming cardiology course that an editor has archived.
-const ArchivedCourseCode = "CRD-1016"
+// archivedCourseCode is an upcoming cardiology course that an editor has archived.
+const archivedCourseCode = "CRD-1016"
 
 //go:embed catalog/*.tsv
 var catalogFiles embed.FS
@@ -60,7 +60,7 @@ func ImportCatalog(ctx context.Context, db *gorm.DB, today time.Time) error {
 		return fmt.Errorf("import sample catalog: %w: %v", err, summary.RowErrors)
 	}
 
-	_, err = catalogimport.SetStatus(ctx, db, ArchivedCourseCode, model.CourseStatusArchived)
+	_, err = catalogimport.SetStatus(ctx, db, archivedCourseCode, model.CourseStatusArchived)
 
 	return err
 }

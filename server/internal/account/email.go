@@ -10,9 +10,9 @@ import (
 
 var bareAddressPattern = regexp.MustCompile("^[a-z0-9.!#$%&'*+/=?^_`{|}~-]+@[a-z0-9-]+(\\.[a-z0-9-]+)+$")
 
-// NormalizeEmail trims and lowercases an address. It accepts only a bare address: a display name, a comment or
+// normalizeEmail trims and lowercases an address. It accepts only a bare address: a display name, a comment or
 // quotes would give one mailbox many spellings, each with its own five tries at a code.
-func NormalizeEmail(input string) (string, error) {
+func normalizeEmail(input string) (string, error) {
 	email := strings.ToLower(strings.TrimSpace(input))
 
 	if _, err := mail.ParseAddress(email); err != nil || !bareAddressPattern.MatchString(email) {

@@ -30,7 +30,7 @@ const (
 // The send is reserved in one transaction and settled in another, so that a slow SMTP server holds no database
 // connection.
 func (s *Service) RequestCode(ctx context.Context, email string, language model.Language) error {
-	email, err := NormalizeEmail(email)
+	email, err := normalizeEmail(email)
 	if err != nil {
 		return err
 	}

@@ -31,7 +31,7 @@ type SignIn struct {
 // CreateSession starts an auth session for an email whose owner the caller has verified.
 // It creates the account if there is none.
 func (s *Service) CreateSession(ctx context.Context, email string) (SignIn, error) {
-	email, err := NormalizeEmail(email)
+	email, err := normalizeEmail(email)
 	if err != nil {
 		return SignIn{}, err
 	}

@@ -51,7 +51,7 @@ func (s *Service) ChangeOwnRole(ctx context.Context, request idempotency.Request
 
 // SetRole is the operator's assignment of any role. It creates the account if there is none.
 func (s *Service) SetRole(ctx context.Context, email string, role model.Role) (model.User, error) {
-	email, err := NormalizeEmail(email)
+	email, err := normalizeEmail(email)
 	if err != nil {
 		return model.User{}, err
 	}

@@ -19,7 +19,7 @@ const (
 
 // VerifyCode exchanges a sign-in code for a new auth session. An empty language keeps the account's language.
 func (s *Service) VerifyCode(ctx context.Context, email, code string, language model.Language) (SignIn, error) {
-	email, err := NormalizeEmail(email)
+	email, err := normalizeEmail(email)
 	if err != nil {
 		return SignIn{}, err
 	}

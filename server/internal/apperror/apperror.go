@@ -4,6 +4,7 @@ package apperror
 import (
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 )
 
@@ -58,6 +59,15 @@ func NewInvalidField(path, reason string) *Error {
 // NewInvalidItem returns the InvalidField error for a field of the upsert item at index.
 func NewInvalidItem(index int, field, reason string) *Error {
 	return NewInvalidField(fmt.Sprintf("items.%d.%s", index, field), reason)
+}
+
+// CheckItemNotBlank fails with InvalidField if text, a field of the upsert item at index, is only white space.
+func CheckItemNotBlank(index int, field, text string) error {
+	if strings.TrimSpace(text) == "" {
+		return NewInvalidItem(index, field, "must not be blank")
+	}
+
+	return nil
 }
 
 // WithRetryAfter sets the time after which the request may succeed, and returns e.

@@ -11,8 +11,8 @@ import (
 	"pentad/server/internal/model"
 )
 
-// MaxPageSize is the largest page, and the size of a page whose Query has no Limit.
-const MaxPageSize = 1000
+// maxPageSize is the largest page, and the size of a page whose Query has no Limit.
+const maxPageSize = 1000
 
 // Row is a model that has a change feed.
 type Row interface {
@@ -45,7 +45,7 @@ func ReadPage[T Row](scope *gorm.DB, query Query) (Page[T], error) {
 
 // ReadPageWith is ReadPage with the caller's function for running the page's SELECT.
 func ReadPageWith[T Row](scope *gorm.DB, query Query, findRows func(page *gorm.DB) ([]T, error)) (Page[T], error) {
-	limit := cmp.Or(query.Limit, MaxPageSize)
+	limit := cmp.Or(query.Limit, maxPageSize)
 	updatedSince := query.UpdatedSince.UTC()
 
 	rows, err := findRows(scope.Where("updated_at > ?", updatedSince).Order("updated_at").Limit(limit + 1))

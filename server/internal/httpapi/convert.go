@@ -6,11 +6,16 @@ import (
 
 	"pentad/server/internal/changefeed"
 	"pentad/server/internal/idempotency"
+	"pentad/server/internal/records"
 )
 
 // newWriteRequest identifies a write by its caller and its optional Idempotency-Key header.
 func newWriteRequest(ctx context.Context, key *string) idempotency.Request {
 	return idempotency.Request{UserID: getSession(ctx).UserID, Key: getValueOrZero(key)}
+}
+
+func decodeUpsert[Item, Row any](items []Item, updateMask []string, decodeItem func(Item) Row) records.Upsert[Row] {
+	return records.Upsert[Row]{Items: convertItems(items, decodeItem), UpdateMask: updateMask}
 }
 
 func newFeedQuery(updatedSince *time.Time, limit *int) changefeed.Query {

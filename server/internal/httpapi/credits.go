@@ -5,7 +5,6 @@ import (
 
 	"pentad/server/api"
 	"pentad/server/internal/model"
-	"pentad/server/internal/records"
 )
 
 func (h *handler) ListCredits(
@@ -30,10 +29,7 @@ func (h *handler) PutCredits(
 	ctx context.Context, request api.PutCreditsRequestObject,
 ) (api.PutCreditsResponseObject, error) {
 	write := newWriteRequest(ctx, request.Params.IdempotencyKey)
-	upsert := records.Upsert[model.CreditEntry]{
-		Items:      convertItems(request.Body.Items, decodeCreditEntry),
-		UpdateMask: request.Body.UpdateMask,
-	}
+	upsert := decodeUpsert(request.Body.Items, request.Body.UpdateMask, decodeCreditEntry)
 
 	return api.PutCredits204Response{}, h.Records.PutCredits(ctx, write, upsert)
 }

@@ -30,10 +30,7 @@ func (h *handler) PutEducationRecords(
 	ctx context.Context, request api.PutEducationRecordsRequestObject,
 ) (api.PutEducationRecordsResponseObject, error) {
 	write := newWriteRequest(ctx, request.Params.IdempotencyKey)
-	upsert := records.Upsert[model.EducationRecord]{
-		Items:      convertItems(request.Body.Items, decodeEducationRecord),
-		UpdateMask: request.Body.UpdateMask,
-	}
+	upsert := decodeUpsert(request.Body.Items, request.Body.UpdateMask, decodeEducationRecord)
 
 	return api.PutEducationRecords204Response{}, h.Records.PutEducationRecords(ctx, write, upsert)
 }

@@ -7,6 +7,8 @@ import (
 	"io"
 	"mime/multipart"
 
+	"golang.org/x/sync/semaphore"
+
 	"pentad/server/api"
 	"pentad/server/internal/apperror"
 	"pentad/server/internal/spreadsheet"
@@ -16,24 +18,17 @@ import (
 func (h *handler) ParsePeopleImport(
 	ctx context.Context, request api.ParsePeopleImportRequestObject,
 ) (api.ParsePeopleImportResponseObject, error) {
-	file, err := readSpreadsheetUpload(request.Body)
-	if err != nil {
-		return nil, err
-	}
-
 	specialties, err := h.Catalog.ListSpecialties(ctx)
 	if err != nil {
 		return nil, err
 	}
 
-	if err := h.importSemaphore.Acquire(ctx, 1); err != nil {
-		return nil, err
-	}
-	defer h.importSemaphore.Release(1)
-
 	options := newSpreadsheetOptions(request.Params.Encoding, request.Params.DateOrder)
+	parseFile := func(file spreadsheet.File) (staffimport.Result[staffimport.Person], error) {
+		return staffimport.ParsePeople(file, options, specialties)
+	}
 
-	result, err := includeFileError(staffimport.ParsePeople(file, options, specialties))
+	result, err := parseUpload(ctx, h.importSemaphore, request.Body, parseFile)
 	if err != nil {
 		return nil, err
 	}
@@ -48,19 +43,12 @@ func (h *handler) ParsePeopleImport(
 func (h *handler) ParseCreditsImport(
 	ctx context.Context, request api.ParseCreditsImportRequestObject,
 ) (api.ParseCreditsImportResponseObject, error) {
-	file, err := readSpreadsheetUpload(request.Body)
-	if err != nil {
-		return nil, err
-	}
-
-	if err := h.importSemaphore.Acquire(ctx, 1); err != nil {
-		return nil, err
-	}
-	defer h.importSemaphore.Release(1)
-
 	options := newSpreadsheetOptions(request.Params.Encoding, request.Params.DateOrder)
+	parseFile := func(file spreadsheet.File) (staffimport.Result[staffimport.Credit], error) {
+		return staffimport.ParseCredits(file, options, h.Records.GetLatestDate())
+	}
 
-	result, err := includeFileError(staffimport.ParseCredits(file, options, h.Records.GetLatestDate()))
+	result, err := parseUpload(ctx, h.importSemaphore, request.Body, parseFile)
 	if err != nil {
 		return nil, err
 	}
@@ -70,6 +58,36 @@ func (h *handler) ParseCreditsImport(
 		Errors:         convertItems(result.Errors, encodeImportError),
 		IgnoredColumns: result.IgnoredColumns,
 	}, nil
+}
+
+// parseUpload runs parseFile on the uploaded file while it holds importSemaphore.
+// A problem with the whole file becomes a result that has only that error.
+func parseUpload[Row any](
+	ctx context.Context,
+	importSemaphore *semaphore.Weighted,
+	body *multipart.Reader,
+	parseFile func(spreadsheet.File) (staffimport.Result[Row], error),
+) (staffimport.Result[Row], error) {
+	file, err := readSpreadsheetUpload(body)
+	if err != nil {
+		return staffimport.Result[Row]{}, err
+	}
+
+	if err := importSemaphore.Acquire(ctx, 1); err != nil {
+		return staffimport.Result[Row]{}, err
+	}
+	defer importSemaphore.Release(1)
+
+	result, err := parseFile(file)
+	if fileError, ok := errors.AsType[*spreadsheet.Error](err); ok {
+		return staffimport.Result[Row]{Errors: []*spreadsheet.Error{fileError}, IgnoredColumns: []string{}}, nil
+	}
+
+	if errors.Is(err, spreadsheet.ErrFileTooLarge) {
+		return result, apperror.New(apperror.PayloadTooLarge, "%v", err)
+	}
+
+	return result, err
 }
 
 // readSpreadsheetUpload buffers the file: a multipart part has no size, and an interrupted one must not be parsed.
@@ -92,19 +110,6 @@ func newSpreadsheetOptions(encoding *api.TextEncoding, dateOrder *api.DateOrder)
 		Encoding:  string(getValueOrZero(encoding)),
 		DateOrder: spreadsheet.DateOrder(getValueOrZero(dateOrder)),
 	}
-}
-
-// includeFileError turns a problem with the whole file into a result that has only that error.
-func includeFileError[Row any](result staffimport.Result[Row], err error) (staffimport.Result[Row], error) {
-	if fileError, ok := errors.AsType[*spreadsheet.Error](err); ok {
-		return staffimport.Result[Row]{Errors: []*spreadsheet.Error{fileError}, IgnoredColumns: []string{}}, nil
-	}
-
-	if errors.Is(err, spreadsheet.ErrFileTooLarge) {
-		return result, apperror.New(apperror.PayloadTooLarge, "%v", err)
-	}
-
-	return result, err
 }
 
 func encodeImportError(importError *spreadsheet.Error) api.ImportError {

@@ -30,10 +30,7 @@ func (h *handler) PutPeople(
 	ctx context.Context, request api.PutPeopleRequestObject,
 ) (api.PutPeopleResponseObject, error) {
 	write := newWriteRequest(ctx, request.Params.IdempotencyKey)
-	upsert := records.Upsert[model.Person]{
-		Items:      convertItems(request.Body.Items, decodePerson),
-		UpdateMask: request.Body.UpdateMask,
-	}
+	upsert := decodeUpsert(request.Body.Items, request.Body.UpdateMask, decodePerson)
 
 	return api.PutPeople204Response{}, h.Records.PutPeople(ctx, write, upsert)
 }

@@ -30,10 +30,7 @@ func (h *handler) PutPlanItems(
 	ctx context.Context, request api.PutPlanItemsRequestObject,
 ) (api.PutPlanItemsResponseObject, error) {
 	write := newWriteRequest(ctx, request.Params.IdempotencyKey)
-	upsert := records.Upsert[model.PlanItem]{
-		Items:      convertItems(request.Body.Items, decodePlanItem),
-		UpdateMask: request.Body.UpdateMask,
-	}
+	upsert := decodeUpsert(request.Body.Items, request.Body.UpdateMask, decodePlanItem)
 
 	return api.PutPlanItems204Response{}, h.Records.PutPlanItems(ctx, write, upsert)
 }

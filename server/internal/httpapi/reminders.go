@@ -30,10 +30,7 @@ func (h *handler) PutReminders(
 	ctx context.Context, request api.PutRemindersRequestObject,
 ) (api.PutRemindersResponseObject, error) {
 	write := newWriteRequest(ctx, request.Params.IdempotencyKey)
-	upsert := records.Upsert[model.Reminder]{
-		Items:      convertItems(request.Body.Items, decodeReminder),
-		UpdateMask: request.Body.UpdateMask,
-	}
+	upsert := decodeUpsert(request.Body.Items, request.Body.UpdateMask, decodeReminder)
 
 	return api.PutReminders204Response{}, h.Records.PutReminders(ctx, write, upsert)
 }

@@ -4,7 +4,6 @@ import (
 	"fmt"
 	"maps"
 	"slices"
-	"strings"
 
 	"gorm.io/gorm/clause"
 
@@ -97,14 +96,6 @@ func checkCourses[T any](w *accountWrite, changes []change[T], getCourseID func(
 		if courseID := getCourseID(change.row); courseID != nil && !slices.Contains(knownIDs, *courseID) {
 			return apperror.NewInvalidItem(index, "courseId", "names no course of the catalog")
 		}
-	}
-
-	return nil
-}
-
-func checkNotBlank(index int, field, text string) error {
-	if strings.TrimSpace(text) == "" {
-		return apperror.NewInvalidItem(index, field, "must not be blank")
 	}
 
 	return nil

@@ -87,7 +87,7 @@ func deleteCreditEntries(w *accountWrite, column, value string) error {
 
 func checkCreditEntries(w *accountWrite, changes []change[model.CreditEntry], latestDate model.Date) error {
 	for index, change := range changes {
-		if err := checkNotBlank(index, "title", change.row.Title); err != nil {
+		if err := apperror.CheckItemNotBlank(index, "title", change.row.Title); err != nil {
 			return err
 		}
 

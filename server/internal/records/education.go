@@ -3,6 +3,7 @@ package records
 import (
 	"context"
 
+	"pentad/server/internal/apperror"
 	"pentad/server/internal/idempotency"
 	"pentad/server/internal/model"
 	"pentad/server/internal/updatemask"
@@ -29,7 +30,7 @@ func (s *Service) PutEducationRecords(
 		}
 
 		for index, change := range changes {
-			if err := checkNotBlank(index, "title", change.row.Title); err != nil {
+			if err := apperror.CheckItemNotBlank(index, "title", change.row.Title); err != nil {
 				return err
 			}
 

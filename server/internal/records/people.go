@@ -122,7 +122,7 @@ func validatePerson(index int, person *model.Person, specialties map[string]mode
 		}
 	}
 
-	return checkNotBlank(index, "displayLabel", person.DisplayLabel)
+	return apperror.CheckItemNotBlank(index, "displayLabel", person.DisplayLabel)
 }
 
 func applyPersonDefaults(person *model.Person, specialty model.Specialty) {

@@ -3,7 +3,6 @@ package support
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -91,14 +90,11 @@ func (s *Service) writeArticles(
 }
 
 func checkArticle(index int, article model.Article) error {
-	switch {
-	case strings.TrimSpace(article.Title) == "":
-		return apperror.NewInvalidItem(index, "title", "must not be blank")
-	case strings.TrimSpace(article.Body) == "":
-		return apperror.NewInvalidItem(index, "body", "must not be blank")
-	default:
-		return nil
+	if err := apperror.CheckItemNotBlank(index, "title", article.Title); err != nil {
+		return err
 	}
+
+	return apperror.CheckItemNotBlank(index, "body", article.Body)
 }
 
 func saveArticle(tx *gorm.DB, clock *changefeed.Clock, article model.Article) error {
