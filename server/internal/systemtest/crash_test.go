@@ -2,12 +2,8 @@ package systemtest
 
 import (
 	"bytes"
-	"fmt"
 	"io"
-	"io/fs"
 	"net/http"
-	"os"
-	"path/filepath"
 	"strings"
 	"testing"
 
@@ -15,57 +11,10 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"pentad/server/api"
 	"pentad/server/internal/apperror"
 	"pentad/server/internal/model"
 	"pentad/server/internal/servertest"
 )
-
-// sendInBackground returns a channel that receives the status of the response, or 0 after a network error.
-func sendInBackground(client servertest.Client, method, path string, body any) <-chan int {
-	status := make(chan int, 1)
-
-	go func() {
-		response, _ := client.TrySend(method, path, body)
-		status <- response.Status
-	}()
-
-	return status
-}
-
-func buildCreditUpsert(personID string) api.CreditEntryUpsert {
-	return api.CreditEntryUpsert{Items: []api.CreditEntry{servertest.BuildCreditEntry(personID)}}
-}
-
-func (d *deployment) countStoredFiles() int {
-	fileCount := 0
-
-	// A file may vanish during the walk, which then skips it.
-	_ = filepath.WalkDir(d.Settings.FileDirectory, func(_ string, entry fs.DirEntry, err error) error {
-		if err == nil && !entry.IsDir() {
-			fileCount++
-		}
-
-		return nil
-	})
-
-	return fileCount
-}
-
-func writeCourseList(t *testing.T, rowCount int) string {
-	var content strings.Builder
-
-	content.WriteString("code,title,specialties,kind,format,points,start_date\n")
-
-	for index := range rowCount {
-		fmt.Fprintf(&content, "CRD-%d,Course %d,Cardiology,event,online,6,2031-02-08\n", index, index)
-	}
-
-	path := filepath.Join(t.TempDir(), "courses.csv")
-	require.NoError(t, os.WriteFile(path, []byte(content.String()), 0o600))
-
-	return path
-}
 
 func TestKillUnderLoadLosesNoAcknowledgedWrite(t *testing.T) {
 	t.Parallel()

@@ -22,15 +22,6 @@ func (d *deployment) startProxy(variable string) *testnet.Proxy {
 	return proxy
 }
 
-// startServeWithSpecialist returns a specialist whose requests go to a new serve process.
-func (d *deployment) startServeWithSpecialist() servertest.User {
-	_, url := d.startServe()
-	user := d.CreateSpecialist()
-	user.Client = user.WithBaseURL(url)
-
-	return user
-}
-
 func TestPostgreSQLOutageUnderLoadLosesNoWrite(t *testing.T) {
 	t.Parallel()
 
