@@ -49,12 +49,18 @@ func importOneCourse(t *testing.T, databaseURL, code string, flags ...string) (s
 	return executeEditorCommand(t, databaseURL, append([]string{"catalog", "import", path}, flags...)...)
 }
 
-func TestCatalogImportPrintsProgressAndSummary(t *testing.T) {
+func TestCatalogImportPrintsProgress(t *testing.T) {
+	output, err := importOneCourse(t, testdb.Create(t), "A")
+
+	require.NoError(t, err)
+	assert.Contains(t, output, "Writing")
+}
+
+func TestCatalogImportPrintsSummary(t *testing.T) {
 	output, err := executeEditorCommand(t, testdb.Create(t),
 		"catalog", "import", sampleListDirectory+"russian-windows-1251.csv", "--encoding", "windows-1251")
 
 	require.NoError(t, err)
-	assert.Contains(t, output, "Writing")
 	assert.Contains(t, output, "Ignored columns: №\n3 added, 0 changed, 0 unchanged, 0 archived.\n")
 }
 

@@ -51,6 +51,10 @@ func buildListOfCodes(codes ...string) string {
 	return buildList(rows...)
 }
 
+func buildListWithCity(city string) string {
+	return courseHeader + ",city\n" + buildRow("A", futureDate) + "," + city
+}
+
 func importCourses(
 	t *testing.T, db *gorm.DB, content string, options catalogimport.Options,
 ) (catalogimport.Summary, error) {

@@ -128,15 +128,24 @@ func TestNewDateDoesNotMoveCourseOfSkippedRow(t *testing.T) {
 	assert.Equal(t, []string{"A 2031-02-01 active", "A 2031-03-01 active"}, listStatuses(t, db))
 }
 
-func TestAbsentColumnKeepsValueAndBlankCellClearsIt(t *testing.T) {
+func TestAbsentColumnKeepsStoredValue(t *testing.T) {
 	t.Parallel()
 
 	db := testdb.Open(t)
-	replaceCatalog(t, db, courseHeader+",city,price\n"+buildRow("A", futureDate)+",Kazan,Free")
+	replaceCatalog(t, db, buildListWithCity("Kazan"))
 
-	replaceCatalog(t, db, courseHeader+",price\n"+buildRow("A", futureDate)+",")
+	replaceCatalog(t, db, buildListOfCodes("A"))
 
-	course := listCourses(t, db)[0]
-	assert.Equal(t, "Kazan", course.City)
-	assert.Empty(t, course.PriceText)
+	assert.Equal(t, "Kazan", listCourses(t, db)[0].City)
+}
+
+func TestBlankCellClearsStoredValue(t *testing.T) {
+	t.Parallel()
+
+	db := testdb.Open(t)
+	replaceCatalog(t, db, buildListWithCity("Kazan"))
+
+	replaceCatalog(t, db, buildListWithCity(""))
+
+	assert.Empty(t, listCourses(t, db)[0].City)
 }

@@ -57,7 +57,7 @@ func TestImportMakesOneCourseForEachStartDate(t *testing.T) {
 	assert.Equal(t, []string{"00417 2031-04-03 active", "00417 2031-10-02 active"}, listStatuses(t, db))
 }
 
-func TestImportReportsEveryInvalidRowAndWritesNothing(t *testing.T) {
+func TestImportReportsEveryInvalidRow(t *testing.T) {
 	t.Parallel()
 
 	db := testdb.Open(t)
@@ -74,6 +74,16 @@ func TestImportReportsEveryInvalidRowAndWritesNothing(t *testing.T) {
 		"8 title required",
 		"9 points conflicting_values",
 	}, spreadsheettest.FormatErrors(summary.RowErrors))
+}
+
+func TestImportWithInvalidRowWritesNothing(t *testing.T) {
+	t.Parallel()
+
+	db := testdb.Open(t)
+
+	_, err := importCourses(t, db, readTestFile(t, "invalid-rows.csv"), catalogimport.Options{})
+
+	require.ErrorIs(t, err, catalogimport.ErrInvalidRows)
 	assert.Empty(t, listCourses(t, db))
 }
 

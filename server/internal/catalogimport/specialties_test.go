@@ -35,7 +35,7 @@ func findSpecialties(t *testing.T, db *gorm.DB, id string) []model.Specialty {
 	return specialties
 }
 
-func TestImportSpecialtiesAddsWithoutRemovingOthers(t *testing.T) {
+func TestImportSpecialtiesAddsSpecialty(t *testing.T) {
 	t.Parallel()
 
 	db := testdb.Open(t)
@@ -46,6 +46,15 @@ func TestImportSpecialtiesAddsWithoutRemovingOthers(t *testing.T) {
 		ID: "somnology", EducationLevel: "higher", Name: "Somnology", NameRu: "Сомнология", YearlyTarget: new(36),
 	}
 	assert.Equal(t, []model.Specialty{expected}, findSpecialties(t, db, "somnology"))
+}
+
+func TestImportSpecialtiesKeepsOmittedSpecialty(t *testing.T) {
+	t.Parallel()
+
+	db := testdb.Open(t)
+
+	importSpecialties(t, db, somnologyFile)
+
 	assert.Len(t, findSpecialties(t, db, "cardiology"), 1)
 }
 
@@ -58,20 +67,28 @@ func TestImportSpecialtiesAgainChangesNothing(t *testing.T) {
 	assert.Equal(t, 1, importSpecialties(t, db, somnologyFile).UnchangedCount)
 }
 
-func TestImportSpecialtiesRenamesAndKeepsTargetOfAbsentColumn(t *testing.T) {
+func TestImportSpecialtiesRenamesSpecialty(t *testing.T) {
+	t.Parallel()
+
+	db := testdb.Open(t)
+
+	importSpecialties(t, db, "id;Уровень;Name;Название\ncardiology;Высшее;Heart Medicine;Кардиология\n")
+
+	assert.Equal(t, "Heart Medicine", findSpecialties(t, db, "cardiology")[0].Name)
+}
+
+func TestImportSpecialtiesKeepsTargetOfAbsentColumn(t *testing.T) {
 	t.Parallel()
 
 	db := testdb.Open(t)
 	importSpecialties(t, db, somnologyFile)
 
-	importSpecialties(t, db, "id;Уровень;Name;Название\nsomnology;Высшее;Sleep Medicine;Сомнология\n")
+	importSpecialties(t, db, "id,education_level,name,name_ru\nsomnology,higher,Sleep Medicine,Сомнология\n")
 
-	actual := findSpecialties(t, db, "somnology")[0]
-	assert.Equal(t, "Sleep Medicine", actual.Name)
-	assert.Equal(t, new(36), actual.YearlyTarget)
+	assert.Equal(t, new(36), findSpecialties(t, db, "somnology")[0].YearlyTarget)
 }
 
-func TestImportSpecialtiesReportsInvalidRowsAndWritesNothing(t *testing.T) {
+func TestImportSpecialtiesReportsEveryInvalidRow(t *testing.T) {
 	t.Parallel()
 
 	db := testdb.Open(t)
@@ -92,5 +109,16 @@ func TestImportSpecialtiesReportsInvalidRowsAndWritesNothing(t *testing.T) {
 		"6 education_level unknown_value",
 		"7 yearly_target out_of_range",
 	}, spreadsheettest.FormatErrors(summary.RowErrors))
+}
+
+func TestImportSpecialtiesWithInvalidRowWritesNothing(t *testing.T) {
+	t.Parallel()
+
+	db := testdb.Open(t)
+	file := spreadsheettest.NewFile(somnologyFile + "podiatry,both,Podiatry,Подиатрия,\n")
+
+	_, err := catalogimport.ImportSpecialties(t.Context(), db, file, catalogimport.SpecialtyOptions{})
+
+	require.ErrorIs(t, err, catalogimport.ErrInvalidRows)
 	assert.Empty(t, findSpecialties(t, db, "somnology"))
 }

@@ -19,15 +19,23 @@ func setRequiredVariables(t *testing.T) {
 	t.Setenv("MAIL_FROM", "no-reply@example.com")
 }
 
-func TestDefaultsAreLoopbackAndSTARTTLS(t *testing.T) {
+func TestDefaultHTTPAddressIsLoopback(t *testing.T) {
 	setRequiredVariables(t)
 	t.Setenv("HTTP_ADDRESS", "")
-	t.Setenv("SMTP_TLS", "")
 
 	settings, err := config.LoadServer()
 
 	require.NoError(t, err)
 	assert.Equal(t, "127.0.0.1:8080", settings.HTTPAddress)
+}
+
+func TestSMTPDefaultsToSTARTTLS(t *testing.T) {
+	setRequiredVariables(t)
+	t.Setenv("SMTP_TLS", "")
+
+	settings, err := config.LoadServer()
+
+	require.NoError(t, err)
 	assert.Equal(t, "starttls", settings.SMTPTLS)
 }
 

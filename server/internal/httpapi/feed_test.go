@@ -95,7 +95,7 @@ func TestReaderMissesNoRowOfConcurrentWriters(t *testing.T) {
 	assert.Equal(t, writeCount, receivedCount)
 }
 
-func TestFeedRejectsInvalidParameter(t *testing.T) {
+func TestFeedRejectsInvalidLimit(t *testing.T) {
 	t.Parallel()
 
 	user := servertest.Start(t).CreateSpecialist()
@@ -103,6 +103,12 @@ func TestFeedRejectsInvalidParameter(t *testing.T) {
 	for _, limit := range []string{"0", "1001", "ten", "99999999999999999999"} {
 		user.Get("/credits?limit=" + limit).RequireInvalidField("limit")
 	}
+}
+
+func TestFeedRejectsInvalidCursor(t *testing.T) {
+	t.Parallel()
+
+	user := servertest.Start(t).CreateSpecialist()
 
 	for _, cursor := range []string{"yesterday", "2027-02-30T00:00:00Z", "%00"} {
 		user.Get("/credits?updatedSince=" + cursor).RequireInvalidField("updatedSince")

@@ -35,11 +35,8 @@ func encodePhoto(t *testing.T, width, height int) []byte {
 	return photo.Bytes()
 }
 
-// createFileReference saves an entry that refers to a file which is not uploaded yet.
-func createFileReference(user servertest.User, personID string) (api.CreditEntry, string) {
-	entry := servertest.BuildCreditEntry(personID)
-	entry.CertificateURI = new("/files/" + uuid.NewString())
-	user.PutItems("/credits", entry).RequireNoContent()
+func createFileReference(user servertest.User) (entry api.CreditEntry, fileURI string) {
+	entry = user.CreateEntryWithFileURI()
 
 	return entry, *entry.CertificateURI
 }
@@ -49,7 +46,7 @@ func putFile(user servertest.User, fileURI string, content []byte) servertest.Re
 }
 
 func createStoredFile(user servertest.User) (api.CreditEntry, string) {
-	entry, fileURI := createFileReference(user, user.PersonID)
+	entry, fileURI := createFileReference(user)
 	putFile(user, fileURI, certificatePDF).RequireNoContent()
 
 	return entry, fileURI
@@ -76,7 +73,7 @@ func TestGetFileReturnsUploadWithDetectedType(t *testing.T) {
 			t.Parallel()
 
 			user := servertest.Start(t).CreateSpecialist()
-			_, fileURI := createFileReference(user, user.PersonID)
+			_, fileURI := createFileReference(user)
 			putFile(user, fileURI, content).RequireNoContent()
 
 			response := user.Get(fileURI)
@@ -113,7 +110,7 @@ func TestPutFileRejectsInvalidContentAndStoresNothing(t *testing.T) {
 
 			server := servertest.Start(t)
 			user := server.CreateSpecialist()
-			_, fileURI := createFileReference(user, user.PersonID)
+			_, fileURI := createFileReference(user)
 
 			putFile(user, fileURI, testCase.content).RequireError(testCase.expectedStatus, testCase.expectedCode)
 
@@ -126,7 +123,7 @@ func TestPutFileRejectsBodyWithoutClosingBoundary(t *testing.T) {
 	t.Parallel()
 
 	user := servertest.Start(t).CreateSpecialist()
-	_, fileURI := createFileReference(user, user.PersonID)
+	_, fileURI := createFileReference(user)
 	body := strings.NewReader("--end\r\nContent-Disposition: form-data; name=\"file\"\r\n\r\n%PDF-1.4")
 
 	response := user.WithHeader("Content-Type", "multipart/form-data; boundary=end").Put(fileURI, body)
@@ -138,7 +135,7 @@ func TestPutFileIsGoneAfterItsEntryIsDeleted(t *testing.T) {
 	t.Parallel()
 
 	user := servertest.Start(t).CreateSpecialist()
-	entry, fileURI := createFileReference(user, user.PersonID)
+	entry, fileURI := createFileReference(user)
 	user.Delete("/credits/" + entry.ID).RequireNoContent()
 
 	putFile(user, fileURI, certificatePDF).RequireError(http.StatusGone, apperror.RecordDeleted)
@@ -184,7 +181,7 @@ func TestPutFileInProgressBlocksNoWrite(t *testing.T) {
 
 	server := servertest.Start(t)
 	user := server.CreateSpecialist()
-	entry, fileURI := createFileReference(user, user.PersonID)
+	entry, fileURI := createFileReference(user)
 	content, contentWriter := io.Pipe()
 	uploadErrors := make(chan error)
 
@@ -209,8 +206,10 @@ func TestPutFileAppliesQuotaToEachPerson(t *testing.T) {
 	storedFiles := server.DB.Model(&model.File{}).Where("owner_user_id = ?", user.ID)
 	require.NoError(t, storedFiles.Update("size_bytes", files.QuotaBytes).Error)
 
-	_, ownFileURI := createFileReference(user, user.PersonID)
-	_, colleagueFileURI := createFileReference(user, user.CreatePerson())
+	colleague := user
+	colleague.PersonID = user.CreatePerson()
+	_, ownFileURI := createFileReference(user)
+	_, colleagueFileURI := createFileReference(colleague)
 
 	putFile(user, ownFileURI, certificatePDF).RequireError(http.StatusConflict, apperror.FileQuotaReached)
 	putFile(user, colleagueFileURI, certificatePDF).RequireNoContent()

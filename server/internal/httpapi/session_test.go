@@ -96,17 +96,27 @@ func TestExistingTokenGetsCurrentRole(t *testing.T) {
 	user.Get("/credits").RequireError(http.StatusForbidden, apperror.Forbidden)
 }
 
-func TestPruneExpiredDeletesExpiredSessionsAndAttempts(t *testing.T) {
+func TestPruneExpiredDeletesExpiredSession(t *testing.T) {
 	t.Parallel()
 
 	server := servertest.Start(t)
 	server.CreateSpecialist()
-	receiveCode(server)
 	server.Clock.Advance(tokenLifetime + time.Minute)
 
 	require.NoError(t, server.App.Accounts.PruneExpired(t.Context()))
 
 	assert.Zero(t, server.CountRows(&model.AuthSession{}))
+}
+
+func TestPruneExpiredDeletesAttemptAfterAnHour(t *testing.T) {
+	t.Parallel()
+
+	server := servertest.Start(t)
+	receiveCode(server)
+	server.Clock.Advance(time.Hour + time.Minute)
+
+	require.NoError(t, server.App.Accounts.PruneExpired(t.Context()))
+
 	assert.Zero(t, server.CountRows(&model.SignInAttempt{}))
 }
 

@@ -101,18 +101,28 @@ func TestSignOutDisconnectsOnlyThatSession(t *testing.T) {
 	assert.Equal(t, formatEventFrame("message:new", threadID), secondSocket.readFrame())
 }
 
-func TestAccountDeletionDisconnectsUserAndTellsConsultants(t *testing.T) {
+func TestAccountDeletionDisconnectsUser(t *testing.T) {
 	t.Parallel()
 
 	server := startServer(t, nil)
 	user := server.CreateUser(model.RoleSpecialist)
-	userSocket := connectSocket(t, server, user)
-	consultantSocket := connectSocket(t, server, server.CreateUser(model.RoleConsultant))
+	socket := connectSocket(t, server, user)
 
 	require.NoError(t, server.App.Accounts.DeleteAccount(t.Context(), user.ID))
 
-	assert.Equal(t, "41", userSocket.readFrame())
-	assert.Equal(t, `42["thread:status",{}]`, consultantSocket.readFrame())
+	assert.Equal(t, "41", socket.readFrame())
+}
+
+func TestAccountDeletionSendsStatusEventToConsultants(t *testing.T) {
+	t.Parallel()
+
+	server := startServer(t, nil)
+	user := server.CreateUser(model.RoleSpecialist)
+	socket := connectSocket(t, server, server.CreateUser(model.RoleConsultant))
+
+	require.NoError(t, server.App.Accounts.DeleteAccount(t.Context(), user.ID))
+
+	assert.Equal(t, `42["thread:status",{}]`, socket.readFrame())
 }
 
 func TestRoleChangeClosesSocketSoThatClientReconnects(t *testing.T) {

@@ -101,25 +101,40 @@ func TestClientThatStopsReadingIsDroppedWhileOthersGetEveryEvent(t *testing.T) {
 	assert.Less(t, stalledFrameCount, eventCount)
 }
 
-func TestRedisOutageClosesSocketsAndKeepsWritesWorking(t *testing.T) {
+func startServerWithRedisProxy(t *testing.T) (*servertest.Server, *testnet.Proxy) {
+	t.Helper()
+
+	proxy, proxyURL := testnet.StartURLProxy(t, testredis.GetURL())
+
+	return startServer(t, servertest.Variables{"REDIS_URL": proxyURL}), proxy
+}
+
+func TestRedisOutageClosesSockets(t *testing.T) {
 	t.Parallel()
 
-	proxy, redisURL := testnet.StartURLProxy(t, testredis.GetURL())
-	server := startServer(t, servertest.Variables{"REDIS_URL": redisURL})
-	user := server.CreateUser(model.RoleSpecialist)
-	socket := connectSocket(t, server, user)
+	server, proxy := startServerWithRedisProxy(t)
+	socket := connectSocket(t, server, server.CreateUser(model.RoleSpecialist))
 
 	proxy.StartOutage()
 
 	assert.Equal(t, noFrame, socket.readFrame())
+}
+
+func TestMessageIsAcceptedDuringRedisOutage(t *testing.T) {
+	t.Parallel()
+
+	server, proxy := startServerWithRedisProxy(t)
+	user := server.CreateUser(model.RoleSpecialist)
+
+	proxy.StartOutage()
+
 	user.PostMessage(uuid.NewString(), servertest.BuildMessage("Hello")).RequireNoContent()
 }
 
 func TestEventsResumeAfterRedisOutage(t *testing.T) {
 	t.Parallel()
 
-	proxy, redisURL := testnet.StartURLProxy(t, testredis.GetURL())
-	server := startServer(t, servertest.Variables{"REDIS_URL": redisURL})
+	server, proxy := startServerWithRedisProxy(t)
 	user := server.CreateUser(model.RoleSpecialist)
 	socket := connectSocket(t, server, user)
 	proxy.StartOutage()

@@ -108,3 +108,12 @@ func FormatErrors(rowErrors []*spreadsheet.Error) []string {
 
 	return lines
 }
+
+// RequireNoInternalError fails the test unless err is nil or a *spreadsheet.Error, which a file's author can correct.
+func RequireNoInternalError(t testing.TB, err error) {
+	t.Helper()
+
+	if err != nil {
+		require.ErrorAs(t, err, new(*spreadsheet.Error))
+	}
+}
