@@ -26,7 +26,7 @@ var erasureStatements = []string{
 	"DELETE FROM users WHERE id = ?",
 }
 
-// EraseDeletedAccounts erases the rows and files of every deleted user. One failure does not hold up the others.
+// EraseDeletedAccounts erases the rows and files of every deleted user. One failure does not stop the others.
 // It is safe to repeat and to run concurrently.
 func (s *Service) EraseDeletedAccounts(ctx context.Context) error {
 	var requests []model.ErasureRequest

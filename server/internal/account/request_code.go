@@ -17,8 +17,8 @@ const (
 
 // RequestCode emails a new sign-in code, which replaces the previous one.
 //
-// The send is reserved in one transaction and settled in another, so that a slow SMTP server holds no database
-// connection.
+// The send is reserved in one transaction and the code is stored in another, so that a slow SMTP server holds no
+// database connection.
 func (s *Service) RequestCode(ctx context.Context, email string, language model.Language) error {
 	email, err := normalizeEmail(email)
 	if err != nil {

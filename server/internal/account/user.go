@@ -11,7 +11,7 @@ import (
 	"pentad/server/internal/model"
 )
 
-// Account is a user, and whether Onboarding is still ahead of them.
+// Account is a user, and whether they have yet to complete Onboarding.
 type Account struct {
 	model.User
 	IsNew bool

@@ -31,7 +31,7 @@ func (s *Service) VerifyCode(ctx context.Context, email, code string, language m
 
 	now := s.Now()
 
-	// The row lock makes concurrent guesses take turns, so that each one sees the failures before it.
+	// The row lock serializes concurrent guesses, so that each one sees the failures before it.
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		attempt, err := lockAttempt(tx, email, now)
 		if err != nil {

@@ -98,7 +98,7 @@ func configureConnection(ctx context.Context, connection *pgx.Conn) error {
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
 
-	// If this host vanishes in a transaction, PostgreSQL would keep its locks until TCP notices, hours later.
+	// If this host fails during a transaction, PostgreSQL would keep its locks for hours, until the TCP timeout.
 	_, err := connection.Exec(ctx, "SET idle_in_transaction_session_timeout = '2min'")
 
 	return err

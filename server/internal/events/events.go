@@ -103,7 +103,7 @@ func (b *Bus) Listen(ctx context.Context, onSubscribed func(), handle func(Event
 	}
 }
 
-// receiveReply pings a silent connection, because a connection that the network dropped reports no error.
+// receiveReply pings an idle connection, because a connection that the network dropped reports no error.
 func receiveReply(ctx context.Context, subscription *redis.PubSub) (any, error) {
 	reply, err := subscription.ReceiveTimeout(ctx, receiveTimeout)
 	if !errors.Is(err, os.ErrDeadlineExceeded) {

@@ -50,7 +50,7 @@ func formatSize(byteCount int64) string {
 	return fmt.Sprintf("%d MB", byteCount>>20)
 }
 
-// trackedBody remembers why reading a request body failed.
+// trackedBody records why reading a request body failed.
 type trackedBody struct {
 	io.ReadCloser
 	readError error

@@ -16,7 +16,7 @@ func (h *handler) PutFile(ctx context.Context, request api.PutFileRequestObject)
 	return api.PutFile204Response{}, h.Files.Upload(ctx, getSession(ctx).UserID, request.ID, content)
 }
 
-// GetFile hands the open content to the response, which closes it.
+// GetFile passes the open content to the response, which closes it.
 func (h *handler) GetFile(ctx context.Context, request api.GetFileRequestObject) (api.GetFileResponseObject, error) {
 	file, content, err := h.Files.Open(ctx, getSession(ctx).UserID, request.ID)
 	if err != nil {

@@ -11,7 +11,7 @@ import (
 )
 
 const (
-	// The app gives up after 15 s, so that a request which is still waiting for the database has no reader.
+	// The app's request timeout is 15 s, so no client reads a later response.
 	handlerTimeout = 14 * time.Second
 	// A 10 MB file takes this long at 140 kbit/s.
 	uploadTimeout = 10 * time.Minute

@@ -59,7 +59,7 @@ func TestRateLimitCountsIPv6NetworkAsOneAddress(t *testing.T) {
 	requestCodeFrom(server, "2001:db8::2").RequireError(http.StatusTooManyRequests, apperror.RateLimited)
 }
 
-func TestRateLimitSparesSignedInUsers(t *testing.T) {
+func TestRateLimitExemptsSignedInUsers(t *testing.T) {
 	t.Parallel()
 
 	server := startWithOneSignInRequest(t, "")
@@ -76,7 +76,7 @@ func TestDefaultRateLimitAdmitsClinicBehindOneAddress(t *testing.T) {
 
 	client := servertest.Start(t).NewClient()
 
-	// An empty body counts toward the limit like any other, and spares the test 600 transactions.
+	// An empty body counts toward the limit like any other, and avoids 600 transactions.
 	for range staffCount * requestsPerSignIn {
 		client.Post("/auth/verify", nil).RequireStatus(http.StatusBadRequest)
 	}

@@ -31,7 +31,7 @@ func logRequests(logger *slog.Logger) echo.MiddlewareFunc {
 				status, appError := classifyError(err)
 				attributes = append(attributes, slog.Int("status", status), slog.Any("errorCode", appError.Code))
 
-				// A request that its client abandoned is no fault of the server.
+				// A request that its client canceled is not a server error.
 				if status >= http.StatusInternalServerError && ctx.Err() == nil {
 					level = slog.LevelError
 					attributes = append(attributes, slog.Any("error", err))

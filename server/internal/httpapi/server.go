@@ -59,7 +59,7 @@ func Serve(ctx context.Context, listener net.Listener, router *echo.Echo) error 
 	defer cancel()
 
 	if err := server.Shutdown(shutdownContext); err != nil {
-		router.Logger.Warn("closing the requests that outlasted the shutdown timeout")
+		router.Logger.Warn("closing the requests that exceeded the shutdown timeout")
 
 		return server.Close()
 	}

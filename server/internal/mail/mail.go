@@ -14,7 +14,7 @@ import (
 	"pentad/server/internal/config"
 )
 
-// The app gives up on a request after 15 s, and must learn before then that its code was not sent.
+// sendTimeout is under the app's request timeout of 15 s, so that the app receives the error of a failed send.
 const sendTimeout = 8 * time.Second
 
 var addressPattern = regexp.MustCompile(`\S+@\S+`)

@@ -14,7 +14,7 @@ const (
 	TopicOther        Topic = "other"
 )
 
-// ThreadStatus says whose turn it is in a thread.
+// ThreadStatus says whether a thread awaits a reply.
 type ThreadStatus string
 
 // The thread statuses.

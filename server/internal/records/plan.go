@@ -49,7 +49,7 @@ func (s *Service) PutPlanItems(ctx context.Context, request idempotency.Request,
 	})
 }
 
-// DeletePlanItem deletes an item for good, so its course cannot be planned again for that person.
+// DeletePlanItem deletes an item permanently, so its course cannot be planned again for that person.
 // The status dropped is the removal that can be undone. A deleted or unknown id succeeds.
 func (s *Service) DeletePlanItem(ctx context.Context, request idempotency.Request, id string) error {
 	return s.runWrite(ctx, request, func(w *accountWrite) error {

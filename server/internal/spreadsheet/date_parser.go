@@ -17,7 +17,7 @@ const (
 	fullYearGroup  = `(?P<year>\d{4})`
 	anyYearGroup   = `(?P<year>\d{4}|\d{2})`
 	ordinalSuffix  = `(?:st|nd|rd|th|-?го|-?е)?`
-	gap            = `[ ,./-]*`
+	delimiters     = `[ ,./-]*`
 	clockTime      = `\d{1,2}:\d{2}(?::\d{2}(?:\.\d+)?)? ?(?:[ap]m)?`
 	timeZone       = `(?:z|\(?(?:utc|gmt|msk|мск)\)?)?(?:\+\d{2}:?\d{0,2})?`
 	englishWeekday = `(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*`
@@ -39,8 +39,8 @@ var (
 		{pattern: compileLayout(fullYearGroup, `(?P<month>\d{2})(?P<day>\d{2})`)},
 		{pattern: compileLayout(dayGroup, `/`, monthGroup, `/`, anyYearGroup), isUnordered: true},
 		{pattern: compileLayout(dayGroup, `[- ]`, monthGroup, `[- ]`, fullYearGroup), isUnordered: true},
-		{pattern: compileLayout(dayGroup, ordinalSuffix, `(?: of)?`, gap, monthNameGroup, gap, anyYearGroup)},
-		{pattern: compileLayout(monthNameGroup, gap, dayGroup, ordinalSuffix, `[ ,-]+`, fullYearGroup)},
+		{pattern: compileLayout(dayGroup, ordinalSuffix, `(?: of)?`, delimiters, monthNameGroup, delimiters, anyYearGroup)},
+		{pattern: compileLayout(monthNameGroup, delimiters, dayGroup, ordinalSuffix, `[ ,-]+`, fullYearGroup)},
 	}
 	// The start of a range may omit what it shares with the end.
 	rangeStartLayouts = append([]dateLayout{

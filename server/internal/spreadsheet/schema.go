@@ -35,7 +35,7 @@ type Schema struct {
 	MaxBytes int64
 	// MaxUnzippedBytes bounds what an XLSX file unpacks to.
 	MaxUnzippedBytes int64
-	// IsTrusted marks a file that an operator supplies. It is spared the two passes that find a crafted workbook.
+	// IsTrusted marks a file that an operator supplies. It skips the two passes that detect a crafted workbook.
 	IsTrusted bool
 }
 

@@ -99,7 +99,7 @@ func isPlainText(text string) bool {
 	return true
 }
 
-// isPlainByte spares isPlainText from decoding most characters.
+// isPlainByte lets isPlainText accept most characters without decoding them.
 var isPlainByte = func() (table [256]bool) {
 	for value := range table {
 		isPrintableASCII := value >= ' ' && value <= '~'

@@ -80,7 +80,7 @@ func FuzzParseCreditsGivesOnlyValidRows(f *testing.F) {
 	})
 }
 
-func TestParseCreditsKnowsEveryDocumentedHeader(t *testing.T) {
+func TestParseCreditsMatchesEveryDocumentedHeader(t *testing.T) {
 	t.Parallel()
 
 	for _, header := range []string{

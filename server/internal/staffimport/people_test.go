@@ -152,7 +152,7 @@ func FuzzParsePeopleGivesOnlyValidRows(f *testing.F) {
 	})
 }
 
-func TestParsePeopleKnowsEveryDocumentedHeader(t *testing.T) {
+func TestParsePeopleMatchesEveryDocumentedHeader(t *testing.T) {
 	t.Parallel()
 
 	for _, header := range []string{

@@ -22,7 +22,7 @@ func listDigestSubjects(t *testing.T, c conversation) []string {
 	return subjects
 }
 
-func TestDigestTellsOnlyConsultantsTheOpenCount(t *testing.T) {
+func TestDigestSendsOpenCountOnlyToConsultants(t *testing.T) {
 	t.Parallel()
 
 	c := startConversation(t)

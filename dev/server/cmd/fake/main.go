@@ -82,7 +82,7 @@ func openDatabase() (*gorm.DB, error) {
 		return nil, err
 	}
 
-	// SQLite has no row locks. With one connection, transactions take turns as they do under those locks.
+	// SQLite has no row locks. One connection serializes the transactions, as those locks do.
 	pool.SetMaxOpenConns(1)
 
 	if err := db.AutoMigrate(model.ListModels()...); err != nil {
