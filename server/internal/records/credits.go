@@ -96,8 +96,8 @@ func checkCreditEntries(w *accountWrite, changes []change[model.CreditEntry], la
 		}
 	}
 
-	err := checkPeople(w, "credit_entries", changes, func(entry *model.CreditEntry) string { return entry.PersonID })
-	if err != nil {
+	getPersonID := func(entry *model.CreditEntry) string { return entry.PersonID }
+	if err := checkPeople(w, "credit_entries", changes, getPersonID); err != nil {
 		return err
 	}
 

@@ -39,8 +39,8 @@ func (s *Service) PutEducationRecords(
 			}
 		}
 
-		err = checkPeople(w, "education_records", changes, func(record *model.EducationRecord) string { return record.PersonID })
-		if err != nil {
+		getPersonID := func(record *model.EducationRecord) string { return record.PersonID }
+		if err := checkPeople(w, "education_records", changes, getPersonID); err != nil {
 			return err
 		}
 

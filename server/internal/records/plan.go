@@ -36,8 +36,8 @@ func (s *Service) PutPlanItems(ctx context.Context, request idempotency.Request,
 			return err
 		}
 
-		err = checkPeople(w, "plan_items", changes, func(item *model.PlanItem) string { return item.PersonID })
-		if err != nil {
+		getPersonID := func(item *model.PlanItem) string { return item.PersonID }
+		if err := checkPeople(w, "plan_items", changes, getPersonID); err != nil {
 			return err
 		}
 

@@ -35,8 +35,8 @@ func (s *Service) PutReminders(ctx context.Context, request idempotency.Request,
 			}
 		}
 
-		err = checkPeople(w, "reminders", changes, func(reminder *model.Reminder) string { return reminder.PersonID })
-		if err != nil {
+		getPersonID := func(reminder *model.Reminder) string { return reminder.PersonID }
+		if err := checkPeople(w, "reminders", changes, getPersonID); err != nil {
 			return err
 		}
 
