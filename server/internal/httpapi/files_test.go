@@ -152,6 +152,21 @@ func TestPutFileNeverChangesStoredFile(t *testing.T) {
 	assert.Equal(t, certificatePDF, user.Get(fileURI).Body)
 }
 
+func TestConcurrentUploadsStoreOneCompleteFile(t *testing.T) {
+	t.Parallel()
+
+	user := servertest.Start(t).CreateSpecialist()
+	_, fileURI := createFileReference(user)
+	contents := [][]byte{certificatePDF, servertest.BuildPDF(2000), encodePhoto(t, 10, 10)}
+
+	statusCounts := servertest.SendConcurrently(9, func(index int) servertest.Response {
+		return putFile(user, fileURI, contents[index%len(contents)])
+	})
+
+	require.Equal(t, map[int]int{http.StatusNoContent: 9}, statusCounts)
+	assert.Contains(t, contents, user.Get(fileURI).Body)
+}
+
 func TestGetFileWithoutContentIsNotFound(t *testing.T) {
 	t.Parallel()
 
