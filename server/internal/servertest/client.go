@@ -14,7 +14,10 @@ import (
 )
 
 // An idle connection that never carried a request would delay the server's shutdown by 5 s.
-var httpClient = &http.Client{Transport: &http.Transport{DisableKeepAlives: true}, Timeout: waitTimeout}
+var httpClient = &http.Client{
+	Transport: &http.Transport{DisableKeepAlives: true, ExpectContinueTimeout: waitTimeout},
+	Timeout:   waitTimeout,
+}
 
 // Client sends requests with a fixed set of headers. Its methods are safe to call from any goroutine.
 type Client struct {
@@ -170,6 +173,11 @@ func (c Client) buildRequest(method, path string, body any) (*http.Request, erro
 	}
 
 	request.Header = c.header.Clone()
+
+	// A server that rejects a request early closes the connection, which would fail a write of its body.
+	if body != nil {
+		request.Header.Set("Expect", "100-continue")
+	}
 
 	return request, nil
 }
