@@ -9,8 +9,6 @@ import (
 	"strings"
 )
 
-const sharedStringsPath = "xl/sharedStrings.xml"
-
 func findSheetPath(archive *zip.Reader, sheetName string) (string, error) {
 	var index struct {
 		Sheets []struct {
@@ -56,16 +54,4 @@ func decodeEntry(archive *zip.Reader, entryName string, target any) error {
 	}
 
 	return errors.Join(xml.NewDecoder(entry).Decode(target), entry.Close())
-}
-
-// checkStreamedSharedStrings rejects malformed XML in a shared string table of over maxInMemoryPartBytes.
-// In a part of that size excelize ignores the error, and reads every later string as empty.
-func checkStreamedSharedStrings(archive *zip.Reader) error {
-	for _, entry := range archive.File {
-		if strings.EqualFold(entry.Name, sharedStringsPath) && entry.UncompressedSize64 > maxInMemoryPartBytes {
-			return decodeEntry(archive, entry.Name, &struct{}{})
-		}
-	}
-
-	return nil
 }

@@ -207,7 +207,11 @@ func (w *workbook) prepareSheet(name string) (verticalMerges, error) {
 		merges verticalMerges
 	)
 
-	group.Go(func() error { return checkStreamedSharedStrings(w.archive) })
+	sharedStrings := findStreamedSharedStrings(w.archive)
+	if sharedStrings != nil {
+		group.Go(func() error { return decodeEntry(w.archive, sharedStrings.Name, &struct{}{}) })
+	}
+
 	group.Go(func() (err error) {
 		merges, err = readVerticalMerges(w.archive, name)
 
@@ -219,6 +223,12 @@ func (w *workbook) prepareSheet(name string) (verticalMerges, error) {
 
 	if err := group.Wait(); err != nil {
 		return nil, newUnreadableError(err)
+	}
+
+	if sharedStrings != nil {
+		if err := checkTemporarySpace(); err != nil {
+			return nil, fmt.Errorf("unpack shared strings: %w", err)
+		}
 	}
 
 	return merges, previewErr
