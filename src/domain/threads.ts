@@ -80,3 +80,7 @@ export function findNextOpenThread(
 function getWaitStart(thread: Thread): number {
   return Date.parse(thread.waitingSince ?? thread.updatedAt);
 }
+
+export function findLastUserMessage(messages: readonly Message[]): Message | undefined {
+  return messages.filter(({ authorRole }) => authorRole === 'user').at(-1);
+}

@@ -12,10 +12,11 @@ import { useErrorMessage } from '@/components/useErrorMessage';
 import type { ListedThread } from '@/data/support/queuedMessages';
 import { useMessageDraft } from '@/data/support/useMessageDraft';
 import { useResolveThread } from '@/data/support/useResolveThread';
+import { useThreadMessages } from '@/data/support/useThreadMessages';
 import { useThreads } from '@/data/support/useThreads';
 import { useIsOnline } from '@/data/sync/useIsOnline';
 import { MAX_LENGTHS } from '@/domain/fieldLimits';
-import { findNextOpenThread } from '@/domain/threads';
+import { findLastUserMessage, findNextOpenThread } from '@/domain/threads';
 import { countCodePoints } from '@/lib/countCodePoints';
 
 import { useSendDraft } from './useSendDraft';
@@ -25,6 +26,7 @@ export function ConsultantActions({ thread }: { thread: ListedThread }): ReactEl
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const resolution = useResolveThread(thread.id);
+  const { messages } = useThreadMessages(thread);
   const sendDraft = useSendDraft(thread);
   const [draft] = useMessageDraft(thread.id);
   const draftLength = countCodePoints(draft.trim());
@@ -34,10 +36,10 @@ export function ConsultantActions({ thread }: { thread: ListedThread }): ReactEl
   useAnnouncement(resolution.isSuccess ? t('inbox.resolved') : undefined);
 
   async function sendAndResolve(): Promise<void> {
-    const lastMessageId = draftLength > 0 ? await sendDraft() : thread.lastMessage.id;
+    const shownMessage = findLastUserMessage(messages) ?? thread.lastMessage;
 
-    if (lastMessageId) {
-      resolution.mutate(lastMessageId);
+    if (draftLength === 0 || (await sendDraft())) {
+      resolution.mutate(shownMessage.id);
     }
   }
 

@@ -94,6 +94,16 @@ it('sends a typed reply before it resolves the thread', async () => {
   expect(await listMessageBodies(user, threadId)).toEqual([QUESTION_TEXT, 'They do.']);
 });
 
+it('keeps a thread unresolved when the reply follows a message that was not shown', async () => {
+  const { user, threadId } = await openOldestThread();
+
+  fillFields({ Message: 'They do.' });
+  await postMessage(user, threadId, 'One more thing');
+  fireEvent.press(screen.getByRole('button', { name: 'Send and resolve' }));
+
+  expect(await screen.findByText('A new message has arrived. Read it first.')).toBeOnTheScreen();
+});
+
 it('goes on to the next open thread', async () => {
   await openOldestThread();
 

@@ -44,6 +44,9 @@ export function MarkdownField({ value, error, onChange }: MarkdownFieldProps): R
   const inputRef = useRef<TextInput>(null);
   const selectionRef = useRef<TextSelection>({ start: value.length, end: value.length });
 
+  // A key press is reported before the change of text. The change of selection can be on either side.
+  const keyPressSelectionRef = useRef<TextSelection>({ start: 0, end: 0 });
+
   // The input's selection is set only after a format, since setting it while typing moves the cursor.
   const [formattedSelection, setFormattedSelection] = useState<TextSelection>();
 
@@ -59,7 +62,7 @@ export function MarkdownField({ value, error, onChange }: MarkdownFieldProps): R
   }
 
   function handleChangeText(text: string): void {
-    const listState = continueList(value, text);
+    const listState = continueList({ text: value, selection: keyPressSelectionRef.current }, text);
 
     if (listState) {
       applyState(listState);
@@ -89,6 +92,9 @@ export function MarkdownField({ value, error, onChange }: MarkdownFieldProps): R
         isInvalid={Boolean(error)}
         value={value}
         selection={formattedSelection}
+        onKeyPress={() => {
+          keyPressSelectionRef.current = selectionRef.current;
+        }}
         onChangeText={handleChangeText}
         onSelectionChange={(event) => {
           selectionRef.current = event.nativeEvent.selection;

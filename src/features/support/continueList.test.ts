@@ -1,17 +1,26 @@
 import { continueList } from './continueList';
 
+/** `|` marks the cursor in `markedText`. */
+function typeText(markedText: string, typedText: string) {
+  const start = markedText.indexOf('|');
+  const previous = { text: markedText.replace('|', ''), selection: { start, end: start } };
+
+  return continueList(previous, markedText.replace('|', typedText))?.text;
+}
+
 it.each([
-  ['- one', '- one\n', '- one\n- '],
-  ['9. nine\nEnd', '9. nine\n\nEnd', '9. nine\n10. \nEnd'],
-  ['- one\n- ', '- one\n- \n', '- one\n\n'],
-])('turns %j, typed on to %j, into %j', (previousText, text, expected) => {
-  expect(continueList(previousText, text)?.text).toBe(expected);
+  ['- one|', '- one\n- '],
+  ['9. nine|\nEnd', '9. nine\n10. \nEnd'],
+  ['- one\n- |', '- one\n\n'],
+])('turns %j into %j on a line break', (markedText, expected) => {
+  expect(typeText(markedText, '\n')).toBe(expected);
 });
 
 it.each([
-  ['Text', 'Text\n'],
-  ['- one', '- one!'],
-  ['- one\n-', '- one\n'],
-])('leaves the change from %j to %j alone', (previousText, text) => {
-  expect(continueList(previousText, text)).toBeUndefined();
+  ['Text|', '\n'],
+  ['- one|', '!'],
+  ['- o|ne', '\n'],
+  ['- one\n|\nText', '\n'],
+])('leaves %j alone when %j is typed', (markedText, typedText) => {
+  expect(typeText(markedText, typedText)).toBeUndefined();
 });

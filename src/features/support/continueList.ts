@@ -3,18 +3,15 @@ import type { EditorState } from './markdownFormats';
 const LIST_ITEM = /^(?:- |(\d+)\. )(.*)$/;
 
 /**
- * If `text` is `previousText` with a line break typed after a list item, starts the next item.
+ * If `text` is `previous` with a line break typed at the end of a list item, starts the next item.
  * A line break after an empty item ends the list.
  */
-export function continueList(previousText: string, text: string): EditorState | undefined {
-  const previousLines = previousText.split('\n');
-  const lineIndex = previousLines.findIndex(
-    (line, index) =>
-      LIST_ITEM.test(line) && replaceLine(previousLines, index, `${line}\n`).text === text,
-  );
+export function continueList(previous: EditorState, text: string): EditorState | undefined {
+  const previousLines = previous.text.split('\n');
+  const lineIndex = previous.text.slice(0, previous.selection.start).split('\n').length - 1;
   const [line, number, content] = LIST_ITEM.exec(previousLines[lineIndex] ?? '') ?? [];
 
-  if (!line) {
+  if (!line || replaceLine(previousLines, lineIndex, `${line}\n`).text !== text) {
     return undefined;
   }
 

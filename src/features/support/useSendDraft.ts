@@ -5,28 +5,26 @@ import { useServices } from '@/platform/ServicesContext';
 
 import { useSendMessage } from './useSendMessage';
 
-/** Returns a function that sends the thread's draft. It resolves to the message's id, unless it fails. */
-export function useSendDraft(thread: Thread): () => Promise<string | undefined> {
+/** Returns a function that sends the thread's draft. It resolves to false if that fails. */
+export function useSendDraft(thread: Thread): () => Promise<boolean> {
   const { createId } = useServices();
   const sendMessage = useSendMessage(thread);
   const showErrorToast = useErrorToast();
   const [draft, setDraft] = useMessageDraft(thread.id);
 
   return async function sendDraft() {
-    const messageId = createId();
-
     // The field is cleared at once, so a second tap sends nothing and typing can go on.
     setDraft('');
 
     try {
-      await sendMessage(messageId, draft.trim());
+      await sendMessage(createId(), draft.trim());
 
-      return messageId;
+      return true;
     } catch (error) {
       setDraft(draft);
       showErrorToast(error);
 
-      return undefined;
+      return false;
     }
   };
 }
