@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/data/account/useAccount';
 import { useActivePerson } from '@/data/account/useActivePerson';
+import { useSpecialtyName } from '@/data/specialties/useSpecialties';
 
 import { PersonSheet } from './PersonSheet';
 import { Avatar } from './ui/Avatar';
@@ -20,6 +21,7 @@ export function PersonSwitcher(): ReactElement | null {
   const { t } = useTranslation('person');
   const { role } = useAccount();
   const person = useActivePerson();
+  const getSpecialtyName = useSpecialtyName();
   const sheet = useSheet();
 
   if (role !== 'hr' || !person) {
@@ -30,7 +32,7 @@ export function PersonSwitcher(): ReactElement | null {
     <Card variant="flush">
       <ListRow
         title={person.displayLabel}
-        subtitle={person.department}
+        subtitle={getSpecialtyName(person.specialtyId)}
         aria-label={t('switcher.label', { name: person.displayLabel })}
         leading={<Avatar name={person.displayLabel} size={36} />}
         trailing={<Icon icon={ChevronsUpDown} size={18} />}

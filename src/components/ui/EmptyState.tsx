@@ -78,5 +78,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     paddingVertical: spacing.md,
   },
   texts: { width: '100%', maxWidth: 320 },
-  actions: { minWidth: 180, maxWidth: '100%' },
+  actions: { minWidth: 220, maxWidth: '100%' },
 }));

@@ -116,7 +116,7 @@ it('writes a Russian table for Russian Excel', async () => {
   const archive = await createExport([entry], { language: 'ru' }).exportArchive();
 
   expect(archive.readText('entries.csv').split('\r\n')).toEqual([
-    '\uFEFFДата;Название;Вид;Баллы;Год цикла;Организатор;Номер документа;Файл',
+    '\uFEFFДата;Название;Тип;Баллы;Год цикла;Организатор;Номер документа;Файл',
     '2026-12-12;ЭКГ;Мероприятие;12;3;НИИ «Пульс»;"\t772401234567";certificates/001_2026-12-12_ekg.jpg',
     '',
   ]);

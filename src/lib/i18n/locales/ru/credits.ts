@@ -8,7 +8,7 @@ export const credits: Translation<typeof source> = {
   fields: {
     title: 'Название',
     titlePlaceholder: 'Как в документе',
-    kind: 'Вид',
+    kind: 'Тип',
     points: 'Баллы',
     pointsHint: 'От 1 до 50',
     completedOn: 'Дата окончания',

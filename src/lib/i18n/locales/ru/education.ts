@@ -18,7 +18,7 @@ export const education: Translation<typeof source> = {
     message: 'Дипломы, сертификаты и переподготовка, добавленные здесь, войдут в портфолио.',
   },
   fields: {
-    kind: 'Вид',
+    kind: 'Тип',
     title: 'Название',
     titlePlaceholder: 'Специальность, квалификация',
     issuedOn: 'Дата выдачи',

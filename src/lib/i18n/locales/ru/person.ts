@@ -3,7 +3,7 @@ import type { Translation } from '@/lib/i18n/translation';
 import type { person as source } from '../en/person';
 
 export const person: Translation<typeof source> = {
-  name: { label: 'ФИО', required: 'Укажите имя' },
+  name: { label: 'ФИО', required: 'Укажите ФИО' },
   educationLevel: 'Образование',
   specialty: {
     noMatches: 'Проверьте написание и уровень образования: у каждого свои специальности.',

@@ -81,7 +81,7 @@ export const portfolio: Translation<typeof source> = {
   columns: {
     date: 'Дата',
     title: 'Название',
-    kind: 'Вид',
+    kind: 'Тип',
     points: 'Баллы',
     year: 'Год цикла',
     provider: 'Организатор',
