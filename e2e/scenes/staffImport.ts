@@ -65,7 +65,7 @@ test('staff import: from the start to the result', async ({
     buildCsv(
       'Name,Title,Kind,Points,Date',
       'Anna Petrova,Acute Stroke Care,Course,144,20.04.2025',
-      `Maria Kim,${'Emergency cardiology forum '.repeat(10).slice(0, 250)},Event,6,11.10.2020`,
+      `Maria Kim,${'Emergency cardiology forum '.repeat(10).slice(0, 250)},,6,11.10.2020`,
       'Oleg Smirnov,Acute Stroke Care,Course,144,20.04.2025',
     ),
   );

@@ -38,6 +38,10 @@ test('sync', async ({ page, server, device, captureScene }) => {
   await device.setOnline(true);
   await expect(page.getByText(t('errors:codes.record_deleted'))).toBeVisible();
   await captureScene('sync-failed');
+
+  await page.goto(`/credit/${entry.id}`);
+  await expect(page.getByText(t('sync:saveRestores'))).toBeVisible();
+  await captureScene('credit-deleted-elsewhere');
 });
 
 test('unknown route', async ({ page, server, device, captureScene }) => {

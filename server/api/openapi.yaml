@@ -207,6 +207,11 @@ paths:
       operationId: putCredits
       x-roles: [specialist, hr]
       summary: Create or update credit entries.
+      description: >-
+        A credit of over 50 points is sent whole, as parts whose `splitGroupId` is the id of the first. The later parts
+        always take the first part's kind, date, certificate, provider and document number. An update of `title`,
+        `points` or `splitGroupId` changes all three and replaces the stored later parts with those sent. Any other
+        update keeps the stored ones.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -222,7 +227,7 @@ paths:
     delete:
       operationId: deleteCreditEntry
       x-roles: [specialist, hr]
-      summary: Delete one of the credit entries. An unknown id succeeds.
+      summary: Delete one of the credit entries, with its later parts. An unknown id succeeds.
       parameters:
         - $ref: '#/components/parameters/ID'
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -1021,11 +1026,17 @@ components:
         programTarget: { $ref: '#/components/schemas/ProgramTarget' }
     CreditImportRow:
       type: object
-      required: [row, title, kind, points, completedOn]
+      required: [row, title, points, completedOn]
       properties:
         row: { type: integer }
         displayLabel: { type: string, maxLength: 200, x-go-type-skip-optional-pointer: true }
         employeeNumber: { type: string, maxLength: 50, x-go-type-skip-optional-pointer: true }
+        specialtyIds:
+          description: What the row's specialty can mean. Omitted for a blank or unknown one.
+          type: array
+          items: { type: string }
+          x-go-name: SpecialtyIDs
+          x-go-type-skip-optional-pointer: true
         title: { $ref: '#/components/schemas/Title' }
         kind: { $ref: '#/components/schemas/CourseKind' }
         points: { type: integer, minimum: 1, maximum: 2000 }

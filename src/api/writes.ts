@@ -14,7 +14,7 @@ export interface RecordIdentity {
   splitGroupId?: string | null;
 }
 
-/** Without `updateMask` it creates its items; with it, it edits them. */
+/** Without `updateMask` it creates its items; with it, it edits them. A split credit is sent whole. */
 export interface PutOperation {
   type: 'put';
   collection: CollectionName;
@@ -27,6 +27,10 @@ export type WriteOperation =
   | { type: 'delete'; collection: CollectionName; recordId: string }
   | { type: 'setRole'; role: Schemas['AccountUpdate']['role'] }
   | { type: 'sendMessage'; threadId: string; message: Schemas['NewMessage'] };
+
+export function isCreation(operation: WriteOperation): operation is PutOperation {
+  return operation.type === 'put' && !operation.updateMask;
+}
 
 export async function sendWrite(
   http: HttpClient,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccountScope } from '@/data/account/AccountScopeContext';
-import { isEditable, type QueuedWrite } from '@/data/queue/queuedWrite';
+import { isRejectedAsDeleted, type QueuedWrite } from '@/data/queue/queuedWrite';
 import { listRestorableRecords, restoreRecords } from '@/data/records/restoreRecords';
 
 import { Banner } from './ui/Banner';
@@ -19,35 +19,38 @@ interface FailedWriteNoticeProps {
   onEdit?: () => void;
   /** True inside that form, where saving is the correction. */
   isInForm?: boolean;
-  /** Called once the user has removed the write, by discarding it or restoring its record. */
-  onRemoved?: () => void;
+
+  onDiscarded?: () => void;
 }
 
 export function FailedWriteNotice({
   write,
   onEdit,
   isInForm,
-  onRemoved,
+  onDiscarded,
 }: FailedWriteNoticeProps): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const scope = useAccountScope();
-  const requestDiscard = useDiscardRequest(write, onRemoved);
+  const requestDiscard = useDiscardRequest(write, onDiscarded);
   const showErrorToast = useErrorToast();
   const reason = useFailureReason(write);
+  const deletedRecords = listRestorableRecords(scope.recordReader, write);
 
   function listCorrectiveActions(): ButtonAction[] {
-    const deletedRecords = listRestorableRecords(scope.recordReader, write);
+    if (isInForm) {
+      return [];
+    }
 
     if (deletedRecords.length > 0) {
       return [
         {
           label: t('restore'),
-          onPress: () => restoreRecords(scope, deletedRecords).then(onRemoved, showErrorToast),
+          onPress: () => restoreRecords(scope, deletedRecords).catch(showErrorToast),
         },
       ];
     }
 
-    if (isInForm || !isEditable(write)) {
+    if (isRejectedAsDeleted(write)) {
       return [];
     }
 
@@ -62,7 +65,12 @@ export function FailedWriteNotice({
   const discardAction = { label: t('common:actions.discard'), onPress: requestDiscard };
 
   return (
-    <Banner tone="danger" title={reason} actions={[...listCorrectiveActions(), discardAction]} />
+    <Banner
+      tone="danger"
+      title={reason}
+      message={isInForm && deletedRecords.length > 0 ? t('saveRestores') : undefined}
+      actions={[...listCorrectiveActions(), discardAction]}
+    />
   );
 }
 

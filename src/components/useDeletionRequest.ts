@@ -10,20 +10,20 @@ import { useErrorToast } from './useErrorToast';
 
 export interface Deletion {
   collection: CollectionName;
-  ids: readonly string[];
+  id: string;
   title: string;
   /** Names what is lost. */
   message: string;
   successMessage: string;
 }
 
-/** Returns a function that deletes records after a confirmation, and reports the result in a toast. */
+/** Returns a function that deletes a record after a confirmation, and reports the result in a toast. */
 export function useDeletionRequest(
   deletion: Deletion,
   onDeleted?: () => void,
 ): () => Promise<void> {
   const { t } = useTranslation();
-  const { deleteRecords } = useRecordWriter();
+  const { deleteRecord } = useRecordWriter();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
@@ -38,7 +38,7 @@ export function useDeletionRequest(
     });
 
     if (isConfirmed) {
-      await deleteRecords(deletion.collection, deletion.ids);
+      await deleteRecord(deletion.collection, deletion.id);
       showToast({ message: deletion.successMessage });
       onDeleted?.();
     }

@@ -30,7 +30,7 @@ export function usePersonDeletion(person: Person): Deletion {
 
   return {
     collection: 'people',
-    ids: [person.id],
+    id: person.id,
     title: t('deletion.title', { name: person.displayLabel }),
     message: records === '' ? t('deletion.message') : t('deletion.messageWithRecords', { records }),
     successMessage: t('deletion.done'),

@@ -49,7 +49,7 @@ export function createPersonResolver(
       return buildAmbiguityError(row, matchedField);
     }
 
-    const nameMatches = matchPerson({ displayLabel: row.displayLabel }).candidates;
+    const nameMatches = matchRow({ ...row, employeeNumber: undefined }).candidates;
 
     return nameMatches.length > 0 && !nameMatches.includes(person)
       ? { code: 'name_mismatch', row: row.row, field: 'employeeNumber', value: row.employeeNumber }

@@ -1,22 +1,20 @@
-import {
-  buildCreditChanges,
-  getCreditKey,
-  indexCredits,
-  type StoredCredit,
-} from './creditMatching';
+import { getCreditKey, indexCredits } from './creditMatching';
 import { createPersonResolver } from './creditRowMatching';
-import { type CreditDraft, MAX_PERSON_ENTRY_COUNT } from './credits';
+import { convertToDraft, type CreditDraft, MAX_PERSON_ENTRY_COUNT } from './credits';
 import { listCycles } from './cycle';
 import { type DateString, isDateInRange } from './dates';
-import { groupByPerson } from './grouping';
-import { createEmptyPlan, type CreditImportRow, type ImportPlan } from './importPlan';
-import type { CreditEntry, Person } from './models';
+import { groupBy, groupByPerson } from './grouping';
+import { buildUpdate, createEmptyPlan, type CreditImportRow, type ImportPlan } from './importPlan';
+import type { CourseKind, CreditEntry, Person } from './models';
+import { countParts, type CreditEntryBuilder } from './splitGroups';
 
 export interface CreditsImportContext {
   people: readonly Person[];
   entries: readonly CreditEntry[];
   today: DateString;
-  buildEntries: (draft: CreditDraft) => CreditEntry[];
+  buildEntries: CreditEntryBuilder;
+  /** The kind of the new credits whose rows give none. */
+  defaultKind: CourseKind;
 }
 
 type CreditChanges = ImportPlan<CreditEntry, CreditDraft>;
@@ -26,6 +24,8 @@ export interface CreditsImportPlan extends CreditChanges {
   overLimitPeople: Person[];
   /** How many added credits are dated outside every cycle of their person. */
   uncountedCreditCount: number;
+  /** How many added credits took `defaultKind`. */
+  defaultKindCount: number;
 }
 
 export function planCreditsImport(
@@ -36,9 +36,10 @@ export function planCreditsImport(
   const resolvePerson = createPersonResolver(rows, context.people);
   const storedCredits = indexCredits(context.entries);
   const firstRowByKey = new Map<string, number>();
+  let defaultKindCount = 0;
 
   for (const importRow of rows) {
-    const { row, displayLabel, employeeNumber, ...cells } = importRow;
+    const { row, displayLabel, employeeNumber, specialtyIds, ...cells } = importRow;
     const personOrError = resolvePerson(importRow);
 
     if ('code' in personOrError) {
@@ -46,8 +47,11 @@ export function planCreditsImport(
       continue;
     }
 
-    const draft = { ...cells, personId: personOrError.id };
-    const key = getCreditKey(draft);
+    const values = { ...cells, personId: personOrError.id };
+    const key = getCreditKey(values);
+    const matches = storedCredits.get(key) ?? [];
+    const credit = matches.find(({ points }) => points === values.points) ?? matches[0];
+    const draft = { ...values, kind: values.kind ?? credit?.kind ?? context.defaultKind };
     const firstRow = firstRowByKey.get(key);
 
     if (draft.completedOn > context.today) {
@@ -62,12 +66,14 @@ export function planCreditsImport(
       });
     } else {
       firstRowByKey.set(key, row);
-      addCreditToPlan(plan, row, draft, storedCredits.get(key) ?? [], context);
+      defaultKindCount += values.kind || credit ? 0 : 1;
+      addCreditToPlan(plan, row, draft, credit, context);
     }
   }
 
   return {
     ...plan,
+    defaultKindCount,
     overLimitPeople: listOverLimitPeople(plan, context),
     uncountedCreditCount: countUncountedCredits(plan, context.people),
   };
@@ -77,11 +83,9 @@ function addCreditToPlan(
   plan: CreditChanges,
   row: number,
   draft: CreditDraft,
-  matches: readonly StoredCredit[],
+  credit: CreditEntry | undefined,
   { buildEntries }: CreditsImportContext,
 ): void {
-  const credit = matches.find(({ values }) => values.points === draft.points) ?? matches[0];
-
   if (!credit) {
     plan.createdRecords.push(...buildEntries(draft));
     plan.results.push({ row, outcome: 'added', previous: undefined, next: draft });
@@ -89,30 +93,34 @@ function addCreditToPlan(
     return;
   }
 
-  const next = { ...credit.values, ...draft, title: credit.values.title };
-  const { createdRecords, updates, deletedIds } = buildCreditChanges(credit, next, buildEntries);
-  const isChanged = createdRecords.length + updates.length + deletedIds.length > 0;
+  const { kind, points, provider, documentNumber } = draft;
+  const update = buildUpdate(credit, { kind, points, provider, documentNumber });
+  const previous = convertToDraft(credit);
+  const next = { ...previous, ...update?.changes };
 
-  plan.createdRecords.push(...createdRecords);
-  plan.updates.push(...updates);
-  plan.deletedIds.push(...deletedIds);
-  plan.results.push({
-    row,
-    outcome: isChanged ? 'changed' : 'unchanged',
-    previous: credit.values,
-    next,
-  });
+  if (update) {
+    plan.updates.push({ ...update, items: buildEntries(next, credit.id) });
+  }
+
+  plan.results.push({ row, outcome: update ? 'changed' : 'unchanged', previous, next });
 }
 
 function listOverLimitPeople(
   plan: CreditChanges,
   { people, entries }: CreditsImportContext,
 ): Person[] {
-  const deletedIds = new Set(plan.deletedIds);
-  const keptEntries = entries.filter(({ id }) => !deletedIds.has(id));
-  const entriesByPerson = groupByPerson([...keptEntries, ...plan.createdRecords]);
+  const entriesByPerson = groupByPerson(entries);
+  const resultsByPerson = groupBy(plan.results, ({ next }) => next.personId);
 
-  return people.filter(({ id }) => (entriesByPerson.get(id)?.length ?? 0) > MAX_PERSON_ENTRY_COUNT);
+  function countEntries(personId: string): number {
+    return (resultsByPerson.get(personId) ?? []).reduce(
+      (count, { previous, next }) =>
+        count + countParts(next.points) - countParts(previous?.points ?? 0),
+      entriesByPerson.get(personId)?.length ?? 0,
+    );
+  }
+
+  return people.filter(({ id }) => countEntries(id) > MAX_PERSON_ENTRY_COUNT);
 }
 
 function countUncountedCredits(plan: CreditChanges, people: readonly Person[]): number {

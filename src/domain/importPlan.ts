@@ -36,12 +36,13 @@ export interface RowResult<Values> {
 export interface RecordUpdate<Item> {
   record: Item;
   changes: Partial<Item>;
+  /** Sent in place of the changed record: the entries of a credit. */
+  items?: Item[];
 }
 
 export interface RecordChangeSet<Item> {
   createdRecords: Item[];
   updates: RecordUpdate<Item>[];
-  deletedIds: string[];
 }
 
 export interface ImportPlan<Item, Values = Item> extends RecordChangeSet<Item> {
@@ -50,7 +51,7 @@ export interface ImportPlan<Item, Values = Item> extends RecordChangeSet<Item> {
 }
 
 export function createEmptyPlan<Item, Values = Item>(): ImportPlan<Item, Values> {
-  return { results: [], errors: [], createdRecords: [], updates: [], deletedIds: [] };
+  return { results: [], errors: [], createdRecords: [], updates: [] };
 }
 
 /** Returns undefined if nothing changes. An undefined value is a blank cell, and erases nothing. */

@@ -204,6 +204,23 @@ describe('an employee with two specialties', () => {
     },
   );
 
+  it('gives the number to a second profile that has none', () => {
+    const people = [buildAnna({ employeeNumber: '7' }), buildAnna({ specialtyId: 'pharmacy' })];
+
+    expect(planImport(cells, people).results).toMatchObject([
+      { outcome: 'unchanged' },
+      { outcome: 'changed' },
+    ]);
+  });
+
+  it('has the full name in the new profile too', () => {
+    const displayLabel = 'Королёва Анна Сергеевна';
+
+    const plan = planImport(cells, [buildAnna({ employeeNumber: '7', displayLabel })]);
+
+    expect(plan.createdRecords).toMatchObject([{ displayLabel }]);
+  });
+
   it("is reported when neither row has the profile's specialty", () => {
     const plan = planImport(cells, [buildAnna({ employeeNumber: '7', specialtyId: 'surgery' })]);
 

@@ -10,9 +10,8 @@ import {
 import type { EducationLevel, Person, Specialty } from './models';
 import { buildCycleChange, getNewCycleStartRange, hasReachedCycleLimit } from './newCycle';
 import { getDefaultTargets, PERSON_LIMITS } from './people';
-import { buildAmbiguityError, getNameKey } from './personMatching';
+import { buildAmbiguityError } from './personMatching';
 import { type MatchedRow, matchPersonRows } from './personRowMatching';
-import { isShortNameOf } from './shortNames';
 
 export type CycleAnswer = 'correction' | 'newCycle';
 
@@ -107,7 +106,7 @@ function addRowToPlan(
   const update = buildUpdate(person, {
     ...values,
     ...getCycleValues(row, person, context),
-    displayLabel: selectName(row, person),
+
     // A matched number can differ only in its form, such as leading zeros that Excel dropped.
     employeeNumber: person.employeeNumber || row.employeeNumber,
   });
@@ -122,14 +121,6 @@ function addRowToPlan(
     previous: person,
     next: { ...person, ...update?.changes },
   });
-}
-
-/** A short name does not replace the full one. */
-function selectName(row: PersonImportRow, person: Person): string {
-  const isShortened =
-    getNameKey(row) !== getNameKey(person) && isShortNameOf(row.displayLabel, person.displayLabel);
-
-  return isShortened ? person.displayLabel : row.displayLabel;
 }
 
 /** A row without a level keeps an existing person's. */

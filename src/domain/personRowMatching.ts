@@ -23,12 +23,15 @@ type RowMatch = PersonMatch & { row: PersonImportRow };
 
 /** Finds the profile that each row of a staff file is about. */
 export function matchPersonRows(
-  rows: readonly PersonImportRow[],
+  fileRows: readonly PersonImportRow[],
   people: readonly Person[],
 ): MatchedRow[] {
-  const matchPerson = createPersonMatcher(people);
+  const matchPerson = createRowMatcher(people);
+  const rows = fileRows.map((row) => ({
+    ...row,
+    displayLabel: selectName(row, matchPerson(row).candidates[0]),
+  }));
   const rowsByNumber = groupBy(rows, getNumberKey);
-  const rowsByName = groupBy(rows, getNameKey);
 
   function listRowsWithSameNumber(row: PersonImportRow): PersonImportRow[] {
     const group = row.employeeNumber ? rowsByNumber.get(getNumberKey(row)) : undefined;
@@ -37,19 +40,20 @@ export function matchPersonRows(
   }
 
   function matchRow(row: PersonImportRow): RowMatch {
-    const exactMatch = matchPerson(row);
-    const match = exactMatch.candidates.length > 0 ? exactMatch : matchShortName(row, people);
+    const otherIds = listRowsWithSameNumber(row).flatMap(({ specialtyIds }) => specialtyIds);
+
+    if (otherIds.length === 0) {
+      return { ...matchPerson(row), row };
+    }
 
     // The profile of an employee's other specialty belongs to that specialty's row.
-    const otherIds = listRowsWithSameNumber(row).flatMap(({ specialtyIds }) => specialtyIds);
-    const candidates = match.candidates.filter(
-      ({ specialtyId }) => !otherIds.includes(specialtyId),
-    );
+    const otherPeople = people.filter(({ specialtyId }) => !otherIds.includes(specialtyId));
 
-    return { ...match, row, candidates };
+    return { ...createRowMatcher(otherPeople)(row), row };
   }
 
   const matches = rows.map(matchRow);
+  const matchesByName = groupBy(matches, ({ row }) => getNameKey(row));
   const matchesByPerson = groupBy(matches, ({ candidates }) => candidates[0]);
 
   function findAmbiguousField({
@@ -62,7 +66,7 @@ export function matchPersonRows(
     if (!listRowsWithSameNumber(row).every((other) => isAnotherSpecialty(other, row))) {
       return 'employeeNumber';
     }
-    if (!row.employeeNumber && rowsByName.get(getNameKey(row))?.length !== 1) {
+    if (!row.employeeNumber && matchesByName.get(getNameKey(row))?.length !== 1) {
       return 'displayLabel';
     }
 
@@ -81,6 +85,26 @@ export function matchPersonRows(
     person: match.candidates[0],
     ambiguousField: findAmbiguousField(match),
   }));
+}
+
+function createRowMatcher(people: readonly Person[]): (row: PersonImportRow) => PersonMatch {
+  const matchPerson = createPersonMatcher(people);
+
+  return (row) => {
+    const exactMatch = matchPerson(row);
+
+    return exactMatch.candidates.length > 0 ? exactMatch : matchShortName(row, people);
+  };
+}
+
+/** A short name does not replace the full one. */
+function selectName(row: PersonImportRow, person: Person | undefined): string {
+  const isShortened =
+    person &&
+    getNameKey(row) !== getNameKey(person) &&
+    isShortNameOf(row.displayLabel, person.displayLabel);
+
+  return isShortened ? person.displayLabel : row.displayLabel;
 }
 
 function isAnotherSpecialty(first: PersonImportRow, second: PersonImportRow): boolean {

@@ -9,9 +9,13 @@ it.each(['Сидорова А.О.', 'А. О. СИДОРОВА', 'Сидоров�
   },
 );
 
-it.each(['Сидорова О.А.', 'Сидоров А.О.', 'Сидорова Анна Петровна', 'Сидорова', 'С. А. О.'])(
-  'rejects "%s" as a short name',
-  (name) => {
-    expect(isShortNameOf(name, FULL_NAME)).toBe(false);
-  },
-);
+it.each([
+  'Сидорова О.А.',
+  'Сидоров А.О.',
+  'Сидорова Анна Петровна',
+  'Сидорова',
+  'Анна Анна',
+  'С. А. О.',
+])('rejects "%s" as a short name', (name) => {
+  expect(isShortNameOf(name, FULL_NAME)).toBe(false);
+});

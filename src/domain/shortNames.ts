@@ -19,7 +19,11 @@ export function isShortNameOf(shortName: string, fullName: string): boolean {
   return (
     shortWords.length > 1 &&
     keptWords.length > 0 &&
-    keptWords.every((word) => fullWords.includes(word)) &&
+    keptWords.every((word) => countWord(keptWords, word) <= countWord(fullWords, word)) &&
     shortWords.filter(isInitial).every((initial, index) => otherWords[index]?.startsWith(initial))
   );
+}
+
+function countWord(words: readonly string[], word: string): number {
+  return words.filter((other) => other === word).length;
 }

@@ -1,13 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
 import fc from 'fast-check';
 
 import { buildCreditEntry } from '@test/builders';
+import { buildEnglishEntries } from '@test/creditEntries';
 
 import type { CreditDraft } from './credits';
 import { createDuplicateCheck } from './duplicateCredits';
 import { sortEntriesByDate } from './entryGroups';
-import { buildCreditEntries, listSplitGroup, splitPoints } from './splitGroups';
+import { mergeSplitGroup, splitPoints } from './splitGroups';
 
 const DRAFT: CreditDraft = {
   personId: 'person',
@@ -20,10 +19,7 @@ const DRAFT: CreditDraft = {
 };
 
 function buildEntries(overrides: Partial<CreditDraft> = {}) {
-  return buildCreditEntries(
-    { ...DRAFT, ...overrides },
-    { createId: randomUUID, formatPartLabel: (number, count) => `(${number} of ${count})` },
-  );
+  return buildEnglishEntries({ ...DRAFT, ...overrides });
 }
 
 describe('splitPoints', () => {
@@ -71,19 +67,22 @@ describe('buildCreditEntries', () => {
   });
 });
 
-describe('listSplitGroup', () => {
-  it('lists the parts of one group only', () => {
+describe('mergeSplitGroup', () => {
+  it('merges the parts of one group only', () => {
     const parts = buildEntries();
 
-    expect(listSplitGroup([...buildEntries(), ...parts], parts[1]!)).toEqual(parts);
+    expect(mergeSplitGroup([...buildEntries(), ...parts], parts[1]!)).toMatchObject({
+      ...DRAFT,
+      id: parts[0]?.id,
+    });
   });
 
   it('does not group entries that were not split', () => {
     const entry = buildCreditEntry({ splitGroupId: null });
 
-    expect(listSplitGroup([entry, buildCreditEntry({ splitGroupId: null })], entry)).toEqual([
+    expect(mergeSplitGroup([entry, buildCreditEntry({ splitGroupId: null })], entry)).toEqual(
       entry,
-    ]);
+    );
   });
 });
 

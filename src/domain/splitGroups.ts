@@ -12,6 +12,11 @@ export interface CreditEntryOptions {
   formatPartLabel: (partNumber: number, partCount: number) => string;
 }
 
+/** Without `id`, the entries are a new credit. */
+export type CreditEntryBuilder = (draft: CreditDraft, id?: string) => CreditEntry[];
+
+type GroupMember = Pick<CreditEntry, 'id' | 'splitGroupId'>;
+
 /** Splits `points` into amounts that each fit one entry: 144 gives 50, 50 and 44. */
 export function splitPoints(points: number): number[] {
   return Array.from({ length: countParts(points) }, (_, index) =>
@@ -41,21 +46,23 @@ export function exceedsEntryLimit(entryCount: number, points: number): boolean {
   return entryCount + countParts(points) > MAX_PERSON_ENTRY_COUNT;
 }
 
-/** Returns one entry, or a split group if the draft has more points than an entry holds. */
+/**
+ * Returns one entry, or a split group if the draft has more points than an entry holds.
+ * `id` is the id of the first part and of the group, so it stays the same when a credit is split again.
+ */
 export function buildCreditEntries(
   draft: CreditDraft,
   { createId, formatPartLabel }: CreditEntryOptions,
+  id = createId(),
 ): CreditEntry[] {
   if (draft.points <= MAX_ENTRY_POINTS) {
-    return [{ ...draft, id: createId() }];
+    return [{ ...draft, id }];
   }
-
-  const splitGroupId = createId();
 
   return splitPoints(draft.points).map((points, index, parts) => ({
     ...draft,
-    id: createId(),
-    splitGroupId,
+    id: index === 0 ? id : createId(),
+    splitGroupId: id,
     points,
     title: appendPartLabel(draft.title, formatPartLabel(index + 1, parts.length)),
     // A person can have only one entry for a course.
@@ -63,39 +70,30 @@ export function buildCreditEntries(
   }));
 }
 
-/** Gives `nextEntries` the ids of the `parts` that they replace, in order. */
-export function reuseEntryIds(
-  parts: readonly CreditEntry[],
-  nextEntries: readonly CreditEntry[],
-): CreditEntry[] {
-  return nextEntries.map((entry, index) => ({
-    ...entry,
-    id: parts[index]?.id ?? entry.id,
-    // The parts may be saved in several writes, and must stay one group between them.
-    splitGroupId: entry.splitGroupId ? (parts[0]?.splitGroupId ?? entry.splitGroupId) : null,
-  }));
+/** Returns the id of the first part of `record`'s split group. Any other record is its own group. */
+export function getGroupId(record: GroupMember): string {
+  return record.splitGroupId ?? record.id;
 }
 
-/** Tells whether the two are one entry, or parts of one split group. */
-export function isSameCredit(first: CreditEntry, second: CreditEntry): boolean {
-  return first.id === second.id || getGroupId(first) === getGroupId(second);
+export function isLaterPart(record: GroupMember): boolean {
+  return getGroupId(record) !== record.id;
 }
 
-/** Lists the parts of `entry`'s group in order. An entry that was not split is its only part. */
-export function listSplitGroup(entries: readonly CreditEntry[], entry: CreditEntry): CreditEntry[] {
-  return entries.filter((part) => isSameCredit(part, entry)).sort(compareParts);
+/** Returns the whole credit of which `entry` is a part, or `entry` if it is not in `entries`. */
+export function mergeSplitGroup(entries: readonly CreditEntry[], entry: CreditEntry): CreditEntry {
+  const parts = entries.filter((part) => getGroupId(part) === getGroupId(entry));
+
+  return mergeSplitGroups(parts)[0] ?? entry;
 }
 
 /** Replaces each split group by one entry as on its certificate, with the id of its first part. */
 export function mergeSplitGroups(entries: readonly CreditEntry[]): CreditEntry[] {
-  return groupParts(entries).map(mergeParts);
+  return Array.from(groupBy(entries, getGroupId).values(), (parts) =>
+    mergeParts(parts.sort(compareParts)),
+  );
 }
 
-export function groupParts(entries: readonly CreditEntry[]): [CreditEntry, ...CreditEntry[]][] {
-  return Array.from(groupBy(entries, getGroupId).values(), (parts) => parts.sort(compareParts));
-}
-
-export function mergeParts(parts: readonly [CreditEntry, ...CreditEntry[]]): CreditEntry {
+function mergeParts(parts: readonly [CreditEntry, ...CreditEntry[]]): CreditEntry {
   return {
     ...parts[0],
     title: getUnsplitTitle(parts[0]),
@@ -115,11 +113,7 @@ function getPartNumber({ title }: CreditEntry): number {
   return Number(PART_LABEL_PATTERN.exec(title)?.[1] ?? 1);
 }
 
-function getGroupId({ id, splitGroupId }: CreditEntry): string {
-  return splitGroupId ?? id;
-}
-
-function countParts(points: number): number {
+export function countParts(points: number): number {
   return Math.ceil(points / MAX_ENTRY_POINTS);
 }
 

@@ -62,7 +62,9 @@ async function editEntry(input: ActionInput, field: 'title' | 'provider') {
 async function deleteRecord(input: ActionInput, name: 'people' | 'credits') {
   const record = pickRecord(input, name);
 
-  await input.scope.recordWriter.deleteRecords(name, record ? [record.id] : []);
+  if (record) {
+    await input.scope.recordWriter.deleteRecord(name, record.id);
+  }
 
   return record && `deleted ${record.id}`;
 }

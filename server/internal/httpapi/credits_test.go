@@ -37,7 +37,7 @@ func TestPutCreditsStoresEveryField(t *testing.T) {
 	expected.CertificateURI = new("/files/" + uuid.NewString())
 	expected.Provider = "Northern Institute"
 	expected.DocumentNumber = "2025-00137"
-	expected.SplitGroupID = new(uuid.NewString())
+	expected.SplitGroupID = &expected.ID
 
 	user.PutItems("/credits", expected).RequireNoContent()
 

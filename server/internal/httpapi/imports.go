@@ -43,9 +43,14 @@ func (h *handler) ParsePeopleImport(
 func (h *handler) ParseCreditsImport(
 	ctx context.Context, request api.ParseCreditsImportRequestObject,
 ) (api.ParseCreditsImportResponseObject, error) {
+	specialties, err := h.Catalog.ListSpecialties(ctx)
+	if err != nil {
+		return nil, err
+	}
+
 	options := newSpreadsheetOptions(request.Params.Encoding, request.Params.DateOrder)
 	parseFile := func(file spreadsheet.File) (staffimport.Result[staffimport.Credit], error) {
-		return staffimport.ParseCredits(file, options, h.Records.GetLatestDate())
+		return staffimport.ParseCredits(file, options, specialties, h.Records.GetLatestDate())
 	}
 
 	result, err := parseUpload(ctx, h.importSemaphore, request.Body, parseFile)
@@ -143,15 +148,21 @@ func encodePersonImportRow(person staffimport.Person) api.PersonImportRow {
 }
 
 func encodeCreditImportRow(credit staffimport.Credit) api.CreditImportRow {
-	return api.CreditImportRow{
+	encoded := api.CreditImportRow{
 		Row:            credit.RowNumber,
 		DisplayLabel:   credit.DisplayLabel,
 		EmployeeNumber: credit.EmployeeNumber,
+		SpecialtyIDs:   credit.SpecialtyIDs,
 		Title:          credit.Title,
-		Kind:           api.CourseKind(credit.Kind),
 		Points:         credit.Points,
 		CompletedOn:    string(credit.CompletedOn),
 		Provider:       credit.Provider,
 		DocumentNumber: credit.DocumentNumber,
 	}
+
+	if credit.Kind != "" {
+		encoded.Kind = new(api.CourseKind(credit.Kind))
+	}
+
+	return encoded
 }

@@ -91,7 +91,10 @@ func TestCreditsImportAcceptsTodayInEarliestTimeZone(t *testing.T) {
 		"Name,Title,Kind,Points,Date\nOlga,ECG,Course,144,2031-04-03\nOlga,EEG,Event,6,2031-04-04\n")
 
 	assert.Equal(t, []api.CreditImportRow{
-		{Row: 2, DisplayLabel: "Olga", Title: "ECG", Kind: "program", Points: 144, CompletedOn: "2031-04-03"},
+		{
+			Row: 2, DisplayLabel: "Olga", Title: "ECG",
+			Kind: new(api.CourseKind("program")), Points: 144, CompletedOn: "2031-04-03",
+		},
 	}, servertest.Decode[api.CreditsImport](response).Rows)
 }
 

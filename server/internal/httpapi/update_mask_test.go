@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"maps"
+	"slices"
 	"testing"
 
 	"github.com/google/uuid"
@@ -41,7 +42,7 @@ func buildChangedFields(f collectionFixture) jsonRecord {
 		},
 		"/credits": {
 			"courseId": courseID, "title": "ECG", "kind": "program", "points": 36, "completedOn": "2025-01-01",
-			"certificateUri": fileURI, "provider": "Institute", "documentNumber": "7", "splitGroupId": uuid.NewString(),
+			"certificateUri": fileURI, "provider": "Institute", "documentNumber": "7", "splitGroupId": f.record.getID(),
 		},
 		"/plan":      {"position": 3, "status": "inProgress"},
 		"/reminders": {"type": "upcomingCourse", "rule": "2027-03-01T09:00", "courseId": courseID, "enabled": false},
@@ -71,7 +72,8 @@ func TestUpdateMaskKeepsUnnamedFields(t *testing.T) {
 	t.Parallel()
 
 	runForCollections(t, ownedCollectionPaths, func(t *testing.T, f collectionFixture) {
-		fields := listMaskFields(t, f.path)
+		// splitGroupId never changes alone.
+		fields := slices.DeleteFunc(listMaskFields(t, f.path), func(name string) bool { return name == "splitGroupId" })
 		field := fields[len(fields)-1]
 		expected := f.findRecord(f.record.getID())
 		maps.Copy(f.record, buildChangedFields(f))

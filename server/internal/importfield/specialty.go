@@ -35,8 +35,8 @@ func (i *SpecialtyIndex) ReadSpecialty(row *spreadsheet.Row, fieldName string) [
 		return nil
 	}
 
-	higherIDs := i.findIDs(names[0], model.EducationLevelHigher)
-	secondaryIDs := i.findIDs(names[0], model.EducationLevelSecondary)
+	higherIDs := i.FindIDs(names[0], model.EducationLevelHigher)
+	secondaryIDs := i.FindIDs(names[0], model.EducationLevelSecondary)
 
 	if len(names) > 1 || len(higherIDs) > 1 || len(secondaryIDs) > 1 {
 		row.AddError(fieldName, spreadsheet.CodeAmbiguousSpecialty, fieldName+" must name one specialty")
@@ -50,12 +50,12 @@ func (i *SpecialtyIndex) ReadSpecialty(row *spreadsheet.Row, fieldName string) [
 func (i *SpecialtyIndex) resolveName(
 	row *spreadsheet.Row, fieldName, name string, level model.EducationLevel,
 ) []string {
-	ids := i.findIDs(name, level)
+	ids := i.FindIDs(name, level)
 	if len(ids) > 0 {
 		return ids
 	}
 
-	if len(i.findIDs(name, AnyLevel)) > 0 {
+	if len(i.FindIDs(name, AnyLevel)) > 0 {
 		message := fmt.Sprintf("specialty does not exist at the %s education level", level)
 		row.AddValueError(fieldName, name, spreadsheet.CodeConflictingValues, message)
 	} else {

@@ -58,9 +58,9 @@ func NewSpecialtyIndex(specialties []model.Specialty) *SpecialtyIndex {
 	return index
 }
 
-// findIDs returns the sorted ids of the specialties at level that name can mean.
+// FindIDs returns the sorted ids of the specialties at level that name can mean.
 // Results are cached, because a long list repeats a few hundred names.
-func (i *SpecialtyIndex) findIDs(name string, level model.EducationLevel) []string {
+func (i *SpecialtyIndex) FindIDs(name string, level model.EducationLevel) []string {
 	query := specialtyQuery{name: name, level: level}
 
 	ids, isCached := i.idsByQuery[query]

@@ -57,7 +57,7 @@ type CreditEntry struct {
 	CertificateURI *string
 	Provider       string
 	DocumentNumber string
-	// SplitGroupID is shared by the entries of one program that gave over 50 points.
+	// SplitGroupID is set on the parts of a credit of over 50 points. It is the ID of the first part.
 	SplitGroupID *string
 }
 

@@ -39,6 +39,10 @@ func (s *Service) PutCredits(ctx context.Context, request idempotency.Request, u
 			return err
 		}
 
+		if err := alignSplitGroups(w, upsert, changes); err != nil {
+			return err
+		}
+
 		if err := checkCreditEntries(w, changes, s.GetLatestDate()); err != nil {
 			return err
 		}
@@ -62,10 +66,15 @@ func (s *Service) PutCredits(ctx context.Context, request idempotency.Request, u
 	})
 }
 
-// DeleteCreditEntry deletes an entry and returns its plan item to inProgress. A deleted or unknown id succeeds.
+// DeleteCreditEntry deletes an entry, with its later parts, and returns its plan item to inProgress.
+// A deleted or unknown id succeeds.
 func (s *Service) DeleteCreditEntry(ctx context.Context, request idempotency.Request, id string) error {
 	return s.runWrite(ctx, request, func(w *accountWrite) error {
-		return deleteCreditEntries(w, "id", id)
+		if err := deleteCreditEntries(w, "id", id); err != nil {
+			return err
+		}
+
+		return deleteCreditEntries(w, "split_group_id", id)
 	})
 }
 

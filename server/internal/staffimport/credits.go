@@ -8,6 +8,7 @@ import (
 
 const (
 	fieldCompletedOn    = "completed_on"
+	fieldIssuedOn       = "issued_on"
 	fieldDocumentNumber = "document_number"
 
 	maxDocumentNumberLength = 100
@@ -18,8 +19,13 @@ var creditSchema = spreadsheet.Schema{
 	MaxBytes:         maxFileBytes,
 	MaxUnzippedBytes: maxUnzippedBytes,
 	Fields: append(listIdentityFields(fieldEmployeeNumber),
+		spreadsheet.Field{Name: fieldSpecialty, Headers: []string{"speciality", "специальность"}},
 		importfield.Title,
-		importfield.Kind,
+		spreadsheet.Field{
+			Name:            importfield.Kind.Name,
+			Headers:         importfield.Kind.Headers,
+			FallbackHeaders: importfield.Kind.FallbackHeaders,
+		},
 		importfield.Points,
 		spreadsheet.Field{
 			Name: fieldCompletedOn,
@@ -30,7 +36,12 @@ var creditSchema = spreadsheet.Schema{
 			FallbackHeaders: []string{
 				"date", "dates", "дата", "дата проведения", "дата обучения", "сроки обучения", "период обучения",
 			},
-			Required: true,
+			Required:     true,
+			Alternatives: []string{fieldIssuedOn},
+		},
+		spreadsheet.Field{
+			Name:    fieldIssuedOn,
+			Headers: []string{"issue date", "дата выдачи", "дата выдачи документа", "дата выдачи удостоверения"},
 		},
 		importfield.Provider,
 		spreadsheet.Field{
@@ -50,8 +61,11 @@ type Credit struct {
 	RowNumber      int
 	DisplayLabel   string
 	EmployeeNumber string
-	Title          string
-	Kind           model.CourseKind
+	// SpecialtyIDs selects among the profiles of an employee with several specialties.
+	SpecialtyIDs []string
+	Title        string
+	// Kind is empty if the row gives none.
+	Kind model.CourseKind
 	// Points may exceed what one entry holds; the app splits them.
 	Points         int
 	CompletedOn    model.Date
@@ -60,17 +74,22 @@ type Credit struct {
 }
 
 // ParseCredits reads a file of credits completed by latestDate. Its error is that of spreadsheet.Read.
-func ParseCredits(file spreadsheet.File, options spreadsheet.Options, latestDate model.Date) (Result[Credit], error) {
+func ParseCredits(
+	file spreadsheet.File, options spreadsheet.Options, specialties []model.Specialty, latestDate model.Date,
+) (Result[Credit], error) {
 	table, err := spreadsheet.Read(file, creditSchema, options)
 	if err != nil {
 		return Result[Credit]{}, err
 	}
+
+	specialtyIndex := importfield.NewSpecialtyIndex(specialties)
 
 	return parseRows(table, func(row *spreadsheet.Row) Credit {
 		credit := Credit{
 			RowNumber:      row.Number,
 			DisplayLabel:   readName(row),
 			EmployeeNumber: row.ReadText(fieldEmployeeNumber, maxEmployeeNumberLength),
+			SpecialtyIDs:   specialtyIndex.FindIDs(row.Cell(fieldSpecialty), importfield.AnyLevel),
 			Title:          row.ReadText(importfield.Title.Name, importfield.MaxTitleLength),
 			Kind:           importfield.ReadKind(row),
 		}
@@ -84,13 +103,18 @@ func ParseCredits(file spreadsheet.File, options spreadsheet.Options, latestDate
 	}), nil
 }
 
-// readCompletionDate returns the cell's date, or the last day of its range.
+// readCompletionDate returns the cell's date, or the last day of its range, or else the document's issue date.
 func readCompletionDate(row *spreadsheet.Row, latestDate model.Date) model.Date {
-	period, _ := row.ReadPeriod(fieldCompletedOn)
+	fieldName := fieldCompletedOn
+	if !row.HasValue(fieldName) {
+		fieldName = fieldIssuedOn
+	}
+
+	period, _ := row.ReadPeriod(fieldName)
 
 	completedOn := model.NewDate(period.End)
 	if completedOn > latestDate {
-		row.AddError(fieldCompletedOn, spreadsheet.CodeFutureDate, "completed_on must not be in the future")
+		row.AddError(fieldName, spreadsheet.CodeFutureDate, fieldName+" must not be in the future")
 	}
 
 	return completedOn

@@ -60,23 +60,21 @@ export function usePersonForm(person?: Person): PersonForm {
   }
 
   // The staff import identifies a person by this number.
-  function checkEmployeeNumber(values: PersonValues, context: z.RefinementCtx): void {
+  function checkEmployeeNumber(employeeNumber: string, context: z.RefinementCtx): void {
+    const values = { ...form.getValues(), employeeNumber };
     const numberKey = getNumberKey(values);
 
-    if (numberKey === '' || (person && numberKey === getNumberKey(person))) {
-      return;
-    }
-
+    // The profiles of an employee with two specialties share a number, and are renamed one by one.
+    const keepsNumber = person !== undefined && numberKey === getNumberKey(person);
+    const isSecondProfile = (other: Person): boolean =>
+      other.specialtyId !== values.specialtyId && (keepsNumber || isOneEmployee([other, values]));
     const duplicate = people.find(
       (other) =>
-        getNumberKey(other) === numberKey &&
-        (other.specialtyId === values.specialtyId || !isOneEmployee([other, values])),
+        other.id !== person?.id && getNumberKey(other) === numberKey && !isSecondProfile(other),
     );
 
-    if (duplicate) {
-      const message = t('employeeNumber.duplicate', { name: duplicate.displayLabel });
-
-      context.addIssue({ code: 'custom', path: ['employeeNumber'], message });
+    if (numberKey !== '' && duplicate) {
+      context.addIssue(t('employeeNumber.duplicate', { name: duplicate.displayLabel }));
     }
   }
 
@@ -86,14 +84,16 @@ export function usePersonForm(person?: Person): PersonForm {
     specialtyId: z.string().min(1, t('specialty.required')),
     cycleStart: createDateSchema().superRefine(checkCycleOverlap),
     department: createTextSchema(MAX_LENGTHS.department),
-    employeeNumber: createTextSchema(MAX_LENGTHS.employeeNumber),
+    employeeNumber: createTextSchema(MAX_LENGTHS.employeeNumber).superRefine(checkEmployeeNumber),
     yearlyTarget: createIntegerSchema(INTEGER_RANGES.yearlyTarget),
     cycleTarget: createIntegerSchema(INTEGER_RANGES.cycleTarget),
     programTarget: createIntegerSchema(INTEGER_RANGES.programTarget),
   });
 
-  return useForm({
-    resolver: zodResolver(schema.superRefine(checkEmployeeNumber)),
+  const form: PersonForm = useForm({
+    resolver: zodResolver(schema),
     defaultValues: buildDefaultValues(person),
   });
+
+  return form;
 }

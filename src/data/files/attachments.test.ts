@@ -211,7 +211,7 @@ describe('cleanup', () => {
     const entry = await saveEntry();
     await syncAndUpload(scope);
 
-    await scope.recordWriter.deleteRecords('credits', [entry.id]);
+    await scope.recordWriter.deleteRecord('credits', entry.id);
     await syncAndUpload(scope);
     await waitForCleanup();
 

@@ -1,4 +1,4 @@
-import type { WriteOperation } from '@/api/writes';
+import { isCreation, type WriteOperation } from '@/api/writes';
 
 import type { QueuedWrite } from './queuedWrite';
 
@@ -51,7 +51,5 @@ export function listReferencedIds(operation: WriteOperation): string[] {
 }
 
 function listCreatedIds(operation: WriteOperation): string[] {
-  return operation.type === 'put' && !operation.updateMask
-    ? operation.items.map((item) => item.id)
-    : [];
+  return isCreation(operation) ? operation.items.map((item) => item.id) : [];
 }

@@ -1,5 +1,5 @@
 import type { ApiError } from '@/api/apiError';
-import type { WriteOperation } from '@/api/writes';
+import type { PutOperation, WriteOperation } from '@/api/writes';
 
 export type WriteFailure = Pick<ApiError, 'status' | 'code' | 'fields'>;
 
@@ -14,6 +14,8 @@ export interface QueuedWrite {
   failure?: WriteFailure;
 }
 
+export type QueuedPut = QueuedWrite & { operation: PutOperation };
+
 export type SyncState = { status: 'pending' } | { status: 'failed'; write: QueuedWrite };
 
 export function getSyncState(write: QueuedWrite): SyncState {
@@ -21,11 +23,11 @@ export function getSyncState(write: QueuedWrite): SyncState {
 }
 
 /** A write to a deleted record (410) cannot succeed, whatever the user changes. */
-export function isEditable(write: QueuedWrite): boolean {
-  return write.failure?.status !== 410;
+export function isRejectedAsDeleted(write: QueuedWrite): boolean {
+  return write.failure?.status === 410;
 }
 
 /** Tells whether saving a form can succeed, given the state of its record. */
 export function canSaveRecord(syncState: SyncState | undefined): boolean {
-  return syncState?.status !== 'failed' || isEditable(syncState.write);
+  return syncState?.status !== 'failed' || !isRejectedAsDeleted(syncState.write);
 }

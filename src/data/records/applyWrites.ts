@@ -3,13 +3,15 @@ import type { RecordIdentity } from '@/api/writes';
 import { listSendableWrites } from '@/data/queue/blockedWrites';
 import { getSyncState, type QueuedWrite, type SyncState } from '@/data/queue/queuedWrite';
 import { groupBy } from '@/domain/grouping';
+import { getGroupId, isLaterPart } from '@/domain/splitGroups';
 
+import { applyEdit } from './applyEdit';
 import type { Collection } from './collections';
 
-/** What one write does to one record. A deletion has no `item`. */
+/** What one write does to one record or split group. A deletion has no `items`. */
 interface RecordChange<Item> {
   id: string;
-  item?: Item;
+  items: readonly Item[];
   updateMask?: readonly string[];
 }
 
@@ -31,7 +33,7 @@ export function buildCollection<Item extends RecordIdentity>(
       ? records
       : applyWrites(name, cachedRecords, listedWrites);
 
-  return { records, listedRecords, syncStates: collectSyncStates(name, writes) };
+  return { records, listedRecords, syncStates: collectSyncStates(name, listedRecords, writes) };
 }
 
 /** Returns the records that the server will hold after it accepts `writes`. */
@@ -50,41 +52,30 @@ export function applyWrites<Item extends RecordIdentity>(
     (change) => change.id,
   );
   const deletedPersonIds = listDeletedPersonIds(writes);
+  const laterPartsById = groupBy(
+    records.filter((record) => record.splitGroupId && isLaterPart(record)),
+    getGroupId,
+  );
+  const newRecordChanges = new Map(changesById);
   const result: Item[] = [];
 
   for (const record of records) {
-    const changes = changesById.get(record.id);
+    const changes = changesById.get(getGroupId(record));
 
-    if (changes) {
-      changesById.delete(record.id);
-      result.push(...applyChanges(record, changes));
-    } else {
+    if (!changes) {
       result.push(record);
+    } else if (!isLaterPart(record)) {
+      newRecordChanges.delete(record.id);
+      result.push(...applyChanges([record, ...(laterPartsById.get(record.id) ?? [])], changes));
     }
   }
-
-  for (const changes of changesById.values()) {
-    result.push(...applyChanges(undefined, changes));
+  for (const changes of newRecordChanges.values()) {
+    result.push(...applyChanges([], changes));
   }
 
   return deletedPersonIds.size === 0
     ? result
     : result.filter((record) => !deletedPersonIds.has(record.personId));
-}
-
-/** Returns `target` with the `fields` of `source`. */
-export function copyFields<Item extends object>(
-  target: Item,
-  source: Item,
-  fields: readonly string[],
-): Item {
-  const result = { ...target };
-
-  for (const field of fields as readonly (keyof Item)[]) {
-    result[field] = source[field];
-  }
-
-  return result;
 }
 
 function affectsCollection({ operation }: QueuedWrite, name: CollectionName): boolean {
@@ -93,31 +84,31 @@ function affectsCollection({ operation }: QueuedWrite, name: CollectionName): bo
     : operation.type === 'put' && operation.collection === name;
 }
 
-function listChanges<Item>({ operation }: QueuedWrite, name: CollectionName): RecordChange<Item>[] {
+function listChanges<Item extends RecordIdentity>(
+  { operation }: QueuedWrite,
+  name: CollectionName,
+): RecordChange<Item>[] {
   if (!('collection' in operation) || operation.collection !== name) {
     return [];
   }
   if (operation.type === 'delete') {
-    return [{ id: operation.recordId }];
+    return [{ id: operation.recordId, items: [] }];
   }
 
-  const { items, updateMask } = operation;
+  const { updateMask } = operation;
+  const itemsById = groupBy(operation.items as readonly Item[], getGroupId);
 
-  return items.map((item) => ({ id: item.id, item: item as Item, updateMask }));
+  return Array.from(itemsById, ([id, items]) => ({ id, items, updateMask }));
 }
 
-/** Returns the changed record, or no record if it ends up deleted. */
-function applyChanges<Item extends object>(
-  record: Item | undefined,
+function applyChanges<Item extends RecordIdentity>(
+  records: readonly Item[],
   changes: readonly RecordChange<Item>[],
-): Item[] {
-  let result = record;
-
-  for (const { item, updateMask } of changes) {
-    result = result && item && updateMask ? copyFields(result, item, updateMask) : item;
-  }
-
-  return result ? [result] : [];
+): readonly Item[] {
+  return changes.reduce(
+    (result, { items, updateMask }) => applyEdit(result, items, updateMask),
+    records,
+  );
 }
 
 function listDeletedPersonIds(writes: readonly QueuedWrite[]): Set<string | undefined> {
@@ -130,6 +121,7 @@ function listDeletedPersonIds(writes: readonly QueuedWrite[]): Set<string | unde
 
 function collectSyncStates(
   name: CollectionName,
+  records: readonly RecordIdentity[],
   writes: readonly QueuedWrite[],
 ): Map<string, SyncState> {
   const syncStates = new Map<string, SyncState>();
@@ -139,6 +131,15 @@ function collectSyncStates(
       if (syncStates.get(id)?.status !== 'failed') {
         syncStates.set(id, getSyncState(write));
       }
+    }
+  }
+
+  // The later parts of a split credit have the state of its first part.
+  for (const { id, splitGroupId } of records) {
+    const syncState = splitGroupId && syncStates.get(splitGroupId);
+
+    if (syncState) {
+      syncStates.set(id, syncState);
     }
   }
 

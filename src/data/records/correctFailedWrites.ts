@@ -1,11 +1,10 @@
 import type { PutOperation, RecordIdentity } from '@/api/writes';
 import { listSendableWrites } from '@/data/queue/blockedWrites';
-import type { QueuedWrite } from '@/data/queue/queuedWrite';
-import { indexById } from '@/domain/grouping';
+import type { QueuedPut, QueuedWrite } from '@/data/queue/queuedWrite';
+import { groupBy, indexById } from '@/domain/grouping';
+import { getGroupId } from '@/domain/splitGroups';
 
-import { copyFields } from './applyWrites';
-
-type QueuedPut = QueuedWrite & { operation: PutOperation };
+import { applyEdit } from './applyEdit';
 
 /** `operation` takes the index of `write` in the queue. With no items, it removes `write`. */
 export interface Correction {
@@ -18,12 +17,14 @@ export function mergeIntoFailedWrites(
   writes: readonly QueuedWrite[],
   edit: PutOperation,
 ): Correction[] {
-  const editedItems = indexById(edit.items);
+  const editedItemsById = groupBy(edit.items, getGroupId);
 
-  function mergeItem(item: RecordIdentity): RecordIdentity {
-    const editedItem = editedItems.get(item.id) ?? item;
+  function mergeItems(items: readonly RecordIdentity[]): RecordIdentity[] {
+    return [...groupBy(items, getGroupId)].flatMap(([id, group]) => {
+      const editedItems = editedItemsById.get(id);
 
-    return edit.updateMask ? copyFields(item, editedItem, edit.updateMask) : editedItem;
+      return editedItems ? applyEdit(group, editedItems, edit.updateMask) : group;
+    });
   }
 
   return listPutsOfRecords(writes, edit)
@@ -32,7 +33,7 @@ export function mergeIntoFailedWrites(
       write,
       operation: {
         ...write.operation,
-        items: write.operation.items.map(mergeItem),
+        items: mergeItems(write.operation.items),
         updateMask: mergeUpdateMasks(write.operation, edit),
       },
     }));
@@ -58,19 +59,18 @@ export function isEditCovered(
   const { updateMask } = operation;
   const hasAllFields = !updateMask || edit.updateMask?.every((field) => updateMask.includes(field));
 
-  return Boolean(hasAllFields) && edit.items.every((item) => correctedItems.has(item.id));
+  return Boolean(hasAllFields) && edit.items.every((item) => correctedItems.has(getGroupId(item)));
 }
 
-/** Takes deleted records, and a deleted person's records, out of the Failed and blocked writes. */
+/** Takes a deleted record, or a deleted person's records, out of the Failed and blocked writes. */
 export function removeFromUnsendableWrites(
   writes: readonly QueuedWrite[],
-  deletedIds: readonly string[],
+  deletedId: string,
 ): Correction[] {
   const sendableWrites = new Set(listSendableWrites(writes));
-  const deletedIdSet = new Set<string | undefined>(deletedIds);
 
   function isDeleted(item: RecordIdentity): boolean {
-    return deletedIdSet.has(item.id) || deletedIdSet.has(item.personId);
+    return getGroupId(item) === deletedId || item.personId === deletedId;
   }
 
   return writes
@@ -99,7 +99,7 @@ function listPutsOfRecords(writes: readonly QueuedWrite[], edit: PutOperation): 
 
 function mergeUpdateMasks(failed: PutOperation, edit: PutOperation): PutOperation['updateMask'] {
   // A wider mask would overwrite fields of the write's other records with stale values.
-  if (!failed.updateMask || failed.items.length > 1) {
+  if (!failed.updateMask || groupBy(failed.items, getGroupId).size > 1) {
     return failed.updateMask;
   }
 

@@ -70,7 +70,7 @@ it('saves the rest of a Failed write when its invalid record is deleted', async 
   await app.recordWriter.createRecords('credits', [entry, futureEntry]);
   await app.syncScheduler.requestSync();
 
-  await app.recordWriter.deleteRecords('credits', [futureEntry.id]);
+  await app.recordWriter.deleteRecord('credits', futureEntry.id);
   await app.syncScheduler.requestSync();
 
   expect(await user.listRecords('credits')).toMatchObject([entry]);

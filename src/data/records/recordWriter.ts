@@ -43,7 +43,8 @@ export interface RecordWriter {
     items: readonly CollectionRecords[Name][],
     updateMask: readonly (keyof RecordChanges<Name> & string)[],
   ) => Promise<void>;
-  deleteRecords: (collection: CollectionName, ids: readonly string[]) => Promise<void>;
+  /** The id of a split credit's first part deletes all of its parts. */
+  deleteRecord: (collection: CollectionName, id: string) => Promise<void>;
   setRole: (role: SelectableRole) => Promise<void>;
   sendMessage: (threadId: string, message: NewMessage) => Promise<void>;
   retryWrite: (write: QueuedWrite) => Promise<void>;
@@ -74,9 +75,9 @@ export function createRecordWriter(queue: WriteQueue): RecordWriter {
     await applyCorrections(corrections);
   }
 
-  async function deleteRecords(collection: CollectionName, ids: readonly string[]): Promise<void> {
-    await queue.enqueueWrites(ids.map((recordId) => ({ type: 'delete', collection, recordId })));
-    await applyCorrections(removeFromUnsendableWrites(queue.listWrites(), ids));
+  async function deleteRecord(collection: CollectionName, recordId: string): Promise<void> {
+    await queue.enqueueWrites([{ type: 'delete', collection, recordId }]);
+    await applyCorrections(removeFromUnsendableWrites(queue.listWrites(), recordId));
   }
 
   function sendMessage(threadId: string, message: NewMessage): Promise<void> {
@@ -112,7 +113,7 @@ export function createRecordWriter(queue: WriteQueue): RecordWriter {
       }),
     updateRecords: (collection, items, updateMask) =>
       putRecords({ type: 'put', collection, items, updateMask }),
-    deleteRecords,
+    deleteRecord,
     setRole: (role) => queue.enqueueWrites([{ type: 'setRole', role }]),
     sendMessage,
     retryWrite: (write) => queue.replaceWrite(write, write.operation),

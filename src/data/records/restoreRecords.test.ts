@@ -1,6 +1,8 @@
 import { createEntryWithCertificate, downloadFile } from '@test/attachments';
+import { buildCreditEntry } from '@test/builders';
 import { JPEG_CONTENT } from '@test/fakes/files';
 import { startSpecialistDevice } from '@test/startSpecialistDevice';
+import { buildPutWrite } from '@test/writeBuilders';
 
 import { listRestorableRecords, restoreRecords } from './restoreRecords';
 
@@ -62,6 +64,18 @@ it('creates one entry when it runs twice', async () => {
   await restoreAndSync();
 
   expect(await user.listRecords('credits')).toHaveLength(1);
+});
+
+it('does not offer a live entry of the same write', async () => {
+  const { app, user } = await startSpecialistDevice();
+  const entry = buildCreditEntry({ personId: user.person.id });
+  await user.putRecords('credits', [entry]);
+  await app.syncScheduler.requestSync();
+
+  const failure = { status: 410, code: 'record_deleted', fields: undefined } as const;
+  const write = { ...buildPutWrite('credits', entry, ['title']), failure };
+
+  expect(listRestorableRecords(app.recordReader, write)).toEqual([]);
 });
 
 it('offers nothing once the person is deleted too', async () => {

@@ -1,12 +1,15 @@
 import { v5 as createUuidV5 } from 'uuid';
 
+import type { RecordIdentity } from '@/api/writes';
 import type { AccountScope } from '@/data/account/accountScope';
 import type { Attachments } from '@/data/files/attachments';
 import { listReferencedIds } from '@/data/queue/blockedWrites';
-import { isEditable, type QueuedWrite } from '@/data/queue/queuedWrite';
+import { isRejectedAsDeleted, type QueuedWrite } from '@/data/queue/queuedWrite';
 import { type AttachmentRecord, getAttachedFileUri } from '@/domain/attachments';
 import { groupBy, indexById } from '@/domain/grouping';
+import { getGroupId } from '@/domain/splitGroups';
 
+import type { Collection } from './collections';
 import type { RecordReader } from './recordReader';
 
 /** Lists the entries or education records that `write` edits, if they were deleted but their person was not. */
@@ -14,7 +17,7 @@ export function listRestorableRecords(
   recordReader: RecordReader,
   write: QueuedWrite,
 ): AttachmentRecord[] {
-  if (isEditable(write)) {
+  if (!isRejectedAsDeleted(write)) {
     return [];
   }
 
@@ -22,10 +25,43 @@ export function listRestorableRecords(
   const recordIds = new Set(listReferencedIds(write.operation));
   const peopleById = indexById(getCollection('people').records);
 
-  return [
-    ...getCollection('credits').listedRecords,
-    ...getCollection('education').listedRecords,
-  ].filter(({ id, personId }) => recordIds.has(id) && peopleById.has(personId));
+  return [getCollection('credits'), getCollection('education')].flatMap(
+    ({ records, listedRecords }: Collection<AttachmentRecord>) => {
+      const liveRecordsById = indexById(records);
+
+      return listedRecords.filter((record) => {
+        const id = getGroupId(record);
+
+        return recordIds.has(id) && !liveRecordsById.has(id) && peopleById.has(record.personId);
+      });
+    },
+  );
+}
+
+/** Restores `record` if another device has deleted it. Returns it with the id that it has now. */
+export async function restoreIfDeleted<Item extends AttachmentRecord>(
+  scope: AccountScope,
+  record: Item,
+): Promise<Item> {
+  const parts = listRestorableParts(scope.recordReader, record);
+
+  await restoreRecords(scope, parts);
+
+  return parts.length > 0 ? assignRestoredIds(record) : record;
+}
+
+/** The list is empty unless `record` can be restored. */
+export function listRestorableParts(
+  recordReader: RecordReader,
+  record: AttachmentRecord,
+): AttachmentRecord[] {
+  const syncState = recordReader.getCollection(getCollectionName(record)).syncStates.get(record.id);
+
+  return syncState?.status === 'failed'
+    ? listRestorableRecords(recordReader, syncState.write).filter(
+        (part) => getGroupId(part) === record.id,
+      )
+    : [];
 }
 
 /** Saves `records` again under new ids, because the server never accepts a deleted id. */
@@ -41,10 +77,10 @@ export async function restoreRecords(
     }
 
     await recordWriter.createRecords(collection, copies);
-    await recordWriter.deleteRecords(
-      collection,
-      deletedRecords.map(({ id }) => id),
-    );
+
+    for (const id of new Set(deletedRecords.map(getGroupId))) {
+      await recordWriter.deleteRecord(collection, id);
+    }
   }
 }
 
@@ -53,17 +89,27 @@ async function createCopy(
   attachments: Attachments,
   record: AttachmentRecord,
 ): Promise<AttachmentRecord> {
-  // The new id follows from the old one, so restoring twice gives one record.
-  const copy = { ...record, id: createUuidV5('restored', record.id) };
+  const copy = assignRestoredIds(record);
   const fileUri = getAttachedFileUri(record);
 
   if (!fileUri || !(await attachments.findFile(fileUri))) {
     return 'issuedOn' in copy ? { ...copy, scanUri: null } : { ...copy, certificateUri: null };
   }
 
-  await attachments.uploadQueue.enqueueUpload(fileUri, [copy.id]);
+  await attachments.uploadQueue.enqueueUpload(fileUri, [getGroupId(copy)]);
 
   return copy;
+}
+
+// The new id follows from the old one, so restoring twice gives one record.
+function assignRestoredIds<Item extends RecordIdentity>(record: Item): Item {
+  const { id, splitGroupId } = record;
+
+  return {
+    ...record,
+    id: createUuidV5('restored', id),
+    ...(splitGroupId && { splitGroupId: createUuidV5('restored', splitGroupId) }),
+  };
 }
 
 function getCollectionName(record: AttachmentRecord): 'credits' | 'education' {

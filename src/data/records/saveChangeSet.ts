@@ -9,18 +9,19 @@ import type { RecordChanges, RecordWriter } from './recordWriter';
 export async function saveChangeSet<Name extends CollectionName>(
   writer: RecordWriter,
   collection: Name,
-  { createdRecords, updates, deletedIds }: RecordChangeSet<CollectionRecords[Name]>,
+  { createdRecords, updates }: RecordChangeSet<CollectionRecords[Name]>,
 ): Promise<void> {
   // A write has one update mask, and a wider mask would overwrite another device's edits.
   const updatesByMask = groupBy(updates, ({ changes }) => Object.keys(changes).sort().join());
 
   for (const group of updatesByMask.values()) {
-    const items = group.map(({ record, changes }) => ({ ...record, ...changes }));
+    const items = group.flatMap(
+      (update) => update.items ?? [{ ...update.record, ...update.changes }],
+    );
     const updateMask = Object.keys(group[0].changes) as (keyof RecordChanges<Name> & string)[];
 
     await writer.updateRecords(collection, items, updateMask);
   }
 
-  await writer.deleteRecords(collection, deletedIds);
   await writer.createRecords(collection, createdRecords);
 }

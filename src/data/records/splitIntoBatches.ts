@@ -1,6 +1,7 @@
 import type { RecordIdentity } from '@/api/writes';
 import { MAX_ITEM_COUNTS } from '@/domain/fieldLimits';
 import { groupBy } from '@/domain/grouping';
+import { getGroupId } from '@/domain/splitGroups';
 
 // A request body is limited to 1 MB, and a UTF-16 code unit takes up to 3 bytes.
 const MAX_BATCH_JSON_LENGTH = 320_000;
@@ -13,7 +14,7 @@ export function splitIntoBatches<Item extends RecordIdentity>(items: readonly It
   const batches: Item[][] = [];
   let batchJsonLength = 0;
 
-  for (const group of groupBy(items, (item) => item.splitGroupId ?? item.id).values()) {
+  for (const group of groupBy(items, getGroupId).values()) {
     const groupJsonLength = JSON.stringify(group).length;
     const batch = batches.at(-1);
 

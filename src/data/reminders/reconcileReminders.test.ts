@@ -118,7 +118,7 @@ it('cancels a deleted reminder', async () => {
   const { scheduler, scope, reminders, reconcile } = await startDevice([{}]);
   const { id } = reminders[0]!;
 
-  await scope.recordWriter.deleteRecords('reminders', [id]);
+  await scope.recordWriter.deleteRecord('reminders', id);
   await reconcile();
 
   expect(scheduler.calls.at(-1)).toEqual({ method: 'cancel', id });

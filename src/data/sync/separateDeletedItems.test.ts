@@ -13,10 +13,8 @@ async function startOfflineHrDevice() {
   device.setOnline(false);
   await user.deleteRecord('people', deletedPerson.id);
 
-  // The first sync separates the items, and the second sends them.
   async function reconnect() {
     device.setOnline(true);
-    await app.syncScheduler.requestSync();
     await app.syncScheduler.requestSync();
   }
 
@@ -59,4 +57,15 @@ it('saves the other edits of a write that edits a deleted record', async () => {
   expect(await user.listRecords('people')).toMatchObject([
     { id: keptPerson.id, department: 'Stroke unit' },
   ]);
+});
+
+it('sends the other edits before a newer edit of the same record', async () => {
+  const { app, user, people, keptPerson, reconnect } = await startOfflineHrDevice();
+  const editedPeople = people.map((person) => ({ ...person, department: 'Older' }));
+
+  await app.recordWriter.updateRecords('people', editedPeople, ['department']);
+  await app.recordWriter.updateRecord('people', keptPerson, { department: 'Newer' });
+  await reconnect();
+
+  expect(await user.listRecords('people')).toMatchObject([{ department: 'Newer' }]);
 });

@@ -1,11 +1,23 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { PutOperation, RecordIdentity } from '@/api/writes';
-import { isEditable } from '@/data/queue/queuedWrite';
+import { isRejectedAsDeleted, type QueuedPut, type QueuedWrite } from '@/data/queue/queuedWrite';
 import type { WriteQueue } from '@/data/queue/writeQueue';
-import { indexById } from '@/domain/grouping';
+import { groupBy, indexById } from '@/domain/grouping';
+import { getGroupId } from '@/domain/splitGroups';
 
 import { getCachedFeed } from './feedCache';
+
+/** Tells whether a write of several records was rejected because one of them is deleted. */
+export function needsSeparation(write: QueuedWrite): write is QueuedPut {
+  const { operation } = write;
+
+  return (
+    isRejectedAsDeleted(write) &&
+    operation.type === 'put' &&
+    groupBy(operation.items, getGroupId).size > 1
+  );
+}
 
 /**
  * The server rejects a whole PUT with 410 if another device has deleted one of its records or their
@@ -16,18 +28,14 @@ export async function separateDeletedItems(
   writeQueue: WriteQueue,
   queryClient: QueryClient,
 ): Promise<void> {
-  for (const write of writeQueue.listWrites()) {
+  for (const write of writeQueue.listWrites().filter(needsSeparation)) {
     const { operation } = write;
-
-    if (operation.type !== 'put' || isEditable(write)) {
-      continue;
-    }
-
     const isDeleted = createDeletionCheck(operation, queryClient);
     const deletedItems = operation.items.filter(isDeleted);
     const otherItems = operation.items.filter((item) => !isDeleted(item));
 
     if (deletedItems.length > 0 && otherItems.length > 0) {
+      // The server rejects this write again, which shows the user what was not saved.
       await writeQueue.enqueueWrites([{ ...operation, items: deletedItems }]);
       await writeQueue.replaceWrite(write, { ...operation, items: otherItems });
     }
@@ -42,6 +50,7 @@ function createDeletionCheck(
   const recordsById = indexById(getCachedFeed(queryClient, collection).records);
   const isEdit = updateMask !== undefined;
 
-  return ({ id, personId }) =>
-    (isEdit && !recordsById.has(id)) || (personId !== undefined && !peopleById.has(personId));
+  return (item) =>
+    (isEdit && !recordsById.has(getGroupId(item))) ||
+    (item.personId !== undefined && !peopleById.has(item.personId));
 }

@@ -11,7 +11,7 @@ import { updateCachedSpecialties } from '@/data/specialties/specialtyCache';
 
 import { updateCachedFeed } from './feedCache';
 import type { PersistedQueryClient } from './persistedQueryClient';
-import { separateDeletedItems } from './separateDeletedItems';
+import { needsSeparation, separateDeletedItems } from './separateDeletedItems';
 
 const CONSULTANT_FEEDS: readonly CollectionName[] = ['articles'];
 const USER_FEEDS: readonly CollectionName[] = [
@@ -36,14 +36,13 @@ export interface SyncContext extends PersistedQueryClient {
  * holds its result, so a crash at any step loses nothing. Calls must not overlap.
  */
 export async function syncAccount(context: SyncContext): Promise<void> {
+  await separateRejectedWrites(context);
   await sendQueuedWrites(context);
   await downloadChanges(context);
   await context.saveCache();
   await context.writeQueue.removeWrites(context.acknowledgedWriteIds);
 
   context.acknowledgedWriteIds.clear();
-
-  await separateDeletedItems(context.writeQueue, context.queryClient);
 }
 
 async function sendQueuedWrites(context: SyncContext): Promise<void> {
@@ -59,7 +58,16 @@ async function sendQueuedWrites(context: SyncContext): Promise<void> {
       const { status, code, fields } = error;
 
       await context.writeQueue.markFailed(write, { status, code, fields });
+      await separateRejectedWrites(context);
     }
+  }
+}
+
+// Runs before any later write is sent, so that the items sent again cannot overwrite a newer edit.
+async function separateRejectedWrites(context: SyncContext): Promise<void> {
+  if (context.writeQueue.listWrites().some(needsSeparation)) {
+    await downloadChanges(context);
+    await separateDeletedItems(context.writeQueue, context.queryClient);
   }
 }
 

@@ -28,7 +28,7 @@ interface CreditCourseFieldProps {
   /** Another entry for the linked course. */
   courseEntry: CreditEntry | undefined;
   /** Offered when the form's certificate would otherwise be lost. */
-  onMoveCertificate: (() => void) | undefined;
+  onMoveCertificate: ((target: CreditEntry) => void) | undefined;
 }
 
 export function CreditCourseField({
@@ -91,7 +91,7 @@ export function CreditCourseField({
           variant="tinted"
           icon={Paperclip}
           label={t('alreadyRecorded.moveCertificate')}
-          onPress={onMoveCertificate}
+          onPress={() => onMoveCertificate(courseEntry)}
         />
       )}
       <CoursePickerSheet {...sheet.props} personId={personId} onSelect={linkCourse} />

@@ -3,12 +3,13 @@ import { type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { isCreation } from '@/api/writes';
 import { AttachmentField } from '@/components/attachments/AttachmentField';
 import { FailedWriteNotice } from '@/components/FailedWriteNotice';
 import { useFormScroll } from '@/components/ui/form/useFormScroll';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { IconLabel } from '@/components/ui/IconLabel';
-import { canSaveRecord } from '@/data/queue/queuedWrite';
+import { useCanSaveRecord } from '@/data/records/useCanSaveRecord';
 import { useSyncState } from '@/data/records/useCollection';
 
 import { CreditCourseField } from './CreditCourseField';
@@ -24,9 +25,11 @@ export function CreditForm(subject: CreditFormSubject): ReactElement {
   const { t } = useTranslation(['credits', 'common']);
   const { scrollRef, scrollToTop } = useFormScroll();
   const syncState = useSyncState('credits', entry?.id);
+  const canSave = useCanSaveRecord(entry, syncState);
 
   const failedWrite = syncState?.status === 'failed' ? syncState.write : undefined;
   const isEditing = entry !== undefined;
+  const isUnsaved = !entry || (failedWrite !== undefined && isCreation(failedWrite.operation));
   const isSplit = Boolean(entry?.splitGroupId);
 
   const model = useCreditForm(subject, scrollToTop);
@@ -63,7 +66,7 @@ export function CreditForm(subject: CreditFormSubject): ReactElement {
       footer={
         <CreditFormFooter
           model={model}
-          canSave={canSaveRecord(syncState)}
+          canSave={canSave}
           isEditing={isEditing}
           isSplit={isSplit}
           isBatch={isBatch}
@@ -72,7 +75,7 @@ export function CreditForm(subject: CreditFormSubject): ReactElement {
       }
     >
       {failedWrite && (
-        <FailedWriteNotice isInForm write={failedWrite} onRemoved={model.closeForm} />
+        <FailedWriteNotice isInForm write={failedWrite} onDiscarded={model.closeForm} />
       )}
       {isBatch && certificateField}
       <CreditMainFields form={form} isSplit={isSplit} />
@@ -90,7 +93,7 @@ export function CreditForm(subject: CreditFormSubject): ReactElement {
           personId={person.id}
           isEditing={isEditing}
           courseEntry={courseEntry}
-          onMoveCertificate={!isEditing || failedWrite ? model.moveCertificate : undefined}
+          onMoveCertificate={isUnsaved ? model.moveCertificate : undefined}
         />
       )}
       {!isBatch && certificateField}

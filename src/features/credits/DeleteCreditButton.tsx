@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { DeleteButton } from '@/components/DeleteButton';
 import type { Deletion } from '@/components/useDeletionRequest';
-import { useCollection } from '@/data/records/useCollection';
 import type { CreditEntry } from '@/domain/models';
-import { listSplitGroup } from '@/domain/splitGroups';
+import { countParts } from '@/domain/splitGroups';
 
 interface DeleteCreditButtonProps {
   entry: CreditEntry;
@@ -14,14 +13,14 @@ interface DeleteCreditButtonProps {
 
 export function DeleteCreditButton({ entry, onDeleted }: DeleteCreditButtonProps): ReactElement {
   const { t } = useTranslation(['credits', 'common']);
-  const ids = listSplitGroup(useCollection('credits').listedRecords, entry).map(({ id }) => id);
+  const partCount = countParts(entry.points);
   const points = t('common:points', { count: entry.points });
   const messageKey = entry.certificateUri ? 'delete.messageWithCertificate' : 'delete.message';
 
   const deletion: Deletion = {
     collection: 'credits',
-    ids,
-    title: ids.length > 1 ? t('delete.splitTitle', { partCount: ids.length }) : t('delete.title'),
+    id: entry.id,
+    title: partCount > 1 ? t('delete.splitTitle', { partCount }) : t('delete.title'),
     message: t(messageKey, { title: entry.title, points }),
     successMessage: t('delete.done'),
   };

@@ -6,7 +6,7 @@ import { useCollection } from '@/data/records/useCollection';
 import { useFormPerson } from '@/data/records/useFormPerson';
 import { useFormRecord } from '@/data/records/useFormRecord';
 import type { CreditEntry, Person } from '@/domain/models';
-import { listSplitGroup, mergeSplitGroups } from '@/domain/splitGroups';
+import { mergeSplitGroup } from '@/domain/splitGroups';
 
 import { CreditForm } from './CreditForm';
 
@@ -25,7 +25,7 @@ export function EditCreditScreen(): ReactElement {
 /** Any part of a split group opens the whole group, with its total and without the part labels. */
 function WholeCreditForm({ person, entry }: { person: Person; entry: CreditEntry }): ReactElement {
   const { listedRecords } = useCollection('credits');
-  const [credit] = useState(() => mergeSplitGroups(listSplitGroup(listedRecords, entry))[0]);
+  const [credit] = useState(() => mergeSplitGroup(listedRecords, entry));
 
-  return <CreditForm person={person} entry={credit ?? entry} />;
+  return <CreditForm person={person} entry={credit} />;
 }

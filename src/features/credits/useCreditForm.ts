@@ -8,13 +8,14 @@ import { useFormExit } from '@/components/ui/form/useFormExit';
 import { useToast } from '@/components/ui/useToast';
 import { useFormSave } from '@/components/useFormSave';
 import { useAccountScope } from '@/data/account/AccountScopeContext';
+import { restoreIfDeleted } from '@/data/records/restoreRecords';
 import { usePersonCollection } from '@/data/records/useCollection';
 import { useCreditEntryBuilder } from '@/data/records/useCreditEntryBuilder';
 import { useToday } from '@/data/useToday';
 import type { CourseSummary } from '@/domain/courses';
 import { buildCourseCredit, findCourseEntry } from '@/domain/credits';
 import type { CreditEntry, Person } from '@/domain/models';
-import { exceedsEntryLimit, isSameCredit } from '@/domain/splitGroups';
+import { exceedsEntryLimit, getGroupId } from '@/domain/splitGroups';
 import { playSuccessHaptic } from '@/lib/haptics';
 
 import {
@@ -23,7 +24,7 @@ import {
   type CreditFormControls,
   type ValidCreditFormValues,
 } from './creditFormValues';
-import { createCredit, discardFailedCredit, updateCredit } from './saveCredit';
+import { createCredit, updateCredit } from './saveCredit';
 import { useCertificatePicker } from './useCertificatePicker';
 import { useCreditSchema } from './useCreditSchema';
 
@@ -56,8 +57,8 @@ export interface CreditFormModel {
   /** Moves to the next picked photo, or closes the form after the last. */
   finishEntry: () => void;
   closeForm: () => void;
-  /** Gives the form's certificate to `courseEntry`, and closes the form. */
-  moveCertificate: () => Promise<void>;
+  /** Gives the form's certificate to `target`, removes the form's unsaved entry, and closes the form. */
+  moveCertificate: (target: CreditEntry) => Promise<void>;
 }
 
 export function useCreditForm(
@@ -88,11 +89,11 @@ export function useCreditForm(
   const { errorMessage, attemptSave, allowNextSave } = useFormSave();
 
   // A closing form must not report the entries that it has just saved as duplicates.
-  const [ownEntries, setOwnEntries] = useState(entry ? [entry] : []);
+  const [ownId, setOwnId] = useState(entry?.id);
   const { records } = usePersonCollection('credits', person.id);
   const otherEntries = useMemo(
-    () => records.filter((record) => !ownEntries.some((own) => isSameCredit(own, record))),
-    [records, ownEntries],
+    () => records.filter((record) => getGroupId(record) !== ownId),
+    [records, ownId],
   );
   const courseEntry = courseId ? findCourseEntry(otherEntries, person.id, courseId) : undefined;
   const refusalMessage = getRefusalMessage();
@@ -111,7 +112,10 @@ export function useCreditForm(
     const { queuedFileUris, photoNumber, ...credit } = values;
 
     if (entry) {
-      await updateCredit(scope, entry, credit, buildEntries);
+      const liveEntry = await restoreIfDeleted(scope, entry);
+
+      setOwnId(liveEntry.id);
+      await updateCredit(scope, liveEntry, credit, buildEntries);
       showToast({ message: t('saved') });
 
       return;
@@ -120,7 +124,7 @@ export function useCreditForm(
     const entries = buildEntries({ ...credit, personId: person.id });
     const points = t('common:points', { count: credit.points });
 
-    setOwnEntries(entries);
+    setOwnId(entries[0]?.id);
     await createCredit(scope, entries);
     playSuccessHaptic();
     showToast({ message: t('recorded', { points }) });
@@ -128,7 +132,7 @@ export function useCreditForm(
 
   function startNextEntry(): void {
     form.reset(buildNextFormValues(form.getValues()), { keepFieldsRef: true });
-    setOwnEntries([]);
+    setOwnId(undefined);
     allowNextSave();
     onNextEntry();
   }
@@ -155,15 +159,17 @@ export function useCreditForm(
     }
   }
 
-  async function moveCertificate(): Promise<void> {
+  async function moveCertificate(target: CreditEntry): Promise<void> {
     const certificateUri = form.getValues('certificateUri');
 
-    if (courseEntry) {
-      await updateCredit(scope, courseEntry, { certificateUri }, buildEntries);
-      await discardFailedCredit(scope, entry);
-      showToast({ message: t('alreadyRecorded.certificateMoved') });
-      finishEntry();
+    await updateCredit(scope, target, { certificateUri }, buildEntries);
+
+    if (entry) {
+      await scope.recordWriter.deleteRecord('credits', entry.id);
     }
+
+    showToast({ message: t('alreadyRecorded.certificateMoved') });
+    finishEntry();
   }
 
   function submitForm(options: SubmitOptions = {}): void {
@@ -182,6 +188,6 @@ export function useCreditForm(
     submitForm,
     finishEntry,
     closeForm,
-    moveCertificate: () => attemptSave(moveCertificate),
+    moveCertificate: (target) => attemptSave(() => moveCertificate(target)),
   };
 }

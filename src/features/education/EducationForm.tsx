@@ -8,7 +8,7 @@ import { FailedWriteNotice } from '@/components/FailedWriteNotice';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import type { Deletion } from '@/components/useDeletionRequest';
-import { canSaveRecord } from '@/data/queue/queuedWrite';
+import { useCanSaveRecord } from '@/data/records/useCanSaveRecord';
 import { useSyncState } from '@/data/records/useCollection';
 import type { EducationRecord, Person } from '@/domain/models';
 
@@ -23,6 +23,7 @@ interface EducationFormProps {
 export function EducationForm({ person, record }: EducationFormProps): ReactElement {
   const { t } = useTranslation(['education', 'common']);
   const syncState = useSyncState('education', record?.id);
+  const canSave = useCanSaveRecord(record, syncState);
   const { form, picker, isSaving, errorMessage, submitForm, closeForm } = useEducationForm(
     person.id,
     record,
@@ -31,7 +32,7 @@ export function EducationForm({ person, record }: EducationFormProps): ReactElem
 
   const deletion: Deletion | undefined = record && {
     collection: 'education',
-    ids: [record.id],
+    id: record.id,
     title: t('delete.title'),
     message: t(record.scanUri ? 'delete.messageWithScan' : 'delete.message', {
       title: record.title,
@@ -53,14 +54,14 @@ export function EducationForm({ person, record }: EducationFormProps): ReactElem
       footer={
         <Button
           label={t('common:actions.save')}
-          isDisabled={picker.isBusy || !canSaveRecord(syncState)}
+          isDisabled={picker.isBusy || !canSave}
           isLoading={isSaving}
           onPress={submitForm}
         />
       }
     >
       {syncState?.status === 'failed' && (
-        <FailedWriteNotice isInForm write={syncState.write} onRemoved={closeForm} />
+        <FailedWriteNotice isInForm write={syncState.write} onDiscarded={closeForm} />
       )}
       <EducationFields form={form} />
       <AttachmentField

@@ -12,6 +12,7 @@ import { useFormExit } from '@/components/ui/form/useFormExit';
 import { useToast } from '@/components/ui/useToast';
 import { type FormSave, useFormSave } from '@/components/useFormSave';
 import { useAccountScope } from '@/data/account/AccountScopeContext';
+import { restoreIfDeleted } from '@/data/records/restoreRecords';
 import { useToday } from '@/data/useToday';
 import { MAX_LENGTHS } from '@/domain/fieldLimits';
 import type { EducationRecord } from '@/domain/models';
@@ -34,7 +35,7 @@ export function useEducationForm(
   record: EducationRecord | undefined,
 ): EducationFormModel {
   const { t } = useTranslation('education');
-  const { attachments, recordWriter } = useAccountScope();
+  const scope = useAccountScope();
   const { createId } = useServices();
   const showToast = useToast();
 
@@ -54,14 +55,16 @@ export function useEducationForm(
   const { isSaving, errorMessage, attemptSave } = useFormSave();
 
   async function saveValues(values: EducationFormValues): Promise<void> {
-    const id = record?.id ?? createId();
+    const { attachments, recordWriter } = scope;
+    const liveRecord = record && (await restoreIfDeleted(scope, record));
+    const id = liveRecord?.id ?? createId();
 
     if (values.scanUri && values.scanUri !== record?.scanUri) {
       await attachments.uploadQueue.enqueueUpload(values.scanUri, [id]);
     }
 
-    if (record) {
-      await recordWriter.updateRecord('education', record, values);
+    if (liveRecord) {
+      await recordWriter.updateRecord('education', liveRecord, values);
     } else {
       await recordWriter.createRecords('education', [{ ...values, id, personId }]);
     }

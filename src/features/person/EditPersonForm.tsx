@@ -57,7 +57,7 @@ export function EditPersonForm({ person }: { person: Person }): ReactElement {
       }
     >
       {syncState?.status === 'failed' && (
-        <FailedWriteNotice isInForm write={syncState.write} onRemoved={closeForm} />
+        <FailedWriteNotice isInForm write={syncState.write} onDiscarded={closeForm} />
       )}
       <PersonFields form={form} person={person} isStaff={isStaff} />
     </FormScreen>

@@ -4,7 +4,7 @@ import type { Person } from '@/domain/models';
 import { buildCreditEntry, buildPerson, buildReminder, getDateFromToday } from '@test/builders';
 import { fillPersonForm } from '@test/personFormSteps';
 import { renderApp, waitUntilSynced } from '@test/renderApp';
-import { pressButton } from '@test/screenSteps';
+import { fillFields, pressButton } from '@test/screenSteps';
 import { startFakeServer } from '@test/startFakeServer';
 import { createTestDevice } from '@test/testDevice';
 
@@ -196,6 +196,21 @@ describe('adding a person', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Anna Petrova already has this number')).toBeOnTheScreen();
+  });
+
+  it('accepts the same number and name in a second specialty', async () => {
+    const { device } = await createAccount('hr', {
+      displayLabel: 'Anna Petrova',
+      employeeNumber: '42',
+    });
+    await renderApp(device, '/person/new');
+    await screen.findByLabelText('Employee number');
+    fillFields({ 'Full name': 'Anna Petrova', 'Employee number': '42' });
+
+    await pressButton('Save');
+    await screen.findByText('Enter a date');
+
+    expect(screen.queryByText('Anna Petrova already has this number')).toBeNull();
   });
 
   it('names the limit when HR has 200 people', async () => {

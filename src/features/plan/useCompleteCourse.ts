@@ -18,7 +18,7 @@ import { useServices } from '@/platform/ServicesContext';
 export function useCompleteCourse(personId: string): (course: CourseSummary) => Promise<void> {
   const { t } = useTranslation(['credits', 'common']);
   const { createId } = useServices();
-  const { createRecords, deleteRecords } = useRecordWriter();
+  const { createRecords, deleteRecord } = useRecordWriter();
   const entries = usePersonCollection('credits', personId).records;
   const today = useToday();
   const showToast = useToast();
@@ -37,7 +37,7 @@ export function useCompleteCourse(personId: string): (course: CourseSummary) => 
       message: t('recorded', { points: t('common:points', { count: entry.points }) }),
       action: {
         label: t('common:actions.undo'),
-        onPress: () => deleteRecords('credits', [entry.id]).catch(showErrorToast),
+        onPress: () => deleteRecord('credits', entry.id).catch(showErrorToast),
       },
     });
   }

@@ -60,7 +60,7 @@ export function ReminderForm({ person, reminder, courseId }: ReminderFormProps):
 
   const deletion: Deletion | undefined = reminder && {
     collection: 'reminders',
-    ids: [reminder.id],
+    id: reminder.id,
     title: t('deletion.title'),
     message: t('deletion.message'),
     successMessage: t('deletion.done'),
@@ -90,7 +90,7 @@ export function ReminderForm({ person, reminder, courseId }: ReminderFormProps):
       }
     >
       {syncState?.status === 'failed' && (
-        <FailedWriteNotice isInForm write={syncState.write} onRemoved={closeForm} />
+        <FailedWriteNotice isInForm write={syncState.write} onDiscarded={closeForm} />
       )}
       {permission === 'denied' && <NotificationsOffBanner />}
       {!isTypeFixed && <TypePicker form={form} />}

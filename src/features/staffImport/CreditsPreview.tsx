@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
@@ -7,39 +7,64 @@ import { useCollection } from '@/data/records/useCollection';
 import { useCreditEntryBuilder } from '@/data/records/useCreditEntryBuilder';
 import { useRecordWriter } from '@/data/records/useRecordWriter';
 import { useToday } from '@/data/useToday';
+import { COURSE_KINDS } from '@/domain/courses';
 import { type CreditDraft, MAX_PERSON_ENTRY_COUNT } from '@/domain/credits';
 import { planCreditsImport } from '@/domain/creditsImport';
 import type { RowResult } from '@/domain/importPlan';
-import type { Person } from '@/domain/models';
+import type { CourseKind, Person } from '@/domain/models';
 import { canSplitPoints, formatSplitPoints } from '@/domain/splitGroups';
 import { joinDetails } from '@/lib/format/joinDetails';
 import { useFormatters } from '@/lib/format/useFormatters';
 
 import { ImportPreview } from './ImportPreview';
-import { describeChanges, type PreviewProps, type RowDescription } from './previewItems';
+import {
+  describeChanges,
+  type PreviewProps,
+  type Question,
+  type RowDescription,
+} from './previewItems';
 
 export function CreditsPreview(props: PreviewProps<'credits'>): ReactElement {
   const { t } = useTranslation('staffImport');
   const recordWriter = useRecordWriter();
-  const people = useCollection('people').records;
-  const entries = useCollection('credits').records;
+
   const buildEntries = useCreditEntryBuilder();
   const today = useToday();
+  const [kindAnswer, setKindAnswer] = useState<CourseKind>();
+  const { rows } = props.parsedFile;
+
+  // Read once, so that what is saved is what the preview showed.
+  const [people] = useState(useCollection('people').records);
+  const [entries] = useState(useCollection('credits').records);
   const describeResult = useCreditDescription(people);
 
-  // Planned once, so that what is saved is what the preview showed.
-  const [plan] = useState(() =>
-    planCreditsImport(props.parsedFile.rows, { people, entries, today, buildEntries }),
-  );
+  const plan = useMemo(() => {
+    const defaultKind = kindAnswer ?? 'program';
 
-  const { overLimitPeople, uncountedCreditCount } = plan;
+    return planCreditsImport(rows, { people, entries, today, buildEntries, defaultKind });
+  }, [rows, people, entries, today, buildEntries, kindAnswer]);
+
+  const { overLimitPeople, uncountedCreditCount, defaultKindCount } = plan;
   const names = overLimitPeople.map(({ displayLabel }) => displayLabel).join(', ');
+
+  const kindQuestion: Question = {
+    id: 'kind',
+    title: t('kind.title'),
+    message: t('kind.message', { total: defaultKindCount }),
+    options: COURSE_KINDS.map((kind) => ({
+      label: t(`kind.${kind}`),
+      isSelected: kind === kindAnswer,
+      onSelect: () => setKindAnswer(kind),
+    })),
+  };
 
   return (
     <ImportPreview
       {...props}
       plan={plan}
       describeResult={describeResult}
+      questions={defaultKindCount > 0 ? [kindQuestion] : []}
+      unansweredCount={defaultKindCount > 0 && !kindAnswer ? 1 : 0}
       limitMessage={
         names ? t('credits.limit', { limit: MAX_PERSON_ENTRY_COUNT, names }) : undefined
       }

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import type { ImportKind } from '@/api/imports';
 import { buildCreditEntry, buildPerson } from '@test/builders';
+import { buildEnglishEntries } from '@test/creditEntries';
 import { createHrUser } from '@test/hrAccount';
 import { renderApp, setOnline, waitUntilSynced } from '@test/renderApp';
 import { pressButton, pressRadio } from '@test/screenSteps';
@@ -203,14 +204,21 @@ it('waits for a Failed change to be resolved', async () => {
 
 it('corrects a split credit on the server', async () => {
   const { user, chooseFile, listSavedRecords } = await setUpImportTest('credits');
-  const part = { personId: anna.id, completedOn: '2025-04-20', splitGroupId: anna.id };
-  await user.putRecords('credits', [
-    buildCreditEntry({ ...part, title: 'Triage (1 of 2)', points: 50 }),
-    buildCreditEntry({ ...part, title: 'Triage (2 of 2)', points: 22 }),
-  ]);
+  const credit = { personId: anna.id, title: 'Triage', points: 72, completedOn: '2025-04-20' };
+  await user.putRecords('credits', buildEnglishEntries(buildCreditEntry(credit)));
   await chooseFile('Name,Title,Kind,Points,Date\nAnna Petrova,Triage,Event,36,20.04.2025');
 
   await pressButton('Import 1 row');
 
   expect(await listSavedRecords()).toMatchObject([{ title: 'Triage', points: 36 }]);
+});
+
+it('asks for the kind of credits whose file has none', async () => {
+  const { chooseFile, listSavedRecords } = await setUpImportTest('credits');
+  await chooseFile('Name,Title,Points,Date\nAnna Petrova,Triage,6,20.04.2025');
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Events' }));
+  await pressButton('Import 1 row');
+
+  expect(await listSavedRecords()).toMatchObject([{ kind: 'event' }]);
 });

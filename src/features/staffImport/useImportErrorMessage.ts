@@ -10,7 +10,7 @@ const REQUIRED_COLUMNS = [
   'specialty',
   'cycle_start',
   'title',
-  'kind',
+
   'points',
   'completed_on',
 ] as const;

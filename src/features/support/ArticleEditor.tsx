@@ -35,7 +35,7 @@ export function ArticleEditor({ article }: { article: Article | undefined }): Re
 
   const deletion: Deletion | undefined = article && {
     collection: 'articles',
-    ids: [article.id],
+    id: article.id,
     title: t('editor.deleteTitle'),
     message: t('editor.deleteMessage', { title: article.title }),
     successMessage: t('editor.deleted'),

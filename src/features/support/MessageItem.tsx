@@ -65,7 +65,7 @@ export const MessageItem = memo(function MessageItem({
         <FailedWriteNotice
           write={syncState.write}
           onEdit={() => onEdit(message.id)}
-          onRemoved={onDiscarded}
+          onDiscarded={onDiscarded}
         />
       )}
     </Column>

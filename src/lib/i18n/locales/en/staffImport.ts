@@ -12,8 +12,8 @@ export const staffImport = {
   credits: {
     title: 'Import past credits',
     heading: 'One row per credit',
-    required: 'Name or employee number, title, kind (course or event), points, date',
-    optional: 'Provider, document number',
+    required: 'Name or employee number, title, points, date',
+    optional: 'Kind (course or event), provider, document number',
     matching: 'Credits are matched by person, title and date. A blank cell erases nothing.',
     limit: 'A person can have {{limit}} entries. This file would give more to: {{names}}.',
     uncounted_one:
@@ -58,7 +58,7 @@ export const staffImport = {
     specialty: '“Specialty”',
     cycle_start: '“Cycle start” or “Valid until”',
     title: '“Title”',
-    kind: '“Kind”',
+
     points: '“Points”',
     completed_on: '“Completed on”',
   },
@@ -88,6 +88,13 @@ export const staffImport = {
   level: {
     title: '{{specialty}}: which education level?',
     message: 'This specialty exists at both levels. Rows without a level: {{total}}.',
+  },
+  kind: {
+    title: 'Courses or events?',
+    message:
+      'Rows without a kind: {{total}}. If they are mixed, fill in a “Kind” column in the file.',
+    program: 'Courses',
+    event: 'Events',
   },
   cycle: {
     message:

@@ -3,6 +3,7 @@ export const sync = {
   pending: 'Pending',
   failed: 'Failed',
   restore: 'Restore',
+  saveRestores: 'Save to restore it.',
   syncNow: 'Sync now',
   lastSync: 'Last synced {{time}}',
   firstSyncFailed: "Couldn't load your account",

@@ -16,8 +16,8 @@ export const staffImport: Translation<typeof source> = {
   credits: {
     title: 'Загрузка баллов',
     heading: 'Одна строка — одна\u00a0запись',
-    required: 'ФИО или табельный номер, название, тип (курс или мероприятие), баллы, дата',
-    optional: 'Организатор, номер документа',
+    required: 'ФИО или табельный номер, название, баллы, дата',
+    optional: 'Тип (курс или мероприятие), организатор, номер документа',
     matching: 'Запись ищем по сотруднику, названию и дате. Пустая ячейка ничего не стирает.',
     limit: 'У сотрудника может быть {{limit}} записей. С этим файлом предел превысят: {{names}}.',
     uncounted_one:
@@ -66,7 +66,7 @@ export const staffImport: Translation<typeof source> = {
     specialty: '«Специальность»',
     cycle_start: '«Начало цикла» или «Действует до»',
     title: '«Название»',
-    kind: '«Тип»',
+
     points: '«Баллы»',
     completed_on: '«Дата завершения»',
   },
@@ -96,6 +96,13 @@ export const staffImport: Translation<typeof source> = {
   level: {
     title: '{{specialty}}: какое образование?',
     message: 'Специальность есть на обоих уровнях. Строк без уровня: {{total}}.',
+  },
+  kind: {
+    title: 'Курсы или мероприятия?',
+    message:
+      'Строк без типа: {{total}}. Если среди них есть и то и другое, заполните в файле столбец «Тип».',
+    program: 'Курсы',
+    event: 'Мероприятия',
   },
   cycle: {
     message:

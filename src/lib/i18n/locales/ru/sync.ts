@@ -6,6 +6,7 @@ export const sync: Translation<typeof source> = {
   pending: 'В очереди',
   failed: 'Не принято',
   restore: 'Восстановить',
+  saveRestores: 'Сохраните, чтобы восстановить её.',
   syncNow: 'Синхронизировать',
   lastSync: 'Последняя: {{time}}',
   firstSyncFailed: 'Не удалось загрузить аккаунт',

@@ -1,0 +1,1 @@
+DROP INDEX credit_entries_split_group_idx;
