@@ -6,7 +6,7 @@ import { buildWorkbook } from '@test/workbook';
 import { t } from './appTexts';
 import { pickFiles } from './photos';
 
-export const STAFF_COUNT = 180;
+const STAFF_COUNT = 180;
 
 const SURNAMES = [
   'Иванова',
@@ -49,7 +49,7 @@ export const CLINIC_STAFF = Array.from({ length: STAFF_COUNT }, (_, index) => {
   };
 });
 
-export function formatDottedDate(date: string): string {
+function formatDottedDate(date: string): string {
   return date.split('-').reverse().join('.');
 }
 

@@ -1,5 +1,5 @@
 import type { SafeHtml } from '@/lib/export/html';
-import { A4_PORTRAIT, buildPrintDocument } from '@/lib/export/printDocument';
+import { buildPrintDocument } from '@/lib/export/printDocument';
 import type { ExportDirectory } from '@/platform/exporter';
 
 import type { CollectedFile } from './collectFiles';
@@ -31,7 +31,7 @@ export async function writePortfolioPdfs(
 
     await directory.writePdf(
       getPdfName(partNumber),
-      buildPrintDocument({ title, language, page: A4_PORTRAIT, styles: PORTFOLIO_STYLES, body }),
+      buildPrintDocument({ title, language, styles: PORTFOLIO_STYLES, body }),
     );
   }
 

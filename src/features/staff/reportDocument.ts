@@ -2,7 +2,7 @@ import { PERSON_STATUS_TONES } from '@/components/PersonStatusBadge';
 import { AT_RISK_DAYS_LEFT, PERSON_STATUSES, type PersonStatus } from '@/domain/personStatus';
 import { countByStatus, type StaffMember } from '@/domain/staff';
 import { html, type SafeHtml } from '@/lib/export/html';
-import { A4_PORTRAIT, buildPrintDocument } from '@/lib/export/printDocument';
+import { buildPrintDocument } from '@/lib/export/printDocument';
 import { formatFullDate } from '@/lib/format/formatters';
 import { joinDetails } from '@/lib/format/joinDetails';
 import type { PrintDocument } from '@/platform/exporter';
@@ -38,7 +38,7 @@ export function buildReportDocument(context: ReportContext): PrintDocument {
   return buildPrintDocument({
     title: `${t('report.title')}, ${date}`,
     language,
-    page: A4_PORTRAIT,
+
     styles: REPORT_STYLES,
     body,
   });

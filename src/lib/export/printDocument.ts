@@ -11,23 +11,23 @@ interface PageLayout {
   margin: number;
 }
 
-export const A4_PORTRAIT: PageLayout = { width: 595, height: 842, margin: 42 };
-export const A4_LANDSCAPE: PageLayout = { width: 842, height: 595, margin: 36 };
+const A4_PAGE: PageLayout = { width: 595, height: 842, margin: 42 };
 
 interface PrintContent {
   title: string;
   language: Language;
-  page: PageLayout;
   /** CSS that follows `PRINT_STYLES`. It is not escaped, so it must hold no user text. */
   styles?: string;
   body: HtmlValue;
 }
 
-export function buildPrintDocument({ title, language, page, styles = '', body }: PrintContent): {
+export function buildPrintDocument({ title, language, styles = '', body }: PrintContent): {
   html: string;
   page: PageLayout;
 } {
-  const styleElement = { markup: `<style>${buildPageRule(page)}${PRINT_STYLES}${styles}</style>` };
+  const styleElement = {
+    markup: `<style>${buildPageRule(A4_PAGE)}${PRINT_STYLES}${styles}</style>`,
+  };
 
   const document = html`<!doctype html>
     <html lang="${language}">
@@ -41,7 +41,7 @@ export function buildPrintDocument({ title, language, page, styles = '', body }:
       </body>
     </html>`;
 
-  return { html: document.markup, page };
+  return { html: document.markup, page: A4_PAGE };
 }
 
 // WebKit ignores the margin box, so pages printed on iOS have no numbers.

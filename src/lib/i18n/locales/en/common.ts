@@ -9,13 +9,11 @@ export const common = {
   },
   tabWithBadge: '{{title}}, new: {{badge}}',
   actions: {
-    add: 'Add',
     apply: 'Apply',
     back: 'Back',
     cancel: 'Cancel',
     clear: 'Clear',
     close: 'Close',
-    continue: 'Continue',
     delete: 'Delete',
     discard: 'Discard',
     done: 'Done',

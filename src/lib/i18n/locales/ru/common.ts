@@ -13,13 +13,11 @@ export const common: Translation<typeof source> = {
   },
   tabWithBadge: '{{title}}, новых: {{badge}}',
   actions: {
-    add: 'Добавить',
     apply: 'Применить',
     back: 'Назад',
     cancel: 'Отмена',
     clear: 'Очистить',
     close: 'Закрыть',
-    continue: 'Продолжить',
     delete: 'Удалить',
     discard: 'Не сохранять',
     done: 'Готово',
