@@ -165,6 +165,14 @@ describe('short names', () => {
     expect(plan.results).toMatchObject([{ outcome: 'unchanged' }]);
   });
 
+  it('reports an initial that fits two people', () => {
+    const people = [buildAnna(), buildAnna({ displayLabel: 'Королёва Алла' })];
+
+    expect(planImport([{ displayLabel: 'Королёва А.' }], people).errors).toMatchObject([
+      { code: 'namesakes' },
+    ]);
+  });
+
   it('tells apart initials in another order', () => {
     const plan = planImport([
       { displayLabel: 'Королёва А. С.' },
@@ -213,13 +221,25 @@ describe('an employee with two specialties', () => {
     ]);
   });
 
-  it('has the full name in the new profile too', () => {
-    const displayLabel = 'Королёва Анна Сергеевна';
+  it('leaves a namesake of a third specialty alone', () => {
+    const people = [buildAnna({ employeeNumber: '7' }), buildAnna({ specialtyId: 'nursing' })];
 
-    const plan = planImport(cells, [buildAnna({ employeeNumber: '7', displayLabel })]);
-
-    expect(plan.createdRecords).toMatchObject([{ displayLabel }]);
+    expect(planImport(cells, people).results).toMatchObject([
+      { outcome: 'unchanged' },
+      { outcome: 'added' },
+    ]);
   });
+
+  it.each(['7', ''])(
+    'gives the new profile the full name of the first, with number "%s"',
+    (employeeNumber) => {
+      const displayLabel = 'Королёва Анна Сергеевна';
+
+      const plan = planImport(cells, [buildAnna({ employeeNumber, displayLabel })]);
+
+      expect(plan.createdRecords).toMatchObject([{ displayLabel }]);
+    },
+  );
 
   it("is reported when neither row has the profile's specialty", () => {
     const plan = planImport(cells, [buildAnna({ employeeNumber: '7', specialtyId: 'surgery' })]);

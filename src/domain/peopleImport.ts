@@ -106,7 +106,6 @@ function addRowToPlan(
   const update = buildUpdate(person, {
     ...values,
     ...getCycleValues(row, person, context),
-
     // A matched number can differ only in its form, such as leading zeros that Excel dropped.
     employeeNumber: person.employeeNumber || row.employeeNumber,
   });

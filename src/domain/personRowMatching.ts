@@ -27,10 +27,7 @@ export function matchPersonRows(
   people: readonly Person[],
 ): MatchedRow[] {
   const matchPerson = createRowMatcher(people);
-  const rows = fileRows.map((row) => ({
-    ...row,
-    displayLabel: selectName(row, matchPerson(row).candidates[0]),
-  }));
+  const rows = completeNames(fileRows, matchPerson);
   const rowsByNumber = groupBy(rows, getNumberKey);
 
   function listRowsWithSameNumber(row: PersonImportRow): PersonImportRow[] {
@@ -47,9 +44,13 @@ export function matchPersonRows(
     }
 
     // The profile of an employee's other specialty belongs to that specialty's row.
-    const otherPeople = people.filter(({ specialtyId }) => !otherIds.includes(specialtyId));
+    const possiblePeople = people.filter((person) =>
+      getNumberKey(person) === getNumberKey(row)
+        ? !otherIds.includes(person.specialtyId)
+        : row.specialtyIds.includes(person.specialtyId),
+    );
 
-    return { ...createRowMatcher(otherPeople)(row), row };
+    return { ...createRowMatcher(possiblePeople)(row), row };
   }
 
   const matches = rows.map(matchRow);
@@ -97,14 +98,29 @@ function createRowMatcher(people: readonly Person[]): (row: PersonImportRow) => 
   };
 }
 
-/** A short name does not replace the full one. */
-function selectName(row: PersonImportRow, person: Person | undefined): string {
-  const isShortened =
-    person &&
-    getNameKey(row) !== getNameKey(person) &&
-    isShortNameOf(row.displayLabel, person.displayLabel);
+/** Replaces a short name by the full name of its profile, in each row of that employee. */
+function completeNames(
+  rows: readonly PersonImportRow[],
+  matchPerson: (row: PersonImportRow) => PersonMatch,
+): PersonImportRow[] {
+  const rowsByEmployee = groupBy(rows, (row) => getNumberKey(row) || row.row);
 
-  return isShortened ? person.displayLabel : row.displayLabel;
+  const completedRows = [...rowsByEmployee.values()].flatMap((employeeRows) => {
+    const profiles = [...new Set(employeeRows.flatMap((row) => matchPerson(row).candidates))];
+    const profile = profiles.length === 1 || isOneEmployee(profiles) ? profiles[0] : undefined;
+
+    return employeeRows.map((row) =>
+      profile && isShortened(row, profile) ? { ...row, displayLabel: profile.displayLabel } : row,
+    );
+  });
+
+  return completedRows.sort((first, second) => first.row - second.row);
+}
+
+function isShortened(row: PersonImportRow, person: Person): boolean {
+  return (
+    getNameKey(row) !== getNameKey(person) && isShortNameOf(row.displayLabel, person.displayLabel)
+  );
 }
 
 function isAnotherSpecialty(first: PersonImportRow, second: PersonImportRow): boolean {

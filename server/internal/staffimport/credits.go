@@ -19,7 +19,7 @@ var creditSchema = spreadsheet.Schema{
 	MaxBytes:         maxFileBytes,
 	MaxUnzippedBytes: maxUnzippedBytes,
 	Fields: append(listIdentityFields(fieldEmployeeNumber),
-		spreadsheet.Field{Name: fieldSpecialty, Headers: []string{"speciality", "специальность"}},
+		spreadsheet.Field{Name: fieldSpecialty, Headers: []string{"speciality", "специальность"}, Repeatable: true},
 		importfield.Title,
 		spreadsheet.Field{
 			Name:            importfield.Kind.Name,
@@ -40,8 +40,9 @@ var creditSchema = spreadsheet.Schema{
 			Alternatives: []string{fieldIssuedOn},
 		},
 		spreadsheet.Field{
-			Name:    fieldIssuedOn,
-			Headers: []string{"issue date", "дата выдачи", "дата выдачи документа", "дата выдачи удостоверения"},
+			Name:       fieldIssuedOn,
+			Headers:    []string{"issue date", "дата выдачи", "дата выдачи документа", "дата выдачи удостоверения"},
+			Repeatable: true,
 		},
 		importfield.Provider,
 		spreadsheet.Field{

@@ -83,6 +83,15 @@ func TestParseCreditsUsesIssueDateOnlyWithoutCompletionDate(t *testing.T) {
 	assert.Equal(t, []model.Date{"2026-09-28", "2026-10-05"}, []model.Date{rows[0].CompletedOn, rows[1].CompletedOn})
 }
 
+func TestParseCreditsAcceptsRepeatedColumnsThatItDoesNotNeed(t *testing.T) {
+	t.Parallel()
+
+	result := parseCredits(t, "Name,Title,Points,Date,Specialty,Specialty,Issue date,Issue date\n"+
+		"Olga,ECG,6,2026-09-28,Cardiology,Nursing,2026-10-05,2026-10-06\n")
+
+	assert.Len(t, result.Rows, 1)
+}
+
 func TestParseCreditsRejectsFutureDate(t *testing.T) {
 	t.Parallel()
 

@@ -10,7 +10,6 @@ const REQUIRED_COLUMNS = [
   'specialty',
   'cycle_start',
   'title',
-
   'points',
   'completed_on',
 ] as const;

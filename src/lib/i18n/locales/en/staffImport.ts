@@ -58,7 +58,6 @@ export const staffImport = {
     specialty: '“Specialty”',
     cycle_start: '“Cycle start” or “Valid until”',
     title: '“Title”',
-
     points: '“Points”',
     completed_on: '“Completed on”',
   },

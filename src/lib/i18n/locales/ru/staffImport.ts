@@ -66,7 +66,6 @@ export const staffImport: Translation<typeof source> = {
     specialty: '«Специальность»',
     cycle_start: '«Начало цикла» или «Действует до»',
     title: '«Название»',
-
     points: '«Баллы»',
     completed_on: '«Дата завершения»',
   },
