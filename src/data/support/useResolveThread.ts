@@ -4,11 +4,15 @@ import { fetchMessages, resolveThread } from '@/api/threads';
 import { useAccountScope } from '@/data/account/AccountScopeContext';
 import { findLastUserMessage } from '@/domain/threads';
 
+import { listQueuedMessages, mergeMessages } from './queuedMessages';
+
+type Resolution = 'resolved' | 'replyUnsent' | 'newerMessage';
+
 /**
  * Resolves a thread, given the id of the user's last message on the screen. This needs a connection
  * and is never queued, because the consultant must learn at once that a newer message exists.
  */
-export function useResolveThread(threadId: string): UseMutationResult<void, Error, string> {
+export function useResolveThread(threadId: string): UseMutationResult<Resolution, Error, string> {
   const { http, support, syncScheduler, writeQueue } = useAccountScope();
 
   return useMutation({
@@ -19,11 +23,20 @@ export function useResolveThread(threadId: string): UseMutationResult<void, Erro
       }
 
       const messages = await fetchMessages(http, threadId);
-      const isUpToDate = findLastUserMessage(messages)?.id === shownMessageId;
-      const lastMessageId = messages.at(-1)?.id ?? shownMessageId;
+      const replies = listQueuedMessages(writeQueue.listWrites(), 'consultant').filter(
+        (reply) => reply.threadId === threadId,
+      );
 
-      // The server refuses any id but the newest, which can be the consultant's own reply.
-      await resolveThread(http, threadId, isUpToDate ? lastMessageId : shownMessageId);
+      if (mergeMessages(messages, replies).length > messages.length) {
+        return 'replyUnsent';
+      }
+      if (findLastUserMessage(messages)?.id !== shownMessageId) {
+        return 'newerMessage';
+      }
+
+      await resolveThread(http, threadId, messages.at(-1)?.id ?? shownMessageId);
+
+      return 'resolved';
     },
     onSettled: support.refreshThreads,
   });

@@ -22,7 +22,7 @@ import { countCodePoints } from '@/lib/countCodePoints';
 import { useSendDraft } from './useSendDraft';
 
 export function ConsultantActions({ thread }: { thread: ListedThread }): ReactElement | null {
-  const { t } = useTranslation(['support', 'common']);
+  const { t } = useTranslation(['support', 'common', 'errors']);
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const resolution = useResolveThread(thread.id);
@@ -32,8 +32,20 @@ export function ConsultantActions({ thread }: { thread: ListedThread }): ReactEl
   const draftLength = countCodePoints(draft.trim());
   const nextThread = findNextOpenThread(useThreads(), thread.id);
   const isResolved = thread.status === 'resolved';
+  const failureMessage = getFailureMessage();
 
-  useAnnouncement(resolution.isSuccess ? t('inbox.resolved') : undefined);
+  useAnnouncement(resolution.data === 'resolved' ? t('inbox.resolved') : undefined);
+
+  function getFailureMessage(): string | undefined {
+    switch (resolution.data) {
+      case 'replyUnsent':
+        return t('inbox.replyUnsent');
+      case 'newerMessage':
+        return t('errors:codes.newer_message_exists');
+      default:
+        return resolution.error ? getErrorMessage(resolution.error) : undefined;
+    }
+  }
 
   async function sendAndResolve(): Promise<void> {
     const shownMessage = findLastUserMessage(messages) ?? thread.lastMessage;
@@ -49,10 +61,10 @@ export function ConsultantActions({ thread }: { thread: ListedThread }): ReactEl
 
   return (
     <>
-      {resolution.error && isOnline && (
+      {failureMessage !== undefined && isOnline && (
         <Banner
           tone="danger"
-          message={getErrorMessage(resolution.error)}
+          message={failureMessage}
           actions={[{ label: t('common:actions.close'), onPress: resolution.reset }]}
         />
       )}

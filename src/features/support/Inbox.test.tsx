@@ -104,6 +104,15 @@ it('keeps a thread unresolved when the reply follows a message that was not show
   expect(await screen.findByText('A new message has arrived. Read it first.')).toBeOnTheScreen();
 });
 
+it('keeps a thread unresolved when the server refuses the reply', async () => {
+  await openOldestThread();
+
+  fillFields({ Message: 'They do.\u0000' });
+  await pressButton('Send and resolve');
+
+  expect(await screen.findByText('Not resolved: your reply must be sent first.')).toBeOnTheScreen();
+});
+
 it('goes on to the next open thread', async () => {
   await openOldestThread();
 

@@ -92,6 +92,7 @@ export const support = {
     },
     resolve: 'Resolve',
     sendAndResolve: 'Send and resolve',
+    replyUnsent: 'Not resolved: your reply must be sent first.',
     resolved: 'Question resolved',
     next: 'Next',
     nextLabel: 'Next open question',

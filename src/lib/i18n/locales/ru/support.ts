@@ -96,6 +96,7 @@ export const support: Translation<typeof source> = {
     },
     resolve: 'Завершить',
     sendAndResolve: 'Ответить и завершить',
+    replyUnsent: 'Вопрос не завершён: сначала должен отправиться ваш ответ.',
     resolved: 'Вопрос решён',
     next: 'Далее',
     nextLabel: 'Далее: следующий открытый вопрос',
