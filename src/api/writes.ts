@@ -28,7 +28,9 @@ export type WriteOperation =
   | { type: 'setRole'; role: Schemas['AccountUpdate']['role'] }
   | { type: 'sendMessage'; threadId: string; message: Schemas['NewMessage'] };
 
-export function isCreation(operation: WriteOperation): operation is PutOperation {
+export function isCreation(
+  operation: WriteOperation,
+): operation is PutOperation & { updateMask: undefined } {
   return operation.type === 'put' && !operation.updateMask;
 }
 

@@ -5,6 +5,7 @@ import { listBlockedWrites, listReferencedIds } from '@/data/queue/blockedWrites
 import type { QueuedWrite } from '@/data/queue/queuedWrite';
 import { useQueuedWrites } from '@/data/queue/useQueuedWrites';
 import { useRecordWriter } from '@/data/records/useRecordWriter';
+import { countGroups } from '@/domain/splitGroups';
 
 import { useConfirmation } from './ui/useConfirmation';
 import { useErrorToast } from './useErrorToast';
@@ -53,7 +54,7 @@ export function useDiscardRequest(
 // One write of an import or a bulk action holds up to 500 records.
 function countChangedRecords(writes: readonly QueuedWrite[]): number {
   return writes.reduce(
-    (count, { operation }) => count + (operation.type === 'put' ? operation.items.length : 1),
+    (count, { operation }) => count + (operation.type === 'put' ? countGroups(operation.items) : 1),
     0,
   );
 }

@@ -75,6 +75,10 @@ export function getGroupId(record: GroupMember): string {
   return record.splitGroupId ?? record.id;
 }
 
+export function countGroups(records: readonly GroupMember[]): number {
+  return new Set(records.map(getGroupId)).size;
+}
+
 export function isLaterPart(record: GroupMember): boolean {
   return getGroupId(record) !== record.id;
 }
@@ -101,7 +105,7 @@ function mergeParts(parts: readonly [CreditEntry, ...CreditEntry[]]): CreditEntr
   };
 }
 
-export function getUnsplitTitle(entry: CreditEntry): string {
+export function getUnsplitTitle(entry: Pick<CreditEntry, 'title' | 'splitGroupId'>): string {
   return entry.splitGroupId ? entry.title.replace(PART_LABEL_PATTERN, '') : entry.title;
 }
 

@@ -34,14 +34,14 @@ func alignSplitGroups(w *accountWrite, upsert Upsert[model.CreditEntry], changes
 	writtenPartIDs := map[string]bool{}
 
 	for index, item := range upsert.Items {
-		change := &changes[index]
+		itemChange := &changes[index]
 
-		if change.stored != nil && getGroupID(change.stored) != getGroupID(&item) {
+		if itemChange.stored != nil && getGroupID(itemChange.stored) != getGroupID(&item) {
 			return apperror.NewInvalidItem(index, "splitGroupId", "cannot move an entry to another group")
 		}
 
 		if getGroupID(&item) == item.ID {
-			credits[item.ID] = alignFirstPart(*change, item, namesPartField)
+			credits[item.ID] = alignFirstPart(*itemChange, item, namesPartField)
 
 			continue
 		}
@@ -51,30 +51,30 @@ func alignSplitGroups(w *accountWrite, upsert Upsert[model.CreditEntry], changes
 			return apperror.NewInvalidItem(index, "splitGroupId", "must be the id of this item or of an earlier first part")
 		}
 
-		*change.row = creditEntryFields.Apply(*change.row, item, partFields)
-		*change.row = creditEntryFields.Apply(*change.row, *credit.row, sharedFields)
+		*itemChange.row = creditEntryFields.Apply(*itemChange.row, item, partFields)
+		*itemChange.row = creditEntryFields.Apply(*itemChange.row, *credit.row, sharedFields)
 
 		if credit.replacesParts {
 			writtenPartIDs[item.ID] = true
 		} else {
 			// A row that equals its stored state is neither counted nor saved.
-			change.stored = change.row
+			itemChange.stored = itemChange.row
 		}
 	}
 
 	return alignStoredParts(w, credits, writtenPartIDs)
 }
 
-func alignFirstPart(change change[model.CreditEntry], item model.CreditEntry, namesPartField bool) creditChange {
-	if change.stored == nil {
-		return creditChange{change: change, replacesParts: true}
+func alignFirstPart(itemChange change[model.CreditEntry], item model.CreditEntry, namesPartField bool) creditChange {
+	if itemChange.stored == nil {
+		return creditChange{change: itemChange, replacesParts: true}
 	}
 
-	if namesPartField && (change.stored.SplitGroupID != nil || item.SplitGroupID != nil) {
-		*change.row = creditEntryFields.Apply(*change.row, item, partFields)
+	if namesPartField && (itemChange.stored.SplitGroupID != nil || item.SplitGroupID != nil) {
+		*itemChange.row = creditEntryFields.Apply(*itemChange.row, item, partFields)
 	}
 
-	return creditChange{change: change, replacesParts: namesPartField}
+	return creditChange{change: itemChange, replacesParts: namesPartField}
 }
 
 func alignStoredParts(w *accountWrite, credits map[string]creditChange, writtenPartIDs map[string]bool) error {

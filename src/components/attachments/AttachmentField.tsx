@@ -104,7 +104,6 @@ export function AttachmentField({
 const useStyles = createThemedStyles(() => ({
   tile: {
     flexGrow: 1,
-
     minHeight: 92,
     alignItems: 'center',
     justifyContent: 'center',

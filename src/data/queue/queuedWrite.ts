@@ -1,12 +1,15 @@
 import type { ApiError } from '@/api/apiError';
 import type { PutOperation, WriteOperation } from '@/api/writes';
 
-export type WriteFailure = Pick<ApiError, 'status' | 'code' | 'fields'>;
+export interface WriteFailure extends Pick<ApiError, 'status' | 'code' | 'fields'> {
+  /** After a 410, true once the items that are not deleted have been taken out of the write. */
+  isSeparated?: boolean;
+}
 
 export interface QueuedWrite {
-  /** The idempotency key. A write with another operation always has another id. */
+  /** The idempotency key. Another operation is never sent under the same id. */
   id: string;
-  /** The position in the queue, and the storage key. */
+  /** Orders the queue, and is the storage key. An inserted write has a fractional one. */
   sequence: number;
   createdAt: string;
   operation: WriteOperation;

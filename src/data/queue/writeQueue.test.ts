@@ -92,3 +92,12 @@ it('refuses to open an unknown format version', async () => {
     'formatVersion must be 1, got 2',
   );
 });
+
+it('restores an inserted write between its neighbours', async () => {
+  const [first, inserted, last] = buildDeletions(3);
+  const { queue, reloadWrites } = await createQueue([first!, last!]);
+
+  await queue.insertWriteAfter(queue.listWrites()[0]!, inserted!);
+
+  expect((await reloadWrites()).map(({ operation }) => operation)).toEqual([first, inserted, last]);
+});

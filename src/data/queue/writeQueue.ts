@@ -20,6 +20,7 @@ export interface WriteQueue {
   listWrites(): readonly QueuedWrite[];
   /** Appends all of `operations`, or rejects and appends none. */
   enqueueWrites(operations: readonly WriteOperation[]): Promise<void>;
+  insertWriteAfter(write: QueuedWrite, operation: WriteOperation): Promise<void>;
   /** Puts a pending write with a new id at the index of `write`. */
   replaceWrite(write: QueuedWrite, operation: WriteOperation): Promise<void>;
   markFailed(write: QueuedWrite, failure: WriteFailure): Promise<void>;
@@ -62,6 +63,15 @@ export async function loadWriteQueue(
     store.setState({ writes: [...listWrites(), ...newWrites] });
   }
 
+  async function insertWriteAfter(previous: QueuedWrite, operation: WriteOperation): Promise<void> {
+    const next = listWrites().find((write) => write.sequence > previous.sequence);
+    const sequence = next ? (previous.sequence + next.sequence) / 2 : previous.sequence + 1;
+    const write = { id: createId(), sequence, createdAt: previous.createdAt, operation };
+
+    await saveWrite(storage, write);
+    store.setState({ writes: [...listWrites(), write].sort(compareWrites) });
+  }
+
   async function overwriteWrite(writeId: string, replacement: QueuedWrite): Promise<void> {
     if (!listWrites().some((write) => write.id === writeId)) {
       throw new Error(`write ${writeId} is not in the queue`);
@@ -86,12 +96,17 @@ export async function loadWriteQueue(
     store,
     listWrites,
     enqueueWrites: (operations) => runSerially(() => enqueueWrites(operations)),
+    insertWriteAfter: (write, operation) => runSerially(() => insertWriteAfter(write, operation)),
     replaceWrite: ({ id, sequence, createdAt }, operation) =>
       runSerially(() => overwriteWrite(id, { id: createId(), sequence, createdAt, operation })),
     markFailed: (write, failure) =>
       runSerially(() => overwriteWrite(write.id, { ...write, failure })),
     removeWrites: (writeIds) => runSerially(() => removeWrites(writeIds)),
   };
+}
+
+function compareWrites(first: QueuedWrite, second: QueuedWrite): number {
+  return first.sequence - second.sequence;
 }
 
 function getStorageKey(write: QueuedWrite): string {
@@ -113,7 +128,5 @@ async function readWrites(storage: KeyValueStorage): Promise<readonly QueuedWrit
     }
   }
 
-  return storedWrites
-    .map(({ write }) => write)
-    .sort((first, second) => first.sequence - second.sequence);
+  return storedWrites.map(({ write }) => write).sort(compareWrites);
 }

@@ -4,11 +4,19 @@ import type { RecordIdentity } from '@/api/writes';
 const PART_FIELDS = ['title', 'points', 'splitGroupId'];
 
 /** The fields that the later parts of a split credit take from its first part. */
-const SHARED_FIELDS = ['kind', 'completedOn', 'certificateUri', 'provider', 'documentNumber'];
+const SHARED_FIELDS = [
+  'personId',
+  'kind',
+  'completedOn',
+  'certificateUri',
+  'provider',
+  'documentNumber',
+];
 
 /**
  * Returns what the server holds after a PUT of `items` over `records`.
  * Each of the two is one record, or the parts of one split credit with the first part at index 0.
+ * `records` is empty for a new record, and `items` is empty for a deletion.
  */
 export function applyEdit<Item extends RecordIdentity>(
   records: readonly Item[],

@@ -1,8 +1,10 @@
+import { v5 as createUuidV5 } from 'uuid';
+
 import type { PutOperation, RecordIdentity } from '@/api/writes';
 import { listSendableWrites } from '@/data/queue/blockedWrites';
 import type { QueuedPut, QueuedWrite } from '@/data/queue/queuedWrite';
 import { groupBy, indexById } from '@/domain/grouping';
-import { getGroupId } from '@/domain/splitGroups';
+import { countGroups, getGroupId, isLaterPart } from '@/domain/splitGroups';
 
 import { applyEdit } from './applyEdit';
 
@@ -19,11 +21,13 @@ export function mergeIntoFailedWrites(
 ): Correction[] {
   const editedItemsById = groupBy(edit.items, getGroupId);
 
-  function mergeItems(items: readonly RecordIdentity[]): RecordIdentity[] {
-    return [...groupBy(items, getGroupId)].flatMap(([id, group]) => {
+  function mergeItems(write: QueuedPut): RecordIdentity[] {
+    return [...groupBy(write.operation.items, getGroupId)].flatMap(([id, group]) => {
       const editedItems = editedItemsById.get(id);
 
-      return editedItems ? applyEdit(group, editedItems, edit.updateMask) : group;
+      return editedItems
+        ? applyEdit(group, assignPartIds(editedItems, write), edit.updateMask)
+        : group;
     });
   }
 
@@ -33,7 +37,7 @@ export function mergeIntoFailedWrites(
       write,
       operation: {
         ...write.operation,
-        items: mergeItems(write.operation.items),
+        items: mergeItems(write),
         updateMask: mergeUpdateMasks(write.operation, edit),
       },
     }));
@@ -85,6 +89,13 @@ export function removeFromUnsendableWrites(
     }));
 }
 
+// The edit can also be appended to the queue, after a write that deletes the correction's later parts.
+function assignPartIds(items: readonly RecordIdentity[], write: QueuedWrite): RecordIdentity[] {
+  return items.map((item) =>
+    isLaterPart(item) ? { ...item, id: createUuidV5(write.id, item.id) } : item,
+  );
+}
+
 function isPut(write: QueuedWrite): write is QueuedPut {
   return write.operation.type === 'put';
 }
@@ -99,7 +110,7 @@ function listPutsOfRecords(writes: readonly QueuedWrite[], edit: PutOperation): 
 
 function mergeUpdateMasks(failed: PutOperation, edit: PutOperation): PutOperation['updateMask'] {
   // A wider mask would overwrite fields of the write's other records with stale values.
-  if (!failed.updateMask || groupBy(failed.items, getGroupId).size > 1) {
+  if (!failed.updateMask || countGroups(failed.items) > 1) {
     return failed.updateMask;
   }
 

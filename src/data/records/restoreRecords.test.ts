@@ -1,3 +1,5 @@
+import { v5 as createUuidV5 } from 'uuid';
+
 import { createEntryWithCertificate, downloadFile } from '@test/attachments';
 import { buildCreditEntry } from '@test/builders';
 import { JPEG_CONTENT } from '@test/fakes/files';
@@ -64,6 +66,17 @@ it('creates one entry when it runs twice', async () => {
   await restoreAndSync();
 
   expect(await user.listRecords('credits')).toHaveLength(1);
+});
+
+it('keeps the other fields of an entry that another device has restored', async () => {
+  const { user, entry, restoreAndSync } = await editDeletedEntry({ hasLocalFile: false });
+  await user.putRecords('credits', [{ ...entry, id: createUuidV5('restored', entry.id) }]);
+
+  await restoreAndSync();
+
+  expect(await user.listRecords('credits')).toMatchObject([
+    { title: 'Edited', certificateUri: entry.certificateUri },
+  ]);
 });
 
 it('does not offer a live entry of the same write', async () => {

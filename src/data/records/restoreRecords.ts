@@ -11,6 +11,9 @@ import { getGroupId } from '@/domain/splitGroups';
 
 import type { Collection } from './collections';
 import type { RecordReader } from './recordReader';
+import type { RecordChanges } from './recordWriter';
+
+type RestoredField = keyof RecordChanges<'credits' | 'education'>;
 
 /** Lists the entries or education records that `write` edits, if they were deleted but their person was not. */
 export function listRestorableRecords(
@@ -66,22 +69,33 @@ export function listRestorableParts(
 
 /** Saves `records` again under new ids, because the server never accepts a deleted id. */
 export async function restoreRecords(
-  { attachments, recordWriter }: AccountScope,
+  { attachments, recordWriter, writeQueue }: AccountScope,
   records: readonly AttachmentRecord[],
 ): Promise<void> {
-  for (const [collection, deletedRecords] of groupBy(records, getCollectionName)) {
+  for (const [id, parts] of groupBy(records, getGroupId)) {
+    const collection = getCollectionName(parts[0]);
+    const editedFields = listEditedFields(writeQueue.listWrites(), id);
     const copies: AttachmentRecord[] = [];
 
-    for (const record of deletedRecords) {
-      copies.push(await createCopy(attachments, record));
+    for (const part of parts) {
+      copies.push(await createCopy(attachments, part));
     }
 
-    await recordWriter.createRecords(collection, copies);
-
-    for (const id of new Set(deletedRecords.map(getGroupId))) {
-      await recordWriter.deleteRecord(collection, id);
-    }
+    // An update creates a missing record. If another device has restored it, its other fields stay.
+    await recordWriter.updateRecords(collection, copies, editedFields);
+    await recordWriter.deleteRecord(collection, id);
   }
+}
+
+// A create has no mask, and an update needs at least one field.
+function listEditedFields(writes: readonly QueuedWrite[], id: string): RestoredField[] {
+  const fields = writes.flatMap(({ operation }) =>
+    operation.type === 'put' && operation.items.some((item) => item.id === id)
+      ? (operation.updateMask ?? ['title'])
+      : [],
+  );
+
+  return [...new Set(fields)] as RestoredField[];
 }
 
 // The server removed the file with its record, so only a file that is on this device can return.

@@ -69,3 +69,17 @@ it('sends the other edits before a newer edit of the same record', async () => {
 
   expect(await user.listRecords('people')).toMatchObject([{ department: 'Newer' }]);
 });
+
+it('lists a deleted record with the newer of its two edits', async () => {
+  const { app, people, deletedPerson, reconnect } = await startOfflineHrDevice();
+  const editedPeople = people.map((person) => ({ ...person, department: 'Older' }));
+
+  await app.recordWriter.updateRecords('people', editedPeople, ['department']);
+  await app.recordWriter.updateRecord('people', deletedPerson, { department: 'Newer' });
+  await reconnect();
+
+  expect(app.recordReader.getCollection('people').listedRecords).toContainEqual({
+    ...deletedPerson,
+    department: 'Newer',
+  });
+});

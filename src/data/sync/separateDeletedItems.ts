@@ -1,21 +1,29 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { PutOperation, RecordIdentity } from '@/api/writes';
-import { isRejectedAsDeleted, type QueuedPut, type QueuedWrite } from '@/data/queue/queuedWrite';
+import {
+  isRejectedAsDeleted,
+  type QueuedPut,
+  type QueuedWrite,
+  type WriteFailure,
+} from '@/data/queue/queuedWrite';
 import type { WriteQueue } from '@/data/queue/writeQueue';
-import { groupBy, indexById } from '@/domain/grouping';
-import { getGroupId } from '@/domain/splitGroups';
+import { indexById } from '@/domain/grouping';
+import { countGroups, getGroupId } from '@/domain/splitGroups';
 
 import { getCachedFeed } from './feedCache';
 
 /** Tells whether a write of several records was rejected because one of them is deleted. */
-export function needsSeparation(write: QueuedWrite): write is QueuedPut {
+export function needsSeparation(
+  write: QueuedWrite,
+): write is QueuedPut & { failure: WriteFailure } {
   const { operation } = write;
 
   return (
     isRejectedAsDeleted(write) &&
+    !write.failure?.isSeparated &&
     operation.type === 'put' &&
-    groupBy(operation.items, getGroupId).size > 1
+    countGroups(operation.items) > 1
   );
 }
 
@@ -33,11 +41,16 @@ export async function separateDeletedItems(
     const isDeleted = createDeletionCheck(operation, queryClient);
     const deletedItems = operation.items.filter(isDeleted);
     const otherItems = operation.items.filter((item) => !isDeleted(item));
+    const failure = { ...write.failure, isSeparated: true };
 
     if (deletedItems.length > 0 && otherItems.length > 0) {
-      // The server rejects this write again, which shows the user what was not saved.
-      await writeQueue.enqueueWrites([{ ...operation, items: deletedItems }]);
-      await writeQueue.replaceWrite(write, { ...operation, items: otherItems });
+      await writeQueue.insertWriteAfter(write, { ...operation, items: otherItems });
+      await writeQueue.markFailed(
+        { ...write, operation: { ...operation, items: deletedItems } },
+        failure,
+      );
+    } else {
+      await writeQueue.markFailed(write, failure);
     }
   }
 }

@@ -129,6 +129,24 @@ it('corrects a Failed split credit to fewer parts', async () => {
   expect(await listServerEntries()).toMatchObject([{ points: 50 }, { points: 22 }]);
 });
 
+it('corrects a Failed edit that a pending edit of the title follows', async () => {
+  const { staleApp, listServerEntries } = await startDevices({ points: 72 });
+  await editCredit(staleApp, { completedOn: FUTURE_DATE });
+  await listServerEntries();
+  await staleApp.writeQueue.enqueueWrites([
+    {
+      type: 'put',
+      collection: 'credits',
+      items: buildEnglishEntries({ ...getCredit(staleApp), title: 'EEG' }, getCredit(staleApp).id),
+      updateMask: ['title'],
+    },
+  ]);
+
+  await editCredit(staleApp, { points: 144, completedOn: PAST_DATE });
+
+  expect(await listServerEntries()).toMatchObject([{ points: 50 }, { points: 50 }, { points: 44 }]);
+});
+
 it('keeps one whole split on the server under any edits of two devices', async () => {
   const { app, staleApp, listServerEntries } = await startDevices({ points: 72 });
   const edits = [

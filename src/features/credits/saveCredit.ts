@@ -28,7 +28,8 @@ export async function updateCredit(
 
   // Another device may have changed the points since the form opened.
   const currentCredit = mergeSplitGroup(listedRecords, credit);
-  const draft = convertToDraft(copyFields(currentCredit, { ...credit, ...changes }, updateMask));
+  const typedCredit = { ...credit, ...changes };
+  const draft = convertToDraft(copyFields(currentCredit, typedCredit, updateMask));
   const entries = buildEntries(draft, credit.id);
 
   if (updateMask.includes('certificateUri')) {

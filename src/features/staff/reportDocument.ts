@@ -38,7 +38,6 @@ export function buildReportDocument(context: ReportContext): PrintDocument {
   return buildPrintDocument({
     title: `${t('report.title')}, ${date}`,
     language,
-
     styles: REPORT_STYLES,
     body,
   });

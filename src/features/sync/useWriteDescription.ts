@@ -16,6 +16,7 @@ import type { QueuedWrite } from '@/data/queue/queuedWrite';
 import { findRejectedItem } from '@/data/queue/rejectedItem';
 import { useCollection } from '@/data/records/useCollection';
 import { getCachedFeed } from '@/data/sync/feedCache';
+import { countGroups, getUnsplitTitle } from '@/domain/splitGroups';
 
 const COLLECTION_ICONS: Record<CollectionName, IconComponent> = {
   people: CircleUser,
@@ -60,11 +61,12 @@ export function useWriteDescription({ operation, failure }: QueuedWrite): WriteD
     collection: CollectionName,
     record: NamedRecord | undefined,
   ): Omit<WriteDescription, 'action'> {
+    const title = record?.title && getUnsplitTitle({ ...record, title: record.title });
     const course = collection === 'plan' ? coursesById.get(record?.courseId ?? '') : undefined;
 
     return {
       icon: COLLECTION_ICONS[collection],
-      title: record?.title ?? record?.displayLabel ?? course?.title ?? t(`subjects.${collection}`),
+      title: title ?? record?.displayLabel ?? course?.title ?? t(`subjects.${collection}`),
       personName: people.find(({ id }) => id === record?.personId)?.displayLabel,
     };
   }
@@ -72,11 +74,12 @@ export function useWriteDescription({ operation, failure }: QueuedWrite): WriteD
   function describePut({ collection, items, updateMask }: PutOperation): WriteDescription {
     const item = (failure && findRejectedItem(items, failure, entries)) ?? items[0];
     const { title, ...description } = describeRecord(collection, item);
+    const moreCount = countGroups(items) - 1;
     const pathPrefix = FORM_PATH_PREFIXES[collection];
 
     return {
       ...description,
-      title: items.length > 1 ? t('andMore', { title, moreCount: items.length - 1 }) : title,
+      title: moreCount > 0 ? t('andMore', { title, moreCount }) : title,
       action: t(updateMask ? 'operations.edit' : 'operations.create'),
       editHref: pathPrefix && item && pathPrefix + item.id,
     };
