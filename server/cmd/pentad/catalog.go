@@ -49,6 +49,7 @@ Optional fields: end_date, description, education_level, provider, city, price, 
 				options.Spreadsheet = flags.spreadsheet
 				options.DryRun = flags.isDryRun
 				options.Today = model.NewDate(time.Now())
+				options.UseCopy = true
 				options.ReportProgress = progress.reportWritten
 
 				return catalogimport.ImportCourses(command.Context(), db, file, options)

@@ -60,7 +60,7 @@ func importCourses(
 ) (catalogimport.Summary, error) {
 	t.Helper()
 
-	options.Today = today
+	options.Today, options.UseCopy = today, true
 
 	return catalogimport.ImportCourses(t.Context(), db, spreadsheettest.NewFile(content), options)
 }

@@ -9,7 +9,6 @@ import (
 
 	"gorm.io/gorm"
 
-	"pentad/server/internal/changefeed"
 	"pentad/server/internal/model"
 	"pentad/server/internal/spreadsheet"
 )
@@ -34,8 +33,10 @@ type Options struct {
 	KeepMissing bool
 	// AllowBulkArchive disables ErrBulkArchive.
 	AllowBulkArchive bool
-	// ReportProgress, if set, is called after each batch is written.
-	ReportProgress changefeed.ProgressFunc
+	// UseCopy inserts the added courses with COPY, which is faster and needs PostgreSQL.
+	UseCopy bool
+	// ReportProgress, if set, is called as courses are written.
+	ReportProgress func(writtenCount, totalCount int)
 }
 
 // Summary reports an import. The counts are of records, except for SkippedRowCount.
@@ -71,9 +72,9 @@ func ImportCourses(ctx context.Context, db *gorm.DB, file spreadsheet.File, opti
 		return summary, ErrInvalidRows
 	}
 
-	err = updateCatalog(ctx, db, func(tx *gorm.DB, clock *changefeed.Clock) error {
+	err = updateCatalog(ctx, db, func(w catalogWrite) error {
 		var storedCourses []*model.Course
-		if err := tx.Find(&storedCourses).Error; err != nil {
+		if err := w.tx.Find(&storedCourses).Error; err != nil {
 			return fmt.Errorf("load courses: %w", err)
 		}
 
@@ -85,7 +86,7 @@ func ImportCourses(ctx context.Context, db *gorm.DB, file spreadsheet.File, opti
 			return err
 		}
 
-		return writeChanges(tx, clock, changes, options.ReportProgress)
+		return w.writeChanges(ctx, changes, options)
 	})
 
 	return summary, err

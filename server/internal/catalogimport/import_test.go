@@ -65,7 +65,7 @@ func TestDryRunWritesNothing(t *testing.T) {
 	assert.Empty(t, listCourses(t, db))
 }
 
-func TestImportCanceledAfterFirstBatchWritesNothing(t *testing.T) {
+func TestImportCanceledWhileWritingWritesNothing(t *testing.T) {
 	t.Parallel()
 
 	db := testdb.Open(t)
@@ -74,8 +74,21 @@ func TestImportCanceledAfterFirstBatchWritesNothing(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	defer cancel()
 
-	options := catalogimport.Options{AllowBulkArchive: true, ReportProgress: func(int, int) { cancel() }}
+	options := catalogimport.Options{AllowBulkArchive: true, UseCopy: true, ReportProgress: func(int, int) { cancel() }}
 	_, err := catalogimport.ImportCourses(ctx, db, spreadsheettest.NewFile(buildListOfCodes("B")), options)
+
+	require.Error(t, err)
+	assert.Equal(t, []string{"A 2031-02-01 active"}, listStatuses(t, db))
+}
+
+func TestFailedUpdateRollsBackCopiedCourses(t *testing.T) {
+	t.Parallel()
+
+	db := testdb.Open(t)
+	replaceCatalog(t, db, buildListOfCodes("A"))
+	require.NoError(t, db.Exec("ALTER TABLE courses ADD CHECK (status = 'active')").Error)
+
+	_, err := importCourses(t, db, buildListOfCodes("B"), catalogimport.Options{AllowBulkArchive: true})
 
 	require.Error(t, err)
 	assert.Equal(t, []string{"A 2031-02-01 active"}, listStatuses(t, db))

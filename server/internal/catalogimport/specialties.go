@@ -9,7 +9,6 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"pentad/server/internal/changefeed"
 	"pentad/server/internal/importfield"
 	"pentad/server/internal/model"
 	"pentad/server/internal/spreadsheet"
@@ -64,8 +63,8 @@ func ImportSpecialties(
 
 	summary := Summary{IgnoredColumns: table.IgnoredColumns}
 
-	err = updateCatalog(ctx, db, func(tx *gorm.DB, _ *changefeed.Clock) error {
-		storedSpecialties, err := loadSpecialties(tx)
+	err = updateCatalog(ctx, db, func(w catalogWrite) error {
+		storedSpecialties, err := loadSpecialties(w.tx)
 		if err != nil {
 			return err
 		}
@@ -81,7 +80,7 @@ func ImportSpecialties(
 			return nil
 		}
 
-		return tx.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(updates, batchSize).Error
+		return w.tx.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(updates, batchSize).Error
 	})
 
 	return summary, err

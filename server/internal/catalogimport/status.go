@@ -8,7 +8,6 @@ import (
 
 	"gorm.io/gorm"
 
-	"pentad/server/internal/changefeed"
 	"pentad/server/internal/model"
 )
 
@@ -22,9 +21,9 @@ func SetStatus(ctx context.Context, db *gorm.DB, code string, status model.Cours
 
 	isArchivedByEditor := status == model.CourseStatusArchived
 
-	err = updateCatalog(ctx, db, func(tx *gorm.DB, clock *changefeed.Clock) error {
+	err = updateCatalog(ctx, db, func(w catalogWrite) error {
 		var courses []*model.Course
-		if err := tx.Where("code = ?", code).Find(&courses).Error; err != nil {
+		if err := w.tx.Where("code = ?", code).Find(&courses).Error; err != nil {
 			return fmt.Errorf("load courses with code %q: %w", code, err)
 		}
 
@@ -39,7 +38,7 @@ func SetStatus(ctx context.Context, db *gorm.DB, code string, status model.Cours
 			}
 		}
 
-		return writeChanges(tx, clock, changes, nil)
+		return w.writeChanges(ctx, changes, Options{})
 	})
 	if err != nil {
 		return 0, err
