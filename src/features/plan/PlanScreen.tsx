@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useIsNarrowLayout } from '@/components/useIsNarrowLayout';
+import { useAccount } from '@/data/account/useAccount';
 import { useActivePerson } from '@/data/account/useActivePerson';
 import { useCycleProgress } from '@/data/plan/useCycleProgress';
 import { useSpecialtyName } from '@/data/specialties/useSpecialties';
@@ -46,13 +47,14 @@ export function PlanScreen(): ReactElement {
 function PersonPlan({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation('plan');
   const getSpecialtyName = useSpecialtyName();
+  const hasSwitcher = useAccount().role === 'hr';
   const isNarrow = useIsNarrowLayout();
   const progress = useCycleProgress(person);
   const year = progress.currentYear;
 
   const subtitleParts = [
     person.displayLabel,
-    !isNarrow && getSpecialtyName(person.specialtyId),
+    !isNarrow && !hasSwitcher && getSpecialtyName(person.specialtyId),
     year && t('yearOfCycle', { yearNumber: year.yearNumber, yearCount: CYCLE_YEAR_COUNT }),
   ];
 
