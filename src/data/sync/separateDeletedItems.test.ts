@@ -83,3 +83,15 @@ it('lists a deleted record with the newer of its two edits', async () => {
     department: 'Newer',
   });
 });
+
+it('downloads once a sync while a write of only deleted records stays Failed', async () => {
+  const { app, deletedPerson, reconnect } = await startOfflineHrDevice();
+  const entries = [6, 12].map((points) => buildCreditEntry({ personId: deletedPerson.id, points }));
+  await app.recordWriter.createRecords('credits', entries);
+  await reconnect();
+  const getSpy = jest.spyOn(app.http, 'get');
+
+  await app.syncScheduler.requestSync();
+
+  expect(getSpy.mock.calls.filter(([url]) => url === '/account')).toHaveLength(1);
+});
